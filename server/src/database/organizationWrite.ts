@@ -1,0 +1,55 @@
+import type { AppContext, OrganizationContext } from '../context.ts';
+import type { Organization } from '../generated/prisma/client.ts';
+import { scopeDatabase, type ScopedTransaction } from './client.ts';
+
+export interface OrganizationWrite {
+  orgId: string;
+  transaction: ScopedTransaction;
+  /** Read under the row lock, so its settings are current. */
+  organization: Organization;
+  /** Stamp every written row with it, so that `/changes` returns the row. */
+  changeSeq: number;
+  now: Date;
+}
+
+export function createOrganizationContext(context: AppContext, orgId: string): OrganizationContext {
+  return { ...context, orgId, database: scopeDatabase(context.database, orgId) };
+}
+
+/**
+ * Runs `performWrite` in a transaction that holds the organization's row lock. The lock makes
+ * changeSeq order equal commit order, and serializes badge numbers and the last-admin check.
+ *
+ * Reserves `changeSeqCount` consecutive values, starting at `write.changeSeq`.
+ */
+export function runLockedWrite<Result>(
+  context: OrganizationContext,
+  performWrite: (write: OrganizationWrite) => Promise<Result>,
+  changeSeqCount = 1,
+): Promise<Result> {
+  const { orgId } = context;
+  return context.database.$transaction(async (transaction) => {
+    const organization = await transaction.organization.update({
+      where: { id: orgId },
+      data: { changeSeq: { increment: changeSeqCount } },
+    });
+    const changeSeq = organization.changeSeq - changeSeqCount + 1;
+    return performWrite({
+      orgId,
+      transaction,
+      organization,
+      changeSeq,
+      now: context.services.getCurrentTime(),
+    });
+  });
+}
+
+/** A locked write after which every connected member is told to read `/changes`. */
+export async function runOrganizationWrite<Result>(
+  context: OrganizationContext,
+  performWrite: (write: OrganizationWrite) => Promise<Result>,
+): Promise<Result> {
+  const result = await runLockedWrite(context, performWrite);
+  context.realtime.publishOrganizationChange(context.orgId);
+  return result;
+}

@@ -1,0 +1,52 @@
+import type { AppContext, MemberContext } from '../../context.ts';
+import { createOrganizationContext } from '../../database/organizationWrite.ts';
+import { ApiError } from '../../errors.ts';
+import type { Membership, Organization, Subscription } from '../../generated/prisma/client.ts';
+import type { SessionIdentity } from './tokens.ts';
+
+type MemberRow = Organization &
+  Subscription &
+  Pick<Membership, 'role' | 'active' | 'accessChangeSeq'> & { displayName: string };
+
+export async function requireLiveSession(
+  context: AppContext,
+  identity: SessionIdentity,
+): Promise<void> {
+  const sessionCount = await context.database.session.count({ where: { id: identity.sessionId } });
+  if (sessionCount === 0) throw new ApiError('UNAUTHENTICATED', 'the session is revoked');
+}
+
+/** Reads the session, membership, organization and subscription in one round trip, uncached. */
+export async function loadMemberContext(
+  context: AppContext,
+  identity: SessionIdentity,
+  orgId: string,
+): Promise<MemberContext> {
+  const [row] = await context.database.$queryRaw<MemberRow[]>`
+    SELECT organizations.*, subscriptions.*, memberships.role, memberships.active,
+      memberships."accessChangeSeq", coalesce(users."displayName", users.email) AS "displayName"
+    FROM sessions
+    JOIN users ON users.id = sessions."userId"
+    JOIN memberships ON memberships."userId" = users.id AND memberships.accepted
+    JOIN organizations ON organizations.id = memberships."orgId"
+    JOIN subscriptions ON subscriptions."orgId" = organizations.id
+    WHERE sessions.id = ${identity.sessionId}::uuid AND memberships."orgId" = ${orgId}::uuid`;
+
+  if (!row) {
+    await requireLiveSession(context, identity);
+    throw new ApiError('NOT_FOUND', `organization ${orgId} does not exist`);
+  }
+  if (!row.active)
+    throw new ApiError(
+      'MEMBER_DEACTIVATED',
+      `the membership in organization ${orgId} is deactivated`,
+    );
+
+  const { role, displayName, accessChangeSeq } = row;
+  return {
+    ...createOrganizationContext(context, orgId),
+    actor: { userId: identity.userId, role, displayName, accessChangeSeq },
+    organization: row,
+    subscription: row,
+  };
+}

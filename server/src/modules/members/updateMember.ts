@@ -1,0 +1,67 @@
+import type { MemberContext } from '../../context.ts';
+import { runOrganizationWrite, type OrganizationWrite } from '../../database/organizationWrite.ts';
+import { ApiError, requireFound } from '../../errors.ts';
+import { recordAuditedUpdate } from '../audit/recordAuditEntry.ts';
+import { assertWritable } from '../billing/subscriptionRules.ts';
+import type { MemberChanges } from './schemas.ts';
+
+export async function assertAssignableDepartment(
+  write: OrganizationWrite,
+  departmentId: string | null,
+): Promise<void> {
+  if (departmentId === null) return;
+  const departmentCount = await write.transaction.department.count({
+    where: { id: departmentId, archived: false },
+  });
+  if (departmentCount === 0) {
+    throw new ApiError('INVALID_REFERENCE', `departmentId ${departmentId} is unknown or archived`, {
+      fields: { departmentId: 'is unknown or archived' },
+    });
+  }
+}
+
+/** Call after a change to memberships; the error rolls that change back. */
+export async function assertAdminRemains(write: OrganizationWrite): Promise<void> {
+  const adminCount = await write.transaction.membership.count({
+    where: { role: 'admin', active: true, accepted: true },
+  });
+  if (adminCount === 0)
+    throw new ApiError('LAST_ADMIN', `organization ${write.orgId} must keep one active admin`);
+}
+
+export async function updateMember(
+  context: MemberContext,
+  membershipId: string,
+  changes: MemberChanges,
+): Promise<void> {
+  const isDeactivationOnly = changes.active === false && Object.keys(changes).length === 1;
+  if (!isDeactivationOnly) assertWritable(context.subscription, context.services.getCurrentTime());
+
+  const { userId, isAccessChanged } = await runOrganizationWrite(context, async (write) => {
+    const { transaction, changeSeq } = write;
+    const previous = requireFound(
+      await transaction.membership.findFirst({ where: { id: membershipId } }),
+      `member ${membershipId}`,
+    );
+    const next = { ...previous, ...changes };
+    const isAccessChanged = next.role !== previous.role || next.active !== previous.active;
+    if (next.departmentId !== previous.departmentId)
+      await assertAssignableDepartment(write, next.departmentId);
+
+    await transaction.membership.updateMany({
+      where: { id: membershipId },
+      data: { ...changes, changeSeq, ...(isAccessChanged && { accessChangeSeq: changeSeq }) },
+    });
+    await assertAdminRemains(write);
+    await recordAuditedUpdate(
+      write,
+      { actorId: context.actor.userId, action: 'member.update' },
+      previous,
+      changes,
+    );
+    return { userId: previous.userId, isAccessChanged };
+  });
+
+  // A reconnecting socket joins the rooms of the new role, or is refused.
+  if (isAccessChanged) context.realtime.disconnectMember(context.orgId, userId);
+}

@@ -1,0 +1,36 @@
+import type { MemberContext } from '../../context.ts';
+import { runLockedWrite } from '../../database/organizationWrite.ts';
+import { applyMutation } from './applyMutation.ts';
+import { createChangeSet } from './batch.ts';
+import { loadBatch } from './loadBatch.ts';
+import { saveChangeSet } from './saveChangeSet.ts';
+import type { Mutation } from './schemas.ts';
+
+/**
+ * Applies `mutations` in order, in one transaction. A mutation whose id was seen before returns
+ * its first result and has no further effect.
+ */
+export async function applyBatch(
+  context: MemberContext,
+  deviceId: string | null,
+  mutations: Mutation[],
+) {
+  const changeSet = createChangeSet();
+  const batch = await runLockedWrite(
+    context,
+    async (write) => {
+      const batch = await loadBatch(context, write, deviceId, mutations);
+      for (const [index, mutation] of mutations.entries()) {
+        if (batch.storedResults.has(mutation.id)) continue;
+        const result = applyMutation(batch, changeSet, mutation, write.changeSeq + index);
+        batch.storedResults.set(mutation.id, result);
+        changeSet.results.push(result);
+      }
+      await saveChangeSet(write, changeSet);
+      return batch;
+    },
+    mutations.length,
+  );
+  context.realtime.publishChangeSet(changeSet);
+  return { resultsById: batch.storedResults, visits: [...batch.visits.values()], changeSet };
+}

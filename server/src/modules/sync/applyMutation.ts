@@ -1,0 +1,108 @@
+import { ApiError, requireFound } from '../../errors.ts';
+import type { Visit, VisitEvent } from '../../generated/prisma/client.ts';
+import { buildSearchKey } from '../../rules/searchRules.ts';
+import { canViewVisit, getVisitAt } from '../../rules/visitRules.ts';
+import { getEarlierInstant, getLocalDate } from '../../time.ts';
+import { addNotifications } from '../notifications/addNotifications.ts';
+import type { Batch, ChangeSet, EventDraft, MutationOutcome } from './batch.ts';
+import { assignBadge } from './mutations/assignBadge.ts';
+import { createMessage } from './mutations/createMessage.ts';
+import { createVisit } from './mutations/createVisit.ts';
+import { transitionVisit } from './mutations/transitionVisit.ts';
+import { updateVisit } from './mutations/updateVisit.ts';
+import type { Mutation, MutationResult } from './schemas.ts';
+
+export function createRejection(id: string, error: unknown): MutationResult {
+  if (!(error instanceof ApiError)) throw error;
+  return { id, status: 'rejected', code: error.code, message: error.message, ...error.details };
+}
+
+/** Sets the columns that follow from the others. Every write of a visit passes through it. */
+export function stampVisit(visit: Visit, now: Date, changeSeq: number): Visit {
+  return {
+    ...visit,
+    visitAt: getVisitAt(visit),
+    searchKey: buildSearchKey(visit),
+    updatedAt: now,
+    changeSeq,
+  };
+}
+
+export function createEvent(
+  visit: Visit,
+  draft: EventDraft,
+  source: Pick<VisitEvent, 'id' | 'actorId' | 'at'>,
+): VisitEvent {
+  const defaults = {
+    action: null,
+    fromStatus: null,
+    toStatus: null,
+    reason: null,
+    changedFields: [],
+    ignoredSettings: [],
+  };
+  return {
+    ...defaults,
+    ...draft,
+    ...source,
+    orgId: visit.orgId,
+    visitId: visit.id,
+    changeSeq: visit.changeSeq,
+  };
+}
+
+function getOutcome(batch: Batch, mutation: Mutation): MutationOutcome {
+  if (mutation.type === 'visit.create') return createVisit(batch, mutation);
+
+  const storedVisit = batch.visits.get(mutation.visitId);
+  const visit = requireFound(
+    storedVisit && canViewVisit(batch.actor, storedVisit) ? storedVisit : null,
+    `visit ${mutation.visitId}`,
+  );
+  switch (mutation.type) {
+    case 'visit.update':
+      return updateVisit(batch, visit, mutation);
+    case 'visit.transition':
+      return transitionVisit(batch, visit, mutation);
+    case 'visit.assign_badge':
+      return assignBadge(batch, visit, mutation);
+    case 'message.create':
+      return createMessage(batch, visit, mutation);
+  }
+}
+
+function assignBadgeNumber(batch: Batch, visit: Visit): Visit {
+  if (visit.checkedInAt === null || visit.badgeNo !== null) return visit;
+  const badgeDate = getLocalDate(visit.checkedInAt, batch.organization.timezone);
+  const badgeNo = (batch.lastBadgeNumbers.get(badgeDate) ?? 0) + 1;
+  batch.lastBadgeNumbers.set(badgeDate, badgeNo);
+  return { ...visit, badgeDate, badgeNo };
+}
+
+/** Applies `input` to `batch`, adds the rows to write to `changeSet`, and returns the result. */
+export function applyMutation(
+  batch: Batch,
+  changeSet: ChangeSet,
+  input: Mutation,
+  changeSeq: number,
+): MutationResult {
+  const mutation = { ...input, timestamp: getEarlierInstant(input.timestamp, batch.now) };
+  let outcome: MutationOutcome;
+  try {
+    outcome = getOutcome(batch, mutation);
+  } catch (error) {
+    return createRejection(mutation.id, error);
+  }
+
+  if (outcome.visit) {
+    const visit = stampVisit(assignBadgeNumber(batch, outcome.visit), batch.now, changeSeq);
+    batch.visits.set(visit.id, visit);
+    changeSet.visits.set(visit.id, visit);
+    const source = { id: mutation.id, actorId: batch.actor.userId, at: mutation.timestamp };
+    const event = outcome.event && createEvent(visit, outcome.event, source);
+    if (event) changeSet.events.push(event);
+    if (outcome.message) changeSet.messages.push(outcome.message);
+    addNotifications(batch, changeSet, { visit, event, message: outcome.message });
+  }
+  return { id: mutation.id, status: 'applied', ...outcome.notice };
+}

@@ -1,0 +1,67 @@
+import type { MemberContext } from '../../context.ts';
+import type { JobRequest } from '../../database/jobs.ts';
+import type {
+  Department,
+  Membership,
+  Message,
+  Notification,
+  Organization,
+  Subscription,
+  Visit,
+  VisitEvent,
+} from '../../generated/prisma/client.ts';
+import type { MutationResult } from './schemas.ts';
+
+export type BatchMember = Pick<
+  Membership,
+  'userId' | 'role' | 'departmentId' | 'active' | 'accepted'
+>;
+
+/** Everything that the mutation rules read. It is loaded once, under the organization lock. */
+export interface Batch {
+  actor: MemberContext['actor'];
+  /** Null for a REST or socket write, which is live and gets no offline conflict rule. */
+  deviceId: string | null;
+  now: Date;
+  organization: Organization;
+  subscription: Subscription;
+  storedResults: Map<string, MutationResult>;
+  visits: Map<string, Visit>;
+  departments: Map<string, Pick<Department, 'name' | 'archived'>>;
+  types: Map<string, { archived: boolean }>;
+  purposes: Map<string, { archived: boolean }>;
+  /** Hosts, creators, members of the departments in `departments`, and all security members. */
+  members: Map<string, BatchMember>;
+  /** Local date to the highest badgeNo of that date. */
+  lastBadgeNumbers: Map<string, number>;
+}
+
+export type EventDraft = Pick<VisitEvent, 'kind'> &
+  Partial<
+    Pick<
+      VisitEvent,
+      'action' | 'fromStatus' | 'toStatus' | 'reason' | 'changedFields' | 'ignoredSettings'
+    >
+  >;
+
+/** What one accepted mutation does. Without `visit` it has no effect. */
+export interface MutationOutcome {
+  visit?: Visit;
+  event?: EventDraft;
+  message?: Message;
+  notice?: Pick<MutationResult, 'notice' | 'actorId'>;
+}
+
+/** The rows that one transaction writes. */
+export interface ChangeSet {
+  visits: Map<string, Visit>;
+  events: VisitEvent[];
+  messages: Message[];
+  notifications: Notification[];
+  results: MutationResult[];
+  jobs: JobRequest[];
+}
+
+export function createChangeSet(): ChangeSet {
+  return { visits: new Map(), events: [], messages: [], notifications: [], results: [], jobs: [] };
+}

@@ -1,0 +1,26 @@
+export interface Email {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  attachments?: { filename: string; content: Buffer | string; contentType: string; cid?: string }[];
+}
+
+export interface Mailer {
+  send(email: Email): Promise<void>;
+}
+
+export interface PhotoStore {
+  put(key: string, bytes: Buffer): Promise<void>;
+  /** Resolves to null when `key` does not exist. */
+  get(key: string): Promise<Buffer | null>;
+  /** Succeeds when `key` does not exist. */
+  delete(key: string): Promise<void>;
+}
+
+/** Everything outside the process except PostgreSQL. Entry points and tests supply it. */
+export interface Services {
+  mailer: Mailer;
+  photoStore: PhotoStore;
+  getCurrentTime(): Date;
+}

@@ -1,0 +1,55 @@
+import { expect, test } from 'vitest';
+import { connectSocket } from '../support/sockets.ts';
+import { createTestApp } from '../support/testApp.ts';
+import { createTestOrganization } from '../support/testOrganization.ts';
+
+const testApp = await createTestApp();
+const apiUrl = await testApp.app.listen({ host: '127.0.0.1', port: 0 });
+
+test('a check-in reaches the host as visit:updated and notification:new', async () => {
+  const { host, createVisit } = await createTestOrganization(testApp);
+  const { events } = await connectSocket(apiUrl, host);
+
+  const visit = await createVisit({ hostUserId: host.userId });
+
+  await expect
+    .poll(() => events)
+    .toEqual(
+      expect.arrayContaining([
+        { name: 'visit:updated', payload: visit },
+        {
+          name: 'notification:new',
+          payload: expect.objectContaining({ title: 'Tomás Herrera has arrived' }),
+        },
+      ]),
+    );
+});
+
+test('a department member is told of an arrival without visitor details', async () => {
+  const { addMember, departmentId, createVisit } = await createTestOrganization(testApp);
+  const { events } = await connectSocket(apiUrl, await addMember('user', { departmentId }));
+
+  await createVisit();
+
+  await expect.poll(() => JSON.stringify(events)).toContain('A visitor has arrived for Facilities');
+  expect(JSON.stringify(events)).not.toContain('Herrera');
+});
+
+test('the handshake refuses a member of another organization', async () => {
+  const { orgId } = await createTestOrganization(testApp);
+  const { admin: outsider } = await createTestOrganization(testApp);
+
+  await expect(connectSocket(apiUrl, { ...outsider, orgId })).rejects.toThrow('NOT_FOUND');
+});
+
+test.each([{ active: false }, { role: 'user' }])(
+  'the member change %j disconnects their socket',
+  async (changes) => {
+    const { admin, security } = await createTestOrganization(testApp);
+    const { socket } = await connectSocket(apiUrl, security);
+
+    await admin.request('PATCH', `members/${security.membershipId}`, changes);
+
+    await expect.poll(() => socket.connected).toBe(false);
+  },
+);
