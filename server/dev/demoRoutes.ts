@@ -5,7 +5,12 @@ import { DEMO_ACCOUNTS } from './seed/demoData.ts';
 
 /** Serves the account picker of the app's dev entry, which signs in through the real code flow. */
 export function registerDemoRoutes(app: FastifyInstance, mailbox: Mailbox): void {
-  app.get('/dev/accounts', () => DEMO_ACCOUNTS);
+  app.get('/dev/accounts', async () => {
+    const emails = DEMO_ACCOUNTS.map(({ email }) => email);
+    const isSeeded =
+      (await app.context.database.user.count({ where: { email: { in: emails } } })) > 0;
+    return isSeeded ? DEMO_ACCOUNTS : [];
+  });
 
   app.post<{ Body: { email: string } }>('/dev/sign-in-code', async ({ body: { email } }) => {
     if (!DEMO_ACCOUNTS.some((account) => account.email === email))

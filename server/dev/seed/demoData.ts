@@ -72,10 +72,10 @@ export const DEMO_ACCOUNTS = [
   {
     name: 'Dana Okafor',
     email: 'dana@northwind.example',
-    description: 'Admin, in two organizations',
+    description: 'Admin',
   },
-  { name: 'Ruth Alvarez', email: 'ruth@harborview.example', description: 'Admin, on trial' },
-  { name: 'New account', email: 'new@gatebook.example', description: 'No organization' },
+  { name: 'Ruth Alvarez', email: 'ruth@harborview.example', description: 'Trial admin' },
+  { name: 'New account', email: 'new@gatebook.example', description: 'Newcomer' },
 ];
 
 const VISITOR_GROUPS: [type: string, purpose: string, company: string | null, names: string[]][] = [

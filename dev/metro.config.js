@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const appConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.blockList = appConfig.resolver.blockList;
+// expo-sqlite runs as WebAssembly in the browser preview.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,45 @@
+import { toByteArray } from 'base64-js';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { createDeviceServices } from '../../src/app/createDeviceServices';
+import type { AppServices } from '../../src/shared/platform/services';
+import PreviewDateTimeInput from './PreviewDateTimeInput';
+
+/** The device services, with a browser stand-in for each that needs native code. */
+export function createPreviewServices(): AppServices {
+  // End-to-end tests store the address of their own server under this key.
+  const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:3000`;
+  return {
+    ...createDeviceServices(apiUrl),
+    DateTimeInput: PreviewDateTimeInput,
+    secureStorage: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      deleteItem: async (key) => localStorage.removeItem(key),
+    },
+    // The browser build of expo-sqlite has no SQLCipher.
+    databaseDriver: {
+      open: (fileName) => openDatabaseAsync(fileName, { useNewConnection: true }),
+      delete: (fileName) => deleteDatabaseAsync(fileName),
+    },
+    connectivity: {
+      subscribe(listener) {
+        const abortController = new AbortController();
+        for (const eventName of ['online', 'offline'])
+          addEventListener(eventName, listener, abortController);
+        return () => abortController.abort();
+      },
+    },
+    photoFiles: {
+      createUploadBody(base64) {
+        const body = new FormData();
+        body.append(
+          'photo',
+          new Blob([new Uint8Array(toByteArray(base64))], { type: 'image/jpeg' }),
+          'photo.jpg',
+        );
+        return { body, dispose() {} };
+      },
+      deleteFile: (uri) => URL.revokeObjectURL(uri),
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { test as baseTest, type BrowserContextOptions, type Page } from '@playwright/test';
+import { startNetworkProxy } from '../../test/support/networkProxy';
+import { getServerAddresses } from '../../test/support/temporaryServer';
+
+export const VIEWPORTS = {
+  ipadLandscape: { width: 1180, height: 820 },
+  ipadPortrait: { width: 820, height: 1180 },
+  phone: { width: 375, height: 812 },
+};
+
+export interface Device {
+  page: Page;
+  /** Cuts or restores the API only, so that the app can still be reloaded. */
+  setOnline(isOnline: boolean): Promise<void>;
+}
+
+/** `openDevice` starts the app on a new device: an iPad in landscape, unless `options` differ. */
+export const test = baseTest.extend<{
+  openDevice(options?: BrowserContextOptions): Promise<Device>;
+}>({
+  async openDevice({ browser }, provideFixture) {
+    const cleanups: (() => unknown)[] = [];
+    const pageErrors: Error[] = [];
+
+    await provideFixture(async (options) => {
+      const network = await startNetworkProxy(getServerAddresses().apiUrl);
+      const context = await browser.newContext({
+        viewport: VIEWPORTS.ipadLandscape,
+        locale: 'en-US',
+        permissions: ['camera'],
+        ...options,
+      });
+      cleanups.push(() => context.close(), network.close);
+      await context.addInitScript(
+        (apiUrl) => localStorage.setItem('apiUrl', apiUrl),
+        network.apiUrl,
+      );
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error));
+      await page.goto(process.env.PREVIEW_URL ?? '');
+
+      async function setOnline(isOnline: boolean) {
+        const mode = isOnline ? 'online' : 'offline';
+        network.setMode(mode);
+        await page.evaluate((eventName) => dispatchEvent(new Event(eventName)), mode);
+      }
+      return { page, setOnline };
+    });
+
+    for (const cleanUp of cleanups) await cleanUp();
+    if (pageErrors[0]) throw pageErrors[0];
+  },
+});
+
+export { expect } from '@playwright/test';

@@ -1,0 +1,8 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const serverDirectory = path.join(__dirname, 'server', path.sep).replace(/\W/g, '\\$&');
+config.resolver.blockList = [config.resolver.blockList, new RegExp(`^${serverDirectory}`)].flat();
+
+module.exports = config;

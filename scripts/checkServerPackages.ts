@@ -1,0 +1,6 @@
+import { existsSync } from 'node:fs';
+
+if (!existsSync('server/node_modules') || !existsSync('server/src/generated')) {
+  console.error("The server's packages are missing. Run: npm ci --prefix server");
+  process.exit(1);
+}

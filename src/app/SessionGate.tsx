@@ -1,0 +1,56 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
+import DatabaseRecoveryScreen from '../features/auth/screens/DatabaseRecoveryScreen';
+import DisplayNameScreen from '../features/auth/screens/DisplayNameScreen';
+import SignInScreen from '../features/auth/screens/SignInScreen';
+import ChooseOrganizationScreen from '../features/organizations/screens/ChooseOrganizationScreen';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { restorePreferences } from '../store/preferencesThunks';
+import { restoreSession } from '../store/session/openSession';
+import { databaseOpenFailed } from '../store/session/sessionSlice';
+import RootNavigator from './navigation/RootNavigator';
+import WorkspaceProvider from './WorkspaceProvider';
+
+const FONTS = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...Ionicons.font,
+};
+
+/** Keeps the splash until the session is restored, then shows the step that the user is at. */
+export default function SessionGate() {
+  const dispatch = useAppDispatch();
+  const { status, profile, orgId } = useAppSelector((state) => state.session);
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const isReady = status !== 'restoring' && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    dispatch(restorePreferences())
+      .then(() => dispatch(restoreSession()))
+      .catch(() => dispatch(databaseOpenFailed()));
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (isReady) void hideAsync();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (status === 'database_unreadable') return <DatabaseRecoveryScreen />;
+  if (!profile) return <SignInScreen />;
+  if (profile.displayName === null) return <DisplayNameScreen />;
+  if (orgId === null) return <ChooseOrganizationScreen />;
+  // The key discards every screen's state when the organization changes.
+  return (
+    <WorkspaceProvider key={orgId} profile={profile}>
+      <RootNavigator />
+    </WorkspaceProvider>
+  );
+}

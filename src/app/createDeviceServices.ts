@@ -1,0 +1,22 @@
+import { getRandomBytes, randomUUID } from 'expo-crypto';
+import { createDeviceConnectivity } from '../shared/platform/connectivity';
+import { deviceDatabaseDriver } from '../shared/platform/databaseDriver';
+import DateTimeInput from '../shared/platform/DateTimeInput';
+import { devicePhotoFiles } from '../shared/platform/photoFiles';
+import { deviceSecureStorage } from '../shared/platform/secureStorage';
+import type { AppServices } from '../shared/platform/services';
+
+export function createDeviceServices(apiUrl: string): AppServices {
+  return {
+    apiUrl,
+    secureStorage: deviceSecureStorage,
+    databaseDriver: deviceDatabaseDriver,
+    connectivity: createDeviceConnectivity(),
+    photoFiles: devicePhotoFiles,
+    DateTimeInput,
+    createId: randomUUID,
+    createDatabaseKey: () =>
+      Array.from(getRandomBytes(32), (byte) => byte.toString(16).padStart(2, '0')).join(''),
+    getDeviceTime: () => Date.now(),
+  };
+}

@@ -1,0 +1,42 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { useTheme } from '../../shared/theme/ThemeContext';
+import TabNavigator from './TabNavigator';
+import { useScreens } from './useScreens';
+
+const Stack = createNativeStackNavigator();
+
+/** Menu screens are here too, so that `navigate` reaches one from any screen and any layout. */
+export default function RootNavigator() {
+  const { colors, isDark } = useTheme();
+  const { screens } = useScreens();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...baseTheme,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.alert,
+    },
+  };
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {screens.map(({ name, component, isModal }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+            options={{ presentation: isModal ? 'fullScreenModal' : 'card' }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

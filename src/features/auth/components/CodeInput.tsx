@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import AppText from '../../../shared/components/AppText';
+import { useInputStyles } from '../../../shared/components/inputStyles';
+import Stack from '../../../shared/components/Stack';
+import { sizes } from '../../../shared/theme/tokens';
+
+export const CODE_LENGTH = 6;
+
+interface CodeInputProps {
+  code: string;
+  onChange(code: string): void;
+}
+
+/** One transparent input over six boxes, so that paste and autofill work. */
+export default function CodeInput({ code, onChange }: CodeInputProps) {
+  const { t } = useTranslation();
+  const inputStyles = useInputStyles();
+  return (
+    <View>
+      <Stack isRow gap="sm" aria-hidden style={styles.boxes}>
+        {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            style={[inputStyles.frame, styles.box, index === code.length && inputStyles.focused]}
+          >
+            <AppText variant="heading">{code[index]}</AppText>
+          </View>
+        ))}
+      </Stack>
+      <TextInput
+        aria-label={t('auth.code.label')}
+        value={code}
+        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        caretHidden
+        style={[StyleSheet.absoluteFill, styles.input]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  boxes: { direction: 'ltr' },
+  box: {
+    flex: 1,
+    minHeight: sizes.mainAction,
+    paddingHorizontal: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // iOS sends no touches to a view with an opacity of 0.01 or less.
+  input: { opacity: 0.02, color: 'transparent' },
+});

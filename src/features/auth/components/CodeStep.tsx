@@ -1,0 +1,83 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../shared/components/AppText';
+import Button from '../../../shared/components/Button';
+import FailureBanner from '../../../shared/components/FailureBanner';
+import Stack from '../../../shared/components/Stack';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useAppDispatch } from '../../../store/hooks';
+import { requestSignInCode, signIn } from '../../../store/session/openSession';
+import WelcomeLayout from '../../shell/components/WelcomeLayout';
+import CodeInput, { CODE_LENGTH } from './CodeInput';
+
+interface CodeStepProps {
+  email: string;
+  onChangeEmail(): void;
+}
+
+const RESEND_DELAY_SECONDS = 30;
+
+export default function CodeStep({ email, onChangeEmail }: CodeStepProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [code, setCode] = useState('');
+  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
+  const verify = useAsyncAction((fullCode: string) => dispatch(signIn(email, fullCode)));
+  const resend = useAsyncAction(async () => {
+    await dispatch(requestSignInCode(email));
+    setCode('');
+    setRemainingSeconds(RESEND_DELAY_SECONDS);
+  });
+
+  useEffect(() => {
+    if (remainingSeconds === 0) return;
+    const timer = setTimeout(() => setRemainingSeconds(remainingSeconds - 1), 1000);
+    return () => clearTimeout(timer);
+  }, [remainingSeconds]);
+
+  function changeCode(nextCode: string) {
+    if (nextCode.length === CODE_LENGTH && nextCode !== code) void verify.run(nextCode);
+    setCode(nextCode);
+  }
+
+  const message = (
+    <>
+      {t('auth.code.message')}
+      {'\n'}
+      <AppText variant="bodyStrong">{email}</AppText>
+    </>
+  );
+  return (
+    <WelcomeLayout title={t('auth.code.title')} message={message}>
+      <CodeInput code={code} onChange={changeCode} />
+      <FailureBanner failure={resend.failure ?? (code.length === CODE_LENGTH && verify.failure)} />
+      <Button
+        label={t('auth.code.submit')}
+        isDisabled={code.length < CODE_LENGTH}
+        isLoading={verify.isRunning}
+        onPress={() => verify.run(code)}
+      />
+      <Stack isRow isWrapping style={{ justifyContent: 'space-between' }}>
+        <Button
+          variant="text"
+          size="small"
+          label={t('auth.code.changeEmail')}
+          onPress={onChangeEmail}
+        />
+        {remainingSeconds > 0 ? (
+          <AppText color="textSecondary">
+            {t('auth.code.resendIn', { seconds: String(remainingSeconds).padStart(2, '0') })}
+          </AppText>
+        ) : (
+          <Button
+            variant="text"
+            size="small"
+            label={t('auth.code.resend')}
+            isLoading={resend.isRunning}
+            onPress={resend.run}
+          />
+        )}
+      </Stack>
+    </WelcomeLayout>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../shared/components/Button';
+import { useLayout } from '../../../shared/hooks/useLayout';
+import type { LocalVisit } from '../../../store/database/visitQueries';
+import { useVisitActions } from '../../visits/hooks/useVisitActions';
+
+interface DeskRowActionProps {
+  visit: LocalVisit;
+  isSelected: boolean;
+  onCheckOut(): void;
+}
+
+/** The row's next step: check in or check out. */
+export default function DeskRowAction({ visit, isSelected, onCheckOut }: DeskRowActionProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isCompact } = useLayout();
+  const action = useVisitActions(visit).actions.find(
+    (candidate) => candidate === 'check_in' || candidate === 'check_out',
+  );
+  if (!action) return null;
+
+  const label = t(`visits.actions.${action}`);
+  return (
+    <Button
+      variant={isSelected ? 'raised' : 'secondary'}
+      size="small"
+      label={label}
+      accessibilityLabel={`${label}: ${visit.name}`}
+      icon={isCompact ? (action === 'check_in' ? 'checkIn' : 'checkOut') : undefined}
+      isIconOnly={isCompact}
+      onPress={
+        action === 'check_in'
+          ? () => navigation.navigate('CheckInVisitor', { visitId: visit.id })
+          : onCheckOut
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../../shared/components/Button';
+import FailureBanner from '../../../shared/components/FailureBanner';
+import ListSkeleton from '../../../shared/components/ListSkeleton';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { activateOrganization } from '../../../store/session/profileThunks';
+import { selectActiveMembership } from '../../../store/session/sessionSlice';
+import { requestSync } from '../../../store/sync/syncThunks';
+import WelcomeLayout from '../../shell/components/WelcomeLayout';
+
+/** Shown until the device holds the organization's first page of data. */
+export default function FirstSyncScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const name = useAppSelector(selectActiveMembership)?.orgName;
+  const { failure, isSyncing } = useAppSelector((state) => state.sync);
+  return (
+    <WelcomeLayout
+      title={t('organizations.firstSync.title', { name })}
+      message={t('organizations.firstSync.message')}
+    >
+      {failure ? (
+        <>
+          <FailureBanner failure={failure} />
+          <Button
+            icon="retry"
+            label={t('common.tryAgain')}
+            isLoading={isSyncing}
+            onPress={() => dispatch(requestSync())}
+          />
+          <Button
+            variant="text"
+            label={t('organizations.firstSync.chooseAnother')}
+            onPress={() => dispatch(activateOrganization(null))}
+          />
+        </>
+      ) : (
+        <ListSkeleton rowCount={3} />
+      )}
+    </WelcomeLayout>
+  );
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Visit } from '../../../shared/api/types';
+import DiscardGuard from '../../../shared/components/DiscardGuard';
+import FormScrollView from '../../../shared/components/FormScrollView';
+import Stack from '../../../shared/components/Stack';
+import { useLayout } from '../../../shared/hooks/useLayout';
+import ModalScreen from '../../shell/components/ModalScreen';
+import { useRegistration } from '../hooks/useRegistration';
+import ArrivalHint from './ArrivalHint';
+import ExpectedTimeDialog from './ExpectedTimeDialog';
+import PhotoCapture from './PhotoCapture';
+import VisitFormFields from './VisitFormFields';
+
+export default function DeskRegistration({ previousVisit }: { previousVisit?: Visit }) {
+  const { t } = useTranslation();
+  const { isExpanded, isCompact } = useLayout();
+  const { form, photoBase64, setPhotoBase64, save, failure, hasErrors, hasUnsavedChanges } =
+    useRegistration(previousVisit);
+  const [isAskingTime, setIsAskingTime] = useState(false);
+
+  function saveAsExpected(expectedAt: string) {
+    setIsAskingTime(false);
+    void save.run(expectedAt);
+  }
+
+  const cameraStyle = isExpanded
+    ? styles.sideCamera
+    : isCompact
+      ? styles.compactCamera
+      : styles.wideCamera;
+  const camera = (
+    <PhotoCapture photoBase64={photoBase64} onChange={setPhotoBase64} style={cameraStyle} />
+  );
+  return (
+    <ModalScreen
+      title={t('registration.title')}
+      failure={failure}
+      actions={[
+        {
+          label: t('registration.saveAsExpected'),
+          variant: 'secondary',
+          isDisabled: hasErrors,
+          onPress: () => form.handleSubmit(() => setIsAskingTime(true))(),
+        },
+        {
+          label: t('registration.checkInNow'),
+          icon: 'check',
+          isDisabled: hasErrors,
+          isLoading: save.isRunning,
+          onPress: () => save.run(null),
+        },
+      ]}
+    >
+      <Stack isRow isFlexible gap="lg" style={styles.columns}>
+        {isExpanded && (
+          <Stack gap="lg" style={styles.sideColumn}>
+            {camera}
+          </Stack>
+        )}
+        <Stack isFlexible>
+          <FormScrollView>
+            {!isExpanded && camera}
+            <VisitFormFields form={form}>
+              <ArrivalHint form={form} />
+            </VisitFormFields>
+          </FormScrollView>
+        </Stack>
+      </Stack>
+      {isAskingTime && (
+        <ExpectedTimeDialog onConfirm={saveAsExpected} onClose={() => setIsAskingTime(false)} />
+      )}
+      <DiscardGuard hasChanges={hasUnsavedChanges} />
+    </ModalScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { alignItems: 'stretch' },
+  sideColumn: { width: '35%' },
+  sideCamera: { aspectRatio: 4 / 5 },
+  compactCamera: { aspectRatio: 4 / 3 },
+  wideCamera: { aspectRatio: 2 },
+});

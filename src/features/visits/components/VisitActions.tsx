@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  isDeskRole,
+  isOpenStatus,
+  type VisitAction,
+} from '../../../shared/api/generated/visitRules';
+import Button, { type ButtonProps } from '../../../shared/components/Button';
+import Stack from '../../../shared/components/Stack';
+import type { LocalVisit } from '../../../store/database/visitQueries';
+import { useWorkspace } from '../../../store/workspace';
+import { useVisitActions } from '../hooks/useVisitActions';
+import TransitionDialog, { type ConfirmedAction } from './TransitionDialog';
+
+const ACTION_APPEARANCE: Record<VisitAction, Pick<ButtonProps, 'icon' | 'variant'>> = {
+  check_in: { icon: 'checkIn' },
+  check_out: { icon: 'checkOut' },
+  approve: { icon: 'check' },
+  decline: { variant: 'danger' },
+  cancel: { variant: 'danger' },
+};
+
+export default function VisitActions({ visit }: { visit: LocalVisit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { actor, isReadOnly } = useWorkspace();
+  const { actions, canEdit } = useVisitActions(visit);
+  const [pendingAction, setPendingAction] = useState<ConfirmedAction | null>(null);
+  const isDeskEditor = canEdit && isDeskRole(actor.role);
+  const visitId = visit.id;
+
+  return (
+    <Stack isRow isWrapping gap="sm">
+      {actions.map((action) => (
+        <Button
+          key={action}
+          {...ACTION_APPEARANCE[action]}
+          label={t(`visits.actions.${action}`)}
+          onPress={() =>
+            action === 'check_in'
+              ? navigation.navigate('CheckInVisitor', { visitId })
+              : setPendingAction(action)
+          }
+          style={styles.mainButton}
+        />
+      ))}
+      {!isOpenStatus(visit.status) && !isReadOnly && (
+        <Button
+          variant="secondary"
+          icon="register"
+          label={t('visits.actions.registerAgain')}
+          onPress={() => navigation.navigate('RegisterVisitor', { previousVisit: visit })}
+          style={styles.mainButton}
+        />
+      )}
+      {isDeskEditor &&
+        visit.status !== 'expected' &&
+        (isOpenStatus(visit.status) || visit.isPhotoRejected) && (
+          <Button
+            variant="secondary"
+            icon="camera"
+            isIconOnly
+            label={t('visits.actions.retakePhoto')}
+            onPress={() => navigation.navigate('RetakePhoto', { visitId })}
+          />
+        )}
+      {canEdit && (
+        <Button
+          variant="secondary"
+          icon="edit"
+          isIconOnly
+          label={t('common.edit')}
+          onPress={() => navigation.navigate('EditVisit', { visit })}
+        />
+      )}
+      {pendingAction && (
+        <TransitionDialog
+          visit={visit}
+          action={pendingAction}
+          onClose={() => setPendingAction(null)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ mainButton: { flexGrow: 1 } });

@@ -1,0 +1,14 @@
+import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+import VisitDetailScreen from './VisitDetailScreen';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      VisitDetail: { visitId: string };
+    }
+  }
+}
+
+export const visitScreens: ScreenDefinition[] = [
+  { name: 'VisitDetail', component: VisitDetailScreen },
+];

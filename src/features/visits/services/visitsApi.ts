@@ -1,0 +1,101 @@
+import type { Schemas, Visit, VisitEvent } from '../../../shared/api/types';
+import type { SqlConnection } from '../../../shared/platform/sqlConnection';
+import { mergeById } from '../../../shared/utils/collections';
+import { listVisitMutations, type QueuedMutation } from '../../../store/database/mutationTable';
+import { findStoredImage } from '../../../store/database/photoTables';
+import { findVisit, type LocalVisit } from '../../../store/database/visitQueries';
+import { loadConfirmedVisits } from '../../../store/database/visitWrites';
+import { localApi } from '../../../store/localApi';
+import { getFailure } from '../../../shared/api/failures';
+import { requireActiveSession, type AppState, type Runtime } from '../../../store/runtime';
+import { serverApi } from '../../../store/serverApi';
+import { downloadPhoto, type PhotoSize } from '../../../store/sync/syncPhotos';
+
+export interface VisitWithEvents {
+  visit: LocalVisit;
+  events: VisitEvent[];
+}
+
+/** The event that the server will write for `queued`, under the same id. */
+function predictEvents(
+  orgId: string,
+  { mutation, actorId, targetStatus, rejection }: QueuedMutation,
+): VisitEvent[] {
+  const event = {
+    id: mutation.id,
+    orgId,
+    visitId: mutation.visitId,
+    actorId,
+    at: mutation.timestamp,
+    toStatus: targetStatus,
+    action: null,
+    fromStatus: null,
+    reason: null,
+    changedFields: [],
+    ignoredSettings: [],
+    changeSeq: Number.MAX_SAFE_INTEGER,
+  };
+  if (mutation.type === 'visit.create') return [{ ...event, kind: 'created' }];
+  if (rejection) return [];
+  if (mutation.type === 'visit.update')
+    return [{ ...event, kind: 'edited', changedFields: Object.keys(mutation.payload) }];
+  return mutation.type === 'visit.transition'
+    ? [{ ...event, ...mutation.payload, kind: 'status_change' }]
+    : [];
+}
+
+async function loadVisitWithEvents(
+  sql: SqlConnection,
+  orgId: string,
+  visitId: string,
+): Promise<VisitWithEvents | null> {
+  const visit = await findVisit(sql, orgId, visitId);
+  if (!visit) return null;
+  const confirmedEvents =
+    (await loadConfirmedVisits(sql, orgId, [visitId])).get(visitId)?.events ?? [];
+  const queuedEvents = (await listVisitMutations(sql, orgId, [visitId])).flatMap((queued) =>
+    predictEvents(orgId, queued),
+  );
+  return {
+    visit,
+    events: mergeById(queuedEvents, confirmedEvents).sort(
+      (first, second) => first.changeSeq - second.changeSeq,
+    ),
+  };
+}
+
+export const { useGetLocalVisitQuery, useGetStoredImageQuery } = localApi.injectEndpoints({
+  endpoints: (build) => ({
+    /** Null when the device does not hold the visit. */
+    getLocalVisit: build.query<VisitWithEvents | null, string>({
+      query: (visitId) => (sql, orgId) => loadVisitWithEvents(sql, orgId, visitId),
+      providesTags: ['Visits'],
+    }),
+    getStoredImage: build.query<string | null, string>({
+      query: (imageId) => (sql, orgId) => findStoredImage(sql, orgId, imageId),
+      providesTags: (base64) => (base64 ? [] : ['Images']),
+    }),
+  }),
+});
+
+export const { useDownloadPhotoQuery, useSendTransitionMutation } = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    downloadPhoto: build.query<string, { photoKey: string; size: PhotoSize }>({
+      async queryFn({ photoKey, size }, { extra, getState }) {
+        try {
+          const { session, orgId } = requireActiveSession(extra as Runtime, getState() as AppState);
+          return { data: await downloadPhoto(session.sendRequest, orgId, photoKey, size) };
+        } catch (error) {
+          return { error: getFailure(error) };
+        }
+      },
+    }),
+    sendTransition: build.mutation<Visit, { visitId: string } & Schemas['TransitionInput']>({
+      query: ({ visitId, ...data }) => ({
+        method: 'POST',
+        url: `visits/${visitId}/transitions`,
+        data,
+      }),
+    }),
+  }),
+});

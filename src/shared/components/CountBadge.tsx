@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+import { createStyles } from '../theme/ThemeContext';
+import { radii, spacing } from '../theme/tokens';
+import AppText from './AppText';
+
+export function formatBadgeCount(count: number): string {
+  return count > 99 ? '99+' : String(count);
+}
+
+export default function CountBadge({ count }: { count: number }) {
+  const styles = useStyles();
+  if (count === 0) return null;
+  return (
+    <View style={styles.badge}>
+      <AppText variant="pill" color="onAlert" isCentered>
+        {formatBadgeCount(count)}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  badge: {
+    minWidth: 20,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.alert,
+  },
+}));

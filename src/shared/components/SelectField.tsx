@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+import { Dropdown } from 'react-native-element-dropdown';
+import { getFoldedWords } from '../api/generated/searchRules';
+import { useLayout } from '../hooks/useLayout';
+import { createStyles, useTheme } from '../theme/ThemeContext';
+import { radii, shadows, sizes, spacing } from '../theme/tokens';
+import AppText from './AppText';
+import Field from './Field';
+import Icon from './Icon';
+import { useInputStyles } from './inputStyles';
+import Stack from './Stack';
+
+export interface SelectOption {
+  value: string;
+  label: string;
+  description?: string;
+}
+
+interface SelectFieldProps {
+  label: string;
+  options: SelectOption[];
+  value: string;
+  onChange(value: string): void;
+  error?: string;
+  testID?: string;
+}
+
+function matchesKeyword(keyword: string, label: string): boolean {
+  const foldedLabel = getFoldedWords(label).join(' ');
+  return getFoldedWords(keyword).every((word) => foldedLabel.includes(word));
+}
+
+/** A searchable picker. */
+export default function SelectField({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+  testID,
+}: SelectFieldProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isCompact } = useLayout();
+  const inputStyles = useInputStyles();
+  const styles = useStyles();
+
+  function renderOption(option: SelectOption, isSelected?: boolean) {
+    return (
+      <Stack isRow gap="sm" style={styles.option}>
+        <Stack isFlexible>
+          <AppText variant="bodyMedium">{option.label}</AppText>
+          {option.description && (
+            <AppText variant="caption" color="textSecondary">
+              {option.description}
+            </AppText>
+          )}
+        </Stack>
+        {isSelected && <Icon name="check" color="primary" />}
+      </Stack>
+    );
+  }
+
+  return (
+    <Field label={label} error={error}>
+      <Dropdown
+        testID={testID}
+        accessibilityLabel={label}
+        itemAccessibilityLabelField="label"
+        data={options}
+        value={value}
+        labelField="label"
+        valueField="value"
+        onChange={(option: SelectOption) => onChange(option.value)}
+        search
+        searchQuery={matchesKeyword}
+        searchPlaceholder={t('common.search')}
+        searchPlaceholderTextColor={colors.textSecondary}
+        placeholder={t('common.choose')}
+        mode={isCompact ? 'modal' : 'default'}
+        backgroundColor={isCompact ? colors.scrim : undefined}
+        autoScroll={false}
+        activeColor={colors.primaryContainer}
+        renderItem={renderOption}
+        renderRightIcon={() => <Icon name="expand" />}
+        selectedTextProps={{ numberOfLines: 1 }}
+        style={[inputStyles.frame, error !== undefined && inputStyles.invalid]}
+        selectedTextStyle={inputStyles.text}
+        placeholderStyle={[inputStyles.text, styles.placeholder]}
+        inputSearchStyle={[inputStyles.text, styles.search]}
+        containerStyle={styles.list}
+      />
+    </Field>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  placeholder: { color: colors.textSecondary },
+  list: {
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.overlay,
+  },
+  search: {
+    height: sizes.touchTarget,
+    borderWidth: 0,
+    borderRadius: radii.tag,
+    backgroundColor: colors.surfaceMuted,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  option: { minHeight: sizes.control, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+}));

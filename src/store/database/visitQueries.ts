@@ -1,0 +1,102 @@
+import { getSearchTerms } from '../../shared/api/generated/searchRules';
+import type { VisitStatus } from '../../shared/api/generated/visitRules';
+import type { SqlConnection, SqlValue } from '../../shared/platform/sqlConnection';
+import type { ProjectedVisit } from './projectVisit';
+
+export interface LocalVisit extends ProjectedVisit {
+  /** A photo that this device has not uploaded yet. */
+  localPhotoId: string | null;
+  isPhotoRejected: boolean;
+}
+
+/** ISO instants; `start` is inclusive and `end` exclusive. */
+interface InstantRange {
+  start: string;
+  end: string;
+}
+
+export interface VisitFilter {
+  id?: string;
+  statuses?: readonly VisitStatus[];
+  visitRange?: InstantRange;
+  checkOutRange?: InstantRange;
+  departmentId?: string;
+  search?: string;
+}
+
+export interface VisitListRequest extends VisitFilter {
+  limit: number;
+  isOldestFirst?: boolean;
+}
+
+function buildCondition(
+  orgId: string,
+  { id, statuses, visitRange, checkOutRange, departmentId, search }: VisitFilter,
+) {
+  const clauses: [sql: string, ...values: SqlValue[]][] = [['visits.orgId = ?', orgId]];
+  if (id) clauses.push(['visits.id = ?', id]);
+  if (statuses) clauses.push([`status IN (${statuses.map(() => '?').join(', ')})`, ...statuses]);
+  if (visitRange) clauses.push(['visitAt >= ? AND visitAt < ?', visitRange.start, visitRange.end]);
+  if (checkOutRange)
+    clauses.push([
+      'checkedOutAt >= ? AND checkedOutAt < ?',
+      checkOutRange.start,
+      checkOutRange.end,
+    ]);
+  if (departmentId) clauses.push(['departmentId = ?', departmentId]);
+  if (search) {
+    const terms = getSearchTerms(search);
+    if (terms.length === 0) clauses.push(['false']);
+    for (const term of terms) clauses.push(['instr(searchKey, ?) > 0', term]);
+  }
+  return {
+    condition: clauses.map(([clause]) => clause).join(' AND '),
+    values: clauses.flatMap(([, ...values]) => values),
+  };
+}
+
+export async function listVisits(
+  sql: SqlConnection,
+  orgId: string,
+  request: VisitListRequest,
+): Promise<LocalVisit[]> {
+  const { condition, values } = buildCondition(orgId, request);
+  const orderColumn = request.checkOutRange ? 'checkedOutAt' : 'visitAt';
+  const rows = await sql.getAllAsync<{
+    projected: string;
+    localPhotoId: string | null;
+    failureCode: string | null;
+  }>(
+    `SELECT projected, photos.id AS localPhotoId, failureCode
+     FROM visits LEFT JOIN photos ON photos.orgId = visits.orgId AND photos.visitId = visits.id
+     WHERE ${condition} ORDER BY ${orderColumn} ${request.isOldestFirst ? 'ASC' : 'DESC'} LIMIT ?`,
+    [...values, request.limit],
+  );
+  return rows.map(({ projected, localPhotoId, failureCode }) => ({
+    ...(JSON.parse(projected) as ProjectedVisit),
+    localPhotoId,
+    isPhotoRejected: failureCode !== null,
+  }));
+}
+
+export async function findVisit(
+  sql: SqlConnection,
+  orgId: string,
+  id: string,
+): Promise<LocalVisit | null> {
+  const [visit] = await listVisits(sql, orgId, { id, limit: 1 });
+  return visit ?? null;
+}
+
+export async function countVisits(
+  sql: SqlConnection,
+  orgId: string,
+  filter: VisitFilter,
+): Promise<number> {
+  const { condition, values } = buildCondition(orgId, filter);
+  const [row] = await sql.getAllAsync<{ rowCount: number }>(
+    `SELECT count(*) AS rowCount FROM visits WHERE ${condition}`,
+    values,
+  );
+  return row?.rowCount ?? 0;
+}

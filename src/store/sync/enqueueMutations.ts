@@ -1,0 +1,177 @@
+import { FailureError } from '../../shared/api/failures';
+import {
+  getTargetStatus,
+  VISIT_TRANSITIONS,
+  type VisitStatus,
+} from '../../shared/api/generated/visitRules';
+import type { Mutation } from '../../shared/api/types';
+import type { SqlConnection } from '../../shared/platform/sqlConnection';
+import { insertMutation, listMutations } from '../database/mutationTable';
+import { insertPhoto } from '../database/photoTables';
+import { listRecords } from '../database/recordTable';
+import { getSyncState, updateSyncState } from '../database/syncStateTable';
+import { findVisit, type LocalVisit } from '../database/visitQueries';
+import { reprojectVisits } from '../database/visitWrites';
+import { createTimestamp } from './serverClock';
+import type { SyncContext } from './syncContext';
+
+type DraftOf<Each> = Each extends Mutation
+  ? Omit<Each, 'id' | 'timestamp' | 'baseChangeSeq'>
+  : never;
+export type MutationDraft = DraftOf<Mutation>;
+
+export interface EnqueueOptions {
+  photoBase64?: string | null;
+  /** An offline check-in gets its provisional badge at once. */
+  isOffline?: boolean;
+}
+
+async function issueProvisionalBadge(sql: SqlConnection, orgId: string): Promise<string> {
+  const { deviceNumber, badgeCounter } = await getSyncState(sql, orgId);
+  await updateSyncState(sql, orgId, { badgeCounter: badgeCounter + 1 });
+  return `T${deviceNumber}-${badgeCounter + 1}`;
+}
+
+async function getDraftTargetStatus(
+  sql: SqlConnection,
+  orgId: string,
+  draft: MutationDraft,
+  visit: LocalVisit | null,
+): Promise<VisitStatus | null> {
+  const [organization] = await listRecords(sql, orgId, 'organization');
+  const requireHostApproval = organization?.requireHostApproval ?? false;
+  if (draft.type === 'visit.create') {
+    const { initialStatus, hostUserId = null } = draft.payload;
+    return initialStatus === 'expected'
+      ? 'expected'
+      : getTargetStatus('check_in', { hostUserId }, requireHostApproval);
+  }
+  if (draft.type !== 'visit.transition') return null;
+
+  const { action } = draft.payload;
+  if (visit?.status !== VISIT_TRANSITIONS[action].fromStatus) {
+    throw new FailureError({
+      code: 'INVALID_TRANSITION',
+      message: `action ${action} is not allowed from status ${visit?.status}`,
+      actorId: visit?.statusChangedBy,
+    });
+  }
+  return getTargetStatus(action, visit, requireHostApproval);
+}
+
+async function insertDraft(
+  context: SyncContext,
+  sql: SqlConnection,
+  orgId: string,
+  draft: MutationDraft,
+  options: EnqueueOptions,
+): Promise<void> {
+  const { visitId } = draft;
+  const visit = await findVisit(sql, orgId, visitId);
+  // A form keeps one visitId, so submitting it twice registers one visit.
+  if (draft.type === 'visit.create' && visit) return;
+  const visitorName = draft.type === 'visit.create' ? draft.payload.name : visit?.name;
+  if (visitorName === undefined)
+    throw new FailureError({
+      code: 'NOT_FOUND',
+      message: `visit ${visitId} is not on this device`,
+    });
+
+  const targetStatus = await getDraftTargetStatus(sql, orgId, draft, visit);
+  const timestamp = await createTimestamp(sql, context.services.getDeviceTime());
+  const { changeSeq } = await getSyncState(sql, orgId);
+  const mutation: Mutation = {
+    ...draft,
+    id: context.services.createId(),
+    timestamp,
+    baseChangeSeq: changeSeq,
+  };
+  if (
+    options.isOffline &&
+    targetStatus === 'checked_in' &&
+    (mutation.type === 'visit.create' || mutation.type === 'visit.transition')
+  ) {
+    mutation.payload = {
+      ...mutation.payload,
+      provisionalBadge: await issueProvisionalBadge(sql, orgId),
+    };
+  }
+
+  await insertMutation(sql, orgId, {
+    mutation,
+    actorId: context.userId,
+    visitorName,
+    targetStatus,
+  });
+  if (options.photoBase64) {
+    await insertPhoto(
+      sql,
+      { id: context.services.createId(), orgId, visitId, visitorName, capturedAt: timestamp },
+      options.photoBase64,
+    );
+  }
+  await reprojectVisits(sql, orgId, [visitId]);
+}
+
+/** Resolves once the mutation and its photo are committed to the device, with no network access. */
+export async function enqueueMutation(
+  context: SyncContext,
+  orgId: string,
+  draft: MutationDraft,
+  options: EnqueueOptions = {},
+): Promise<void> {
+  await context.database.write((sql) => insertDraft(context, sql, orgId, draft, options));
+  context.onLocalChange(['Visits']);
+}
+
+export async function enqueuePhoto(
+  context: SyncContext,
+  visit: LocalVisit,
+  base64: string,
+): Promise<void> {
+  await context.database.write(async (sql) => {
+    const capturedAt = await createTimestamp(sql, context.services.getDeviceTime());
+    await insertPhoto(
+      sql,
+      {
+        id: context.services.createId(),
+        orgId: visit.orgId,
+        visitId: visit.id,
+        visitorName: visit.name,
+        capturedAt,
+      },
+      base64,
+    );
+  });
+  context.onLocalChange(['Visits']);
+}
+
+/**
+ * Gives a provisional badge to each queued check-in that has no badge. Its own mutation may have
+ * reached the server already, so the badge travels in a separate one.
+ */
+export async function assignProvisionalBadges(context: SyncContext, orgId: string): Promise<void> {
+  const assignedCount = await context.database.write(async (sql) => {
+    const checkIns = (await listMutations(sql, orgId)).filter(
+      ({ targetStatus, mutation }) =>
+        targetStatus === 'checked_in' && !('provisionalBadge' in mutation.payload),
+    );
+    let count = 0;
+    for (const {
+      mutation: { visitId },
+    } of checkIns) {
+      const visit = await findVisit(sql, orgId, visitId);
+      if (
+        visit?.status !== 'checked_in' ||
+        visit.badgeNo !== null ||
+        visit.provisionalBadge !== null
+      )
+        continue;
+      const payload = { provisionalBadge: await issueProvisionalBadge(sql, orgId) };
+      await insertDraft(context, sql, orgId, { type: 'visit.assign_badge', visitId, payload }, {});
+      count++;
+    }
+    return count;
+  });
+  if (assignedCount > 0) context.onLocalChange(['Visits']);
+}

@@ -1,0 +1,89 @@
+import type { Schemas } from '../../shared/api/types';
+import type { SqlConnection } from '../../shared/platform/sqlConnection';
+import {
+  deleteMutations,
+  listSendableMutations,
+  updateMutation,
+  type QueuedMutation,
+} from '../database/mutationTable';
+import { getSyncState, updateSyncState } from '../database/syncStateTable';
+import { reprojectVisits, saveConfirmedVisits } from '../database/visitWrites';
+import { recordServerTime } from './serverClock';
+import { getOrganizationHeaders, type SyncContext } from './syncContext';
+
+type SyncResponse = Schemas['SyncResponse'];
+
+async function saveResults(
+  context: SyncContext,
+  sql: SqlConnection,
+  batch: QueuedMutation[],
+  response: SyncResponse,
+): Promise<void> {
+  const resultsById = new Map(response.results.map((result) => [result.id, result]));
+  const uncreatedVisitIds = new Set<string>();
+  for (const queued of batch) {
+    const { mutation } = queued;
+    const result = resultsById.get(mutation.id);
+    if (result?.status !== 'rejected') continue;
+    if (uncreatedVisitIds.has(mutation.visitId)) {
+      // It failed only because its visit.create did. The server remembers that result by id.
+      await updateMutation(sql, {
+        ...queued,
+        mutation: { ...mutation, id: context.services.createId() },
+      });
+    } else {
+      await updateMutation(sql, { ...queued, rejection: result });
+      if (mutation.type === 'visit.create') uncreatedVisitIds.add(mutation.visitId);
+    }
+  }
+  await deleteMutations(
+    sql,
+    batch.filter(({ mutation }) => resultsById.get(mutation.id)?.status === 'applied'),
+  );
+}
+
+async function pushBatch(
+  context: SyncContext,
+  orgId: string,
+  batch: QueuedMutation[],
+): Promise<void> {
+  const response = await context.sendRequest<SyncResponse>({
+    method: 'POST',
+    url: '/sync',
+    headers: getOrganizationHeaders(orgId),
+    data: { deviceId: context.deviceId, mutations: batch.map(({ mutation }) => mutation) },
+  });
+  const receivedAt = context.services.getDeviceTime();
+
+  await context.database.write(async (sql) => {
+    await recordServerTime(sql, response.serverTime, receivedAt);
+    await updateSyncState(sql, orgId, { deviceNumber: response.deviceNumber });
+    await saveResults(context, sql, batch, response);
+    await saveConfirmedVisits(sql, orgId, response, 'additional');
+    const returnedVisitIds = new Set(response.visits.map(({ id }) => id));
+    await reprojectVisits(
+      sql,
+      orgId,
+      batch.map(({ mutation }) => mutation.visitId).filter((id) => !returnedVisitIds.has(id)),
+    );
+  });
+  context.onLocalChange(['Visits']);
+
+  for (const { id, notice, actorId } of response.results) {
+    const queued = notice && batch.find(({ mutation }) => mutation.id === id);
+    if (queued) context.onNotice({ notice, actorId, visitorName: queued.visitorName });
+  }
+}
+
+/** Sends the queue in order until nothing sendable is left. */
+export async function pushMutations(context: SyncContext, orgId: string): Promise<void> {
+  const { deviceNumber } = await context.database.read((sql) => getSyncState(sql, orgId));
+  // An empty batch obtains the deviceNumber that provisional badges need.
+  if (deviceNumber === null) await pushBatch(context, orgId, []);
+
+  for (;;) {
+    const batch = await context.database.read((sql) => listSendableMutations(sql, orgId));
+    if (batch.length === 0) return;
+    await pushBatch(context, orgId, batch);
+  }
+}
