@@ -2,7 +2,10 @@ import { toByteArray } from 'base64-js';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { createDeviceServices } from '../../src/app/createDeviceServices';
 import type { AppServices } from '../../src/shared/platform/services';
+import { createFakePush } from '../fakePush';
 import PreviewDateTimeInput from './PreviewDateTimeInput';
+import { createPreviewDocuments } from './previewDocuments';
+import { createPreviewPrinting } from './previewPrinting';
 
 /** The device services, with a browser stand-in for each that needs native code. */
 export function createPreviewServices(): AppServices {
@@ -11,6 +14,9 @@ export function createPreviewServices(): AppServices {
   return {
     ...createDeviceServices(apiUrl),
     DateTimeInput: PreviewDateTimeInput,
+    push: createFakePush(),
+    printing: createPreviewPrinting(),
+    documents: createPreviewDocuments(),
     secureStorage: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

@@ -5,6 +5,7 @@ import { buildApp } from '../src/app.ts';
 import type { Config } from '../src/config.ts';
 import { migrateDatabase } from '../src/database/migrations.ts';
 import { registerDemoRoutes } from './demoRoutes.ts';
+import { createFakePush } from './fakePush.ts';
 import type { Mailbox } from './mailbox.ts';
 import { seedDatabase } from './seed/seedDatabase.ts';
 
@@ -18,6 +19,7 @@ export async function startDevServer(
   const app = await buildApp(config, {
     mailer: createSmtpMailer(mailbox.smtpUrl, config.MAIL_FROM),
     photoStore: createDirectoryPhotoStore(config.PHOTO_DIRECTORY),
+    pushService: createFakePush(),
     getCurrentTime: () => new Date(),
   });
   void app.register(cors, {

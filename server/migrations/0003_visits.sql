@@ -18,6 +18,9 @@ CREATE TABLE visits (
   "departmentId" uuid NOT NULL,
   "hostUserId" uuid,
   note text,
+  "visitorEmail" text,
+  "passToken" uuid,
+  "anonymizedAt" timestamptz(3),
   "photoKey" text,
   "hasPhoto" boolean NOT NULL,
   "badgeNo" integer,
@@ -55,6 +58,7 @@ CREATE INDEX ON visits ("orgId", "departmentId", "visitAt", id);
 CREATE INDEX ON visits ("orgId", "hostUserId", "visitAt", id);
 CREATE INDEX ON visits ("orgId", "createdBy", "visitAt", id);
 CREATE INDEX ON visits ("orgId", "photoKey") WHERE "photoKey" IS NOT NULL;
+CREATE INDEX ON visits ("orgId", "passToken") WHERE "passToken" IS NOT NULL;
 CREATE INDEX ON visits USING gin ("orgId", "searchKey" gin_trgm_ops);
 
 CREATE TABLE visit_events (

@@ -38,6 +38,10 @@ model Visit {
   departmentId           String      @db.Uuid
   hostUserId             String?     @db.Uuid
   note                   String?
+  visitorEmail           String?
+  /// The random content of an expected visit's QR pass.
+  passToken              String?     @db.Uuid
+  anonymizedAt           DateTime?   @db.Timestamptz(3)
   photoKey               String?
   /// True once a photo exists, also while it waits on a device for upload.
   hasPhoto               Boolean

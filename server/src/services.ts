@@ -1,3 +1,5 @@
+import type { PushService } from './modules/push/pushService.ts';
+
 export interface Email {
   to: string;
   subject: string;
@@ -22,5 +24,7 @@ export interface PhotoStore {
 export interface Services {
   mailer: Mailer;
   photoStore: PhotoStore;
+  /** Null without a push gateway; hosts are then reached by email only. */
+  pushService: PushService | null;
   getCurrentTime(): Date;
 }

@@ -3,6 +3,10 @@ import { createDeviceConnectivity } from '../shared/platform/connectivity';
 import { deviceDatabaseDriver } from '../shared/platform/databaseDriver';
 import DateTimeInput from '../shared/platform/DateTimeInput';
 import { devicePhotoFiles } from '../shared/platform/photoFiles';
+import { createDevicePush } from '../shared/platform/push';
+import { createBillingServiceFactory } from '../shared/platform/billing';
+import { createDevicePrinting } from '../shared/platform/printing';
+import { createDeviceDocuments } from '../shared/platform/documents';
 import { deviceSecureStorage } from '../shared/platform/secureStorage';
 import type { AppServices } from '../shared/platform/services';
 
@@ -13,6 +17,10 @@ export function createDeviceServices(apiUrl: string): AppServices {
     databaseDriver: deviceDatabaseDriver,
     connectivity: createDeviceConnectivity(),
     photoFiles: devicePhotoFiles,
+    push: createDevicePush(),
+    billing: createBillingServiceFactory(),
+    printing: createDevicePrinting(),
+    documents: createDeviceDocuments(),
     DateTimeInput,
     createId: randomUUID,
     createDatabaseKey: () =>

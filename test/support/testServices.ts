@@ -2,6 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { createFakeBilling } from '../../dev/fakeBilling';
+import { createFakePush } from '../../dev/fakePush';
 import type { AppServices } from '../../src/shared/platform/services';
 import { createSqlcipherDriver } from './sqlcipherDriver';
 import { getServerAddresses } from './temporaryServer';
@@ -33,6 +35,11 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
       },
       deleteFile() {},
     },
+    push: createFakePush(),
+    billing: createFakeBilling(),
+    // End-to-end tests cover these two.
+    printing: {} as AppServices['printing'],
+    documents: {} as AppServices['documents'],
     DateTimeInput: () => null,
     createId: randomUUID,
     createDatabaseKey: () => randomBytes(32).toString('hex'),

@@ -5,6 +5,7 @@ import { Logger, runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { createDevConfig } from '../../dev/devConfig.ts';
+import { createFakePush } from '../../dev/fakePush.ts';
 import { createDirectoryPhotoStore } from '../../src/adapters/directoryPhotoStore.ts';
 import { buildApp } from '../../src/app.ts';
 import { createTaskList } from '../../src/plugins/jobs.ts';
@@ -40,9 +41,11 @@ export async function createTestApp(
   };
   /** Newest first. */
   const emails: Email[] = [];
+  const push = createFakePush();
   const app = await buildApp(config, {
     mailer: { send: async (email) => void emails.unshift(email) },
     photoStore: createDirectoryPhotoStore(photoDirectory),
+    pushService: push,
     getCurrentTime: clock.getTime,
     ...overrides.services,
   });
@@ -59,6 +62,7 @@ export async function createTestApp(
     app,
     clock,
     emails,
+    push,
     photoDirectory,
     database: app.context.database,
     /** Runs the queued jobs that are due by the injected clock. */

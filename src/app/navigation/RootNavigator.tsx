@@ -1,6 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import NotificationEffects from '../../features/notifications/components/NotificationEffects';
+import SyncNotices from '../../features/sync/components/SyncNotices';
 import { useTheme } from '../../shared/theme/ThemeContext';
 import TabNavigator from './TabNavigator';
 import { useScreens } from './useScreens';
@@ -37,6 +39,8 @@ export default function RootNavigator() {
           />
         ))}
       </Stack.Navigator>
+      <SyncNotices />
+      <NotificationEffects />
     </NavigationContainer>
   );
 }

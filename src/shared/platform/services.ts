@@ -3,6 +3,10 @@ import type { Connectivity } from './connectivity';
 import type { DatabaseDriver } from './databaseDriver';
 import type { DateTimeInputProps } from './DateTimeInput';
 import type { PhotoFiles } from './photoFiles';
+import type { PushService } from './push';
+import type { BillingServiceFactory } from './billing';
+import type { Printing } from './printing';
+import type { Documents } from './documents';
 import type { SecureStorage } from './secureStorage';
 
 /** Everything outside the JavaScript process. An entry point passes it to `<App>`. */
@@ -12,6 +16,10 @@ export interface AppServices {
   databaseDriver: DatabaseDriver;
   connectivity: Connectivity;
   photoFiles: PhotoFiles;
+  push: PushService;
+  billing: BillingServiceFactory;
+  printing: Printing;
+  documents: Documents;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   createId(): string;
   /** 32 random bytes in hexadecimal. */

@@ -14,6 +14,8 @@ export const notificationContentSchema = z
       'visit_cancelled',
       'visitor_checked_out',
       'admission_conflict',
+      'roll_call_started',
+      'watchlist_match',
       'message',
     ]),
     visitorName: z.string().optional(),

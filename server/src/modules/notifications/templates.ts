@@ -49,6 +49,11 @@ export const TEMPLATES: Record<NotificationTemplate, Template> = {
     kind: 'status',
     formatTitle: ({ visitorName }) => `${visitorName} arrived although the visit was called off`,
   },
+  roll_call_started: { kind: 'status', formatTitle: () => 'An emergency roll call has started' },
+  watchlist_match: {
+    kind: 'status',
+    formatTitle: ({ actorName }) => `${actorName} decided on a watchlist match`,
+  },
   message: {
     kind: 'message',
     formatTitle: ({ actorName, visitorName }) => `${actorName} wrote about ${visitorName}`,

@@ -59,6 +59,7 @@ function getOutcome(batch: Batch, mutation: Mutation): MutationOutcome {
     storedVisit && canViewVisit(batch.actor, storedVisit) ? storedVisit : null,
     `visit ${mutation.visitId}`,
   );
+  if (visit.anonymizedAt) throw new ApiError('VISIT_ANONYMIZED', `visit ${visit.id} is anonymized`);
   switch (mutation.type) {
     case 'visit.update':
       return updateVisit(batch, visit, mutation);

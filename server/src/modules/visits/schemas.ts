@@ -6,6 +6,7 @@ import { TEXT_RULES } from '../../rules/textRules.ts';
 import { VISIT_ACTIONS, VISIT_STATUSES } from '../../rules/visitRules.ts';
 import {
   createTextSchema,
+  emailSchema,
   idSchema,
   instantSchema,
   localDateSchema,
@@ -28,6 +29,9 @@ export const visitSchema = z
     departmentId: z.string(),
     hostUserId: z.string().nullable(),
     note: z.string().nullable(),
+    visitorEmail: z.string().nullable(),
+    passToken: z.string().nullable(),
+    anonymizedAt: instantSchema.nullable(),
     photoKey: z.string().nullable(),
     hasPhoto: z.boolean(),
     badgeNo: z.int().nullable(),
@@ -86,6 +90,7 @@ const editableFieldsSchema = z.object({
   departmentId: idSchema,
   hostUserId: idSchema.nullish(),
   note: createTextSchema(TEXT_RULES.note).nullish(),
+  visitorEmail: emailSchema.nullish(),
   expectedAt: instantSchema.nullish(),
 });
 
@@ -97,7 +102,11 @@ const checkInFieldsSchema = z.object({
 });
 
 export const newVisitSchema = editableFieldsSchema
-  .extend({ initialStatus: z.enum(['expected', 'checked_in']), ...checkInFieldsSchema.shape })
+  .extend({
+    initialStatus: z.enum(['expected', 'checked_in']),
+    passToken: idSchema.optional().describe('Made by the device, so that the pass works offline'),
+    ...checkInFieldsSchema.shape,
+  })
   .meta({ id: 'NewVisit' });
 
 export const visitChangesSchema = editableFieldsSchema.partial().meta({ id: 'VisitChanges' });

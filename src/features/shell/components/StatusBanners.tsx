@@ -1,3 +1,4 @@
+import RollCallBanner from '../../rollCall/components/RollCallBanner';
 import ReadOnlyBanner from '../../subscription/components/ReadOnlyBanner';
 import SyncBanner from '../../sync/components/SyncBanner';
 
@@ -5,6 +6,7 @@ import SyncBanner from '../../sync/components/SyncBanner';
 export default function StatusBanners() {
   return (
     <>
+      <RollCallBanner />
       <ReadOnlyBanner />
       <SyncBanner />
     </>

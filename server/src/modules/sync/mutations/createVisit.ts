@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../../errors.ts';
 import type { Visit } from '../../../generated/prisma/client.ts';
 import { isDeskRole } from '../../../rules/visitRules.ts';
@@ -20,6 +21,9 @@ export function createVisit(batch: Batch, mutation: MutationOf<'visit.create'>):
     company: null,
     note: null,
     expectedAt: null,
+    visitorEmail: null,
+    passToken: initialStatus === 'expected' ? randomUUID() : null,
+    anonymizedAt: null,
     ...fields,
     id: visitId,
     orgId: batch.organization.id,

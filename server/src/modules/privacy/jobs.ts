@@ -1,0 +1,3 @@
+import type { Job } from '../../database/jobs.ts';
+
+export const privacyJobs: Job[] = [];

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+
+export const privacyScreens: ScreenDefinition[] = [];

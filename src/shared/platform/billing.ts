@@ -1,0 +1,5 @@
+export type BillingServiceFactory = object;
+
+export function createBillingServiceFactory(): BillingServiceFactory {
+  return {};
+}

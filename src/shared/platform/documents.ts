@@ -1,0 +1,5 @@
+export type Documents = object;
+
+export function createDeviceDocuments(): Documents {
+  return {};
+}

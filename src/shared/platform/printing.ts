@@ -1,0 +1,5 @@
+export type Printing = object;
+
+export function createDevicePrinting(): Printing {
+  return {};
+}
