@@ -42,14 +42,23 @@ function buildContent(
   };
 }
 
+/** Adds `notifications` of one organization to `changeSet`, with their push and email delivery. */
+export function addNotificationsWithDelivery(
+  changeSet: ChangeSet,
+  notifications: Notification[],
+): void {
+  changeSet.notifications.push(...notifications);
+}
+
 /** Adds to `changeSet` the notifications that `change` causes. */
 export function addNotifications(batch: Batch, changeSet: ChangeSet, change: VisitChange): void {
   const { orgId, id, changeSeq } = change.visit;
-  for (const member of batch.members.values()) {
+  const notifications = [...batch.members.values()].flatMap((member) => {
     const template = getTemplateForMember(batch, change, member);
-    if (!template) continue;
+    if (!template) return [];
     const visitId = template === 'department_arrival' ? null : id;
     const fields = { orgId, userId: member.userId, visitId, changeSeq, createdAt: batch.now };
-    changeSet.notifications.push(createNotification(fields, buildContent(batch, change, template)));
-  }
+    return createNotification(fields, buildContent(batch, change, template));
+  });
+  addNotificationsWithDelivery(changeSet, notifications);
 }
