@@ -11,6 +11,9 @@ import Button, { type ButtonProps } from '../../../shared/components/Button';
 import Stack from '../../../shared/components/Stack';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useWorkspace } from '../../../store/workspace';
+import PrintBadgeButton from '../../badges/components/PrintBadgeButton';
+import PassButton from '../../passes/components/PassButton';
+import EraseVisitorButton from '../../privacy/components/EraseVisitorButton';
 import { useVisitActions } from '../hooks/useVisitActions';
 import TransitionDialog, { type ConfirmedAction } from './TransitionDialog';
 
@@ -55,6 +58,8 @@ export default function VisitActions({ visit }: { visit: LocalVisit }) {
           style={styles.mainButton}
         />
       )}
+      <PassButton visit={visit} />
+      <PrintBadgeButton visit={visit} />
       {isDeskEditor &&
         visit.status !== 'expected' &&
         (isOpenStatus(visit.status) || visit.isPhotoRejected) && (
@@ -75,6 +80,7 @@ export default function VisitActions({ visit }: { visit: LocalVisit }) {
           onPress={() => navigation.navigate('EditVisit', { visit })}
         />
       )}
+      <EraseVisitorButton visit={visit} />
       {pendingAction && (
         <TransitionDialog
           visit={visit}

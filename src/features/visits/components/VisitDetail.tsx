@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import AppText from '../../../shared/components/AppText';
 import AsyncContent from '../../../shared/components/AsyncContent';
+import Banner from '../../../shared/components/Banner';
 import DetailGrid from '../../../shared/components/DetailGrid';
 import Divider from '../../../shared/components/Divider';
 import EmptyState from '../../../shared/components/EmptyState';
@@ -11,6 +12,7 @@ import { formatDayAndTime } from '../../../shared/i18n/formatting';
 import { spacing } from '../../../shared/theme/tokens';
 import { formatPhone } from '../../../shared/utils/phone';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
+import { getVisitorName } from '../services/getVisitorName';
 import { useGetLocalVisitQuery, type VisitWithEvents } from '../services/visitsApi';
 import BadgeTag from './BadgeTag';
 import StatusTag from './StatusTag';
@@ -34,7 +36,7 @@ function VisitContent({ visit, events }: VisitWithEvents) {
         <Stack isFlexible gap="sm">
           <Stack>
             <AppText variant="heading" role="heading">
-              {visit.name}
+              {getVisitorName(visit)}
             </AppText>
             {visit.company && <AppText color="textSecondary">{visit.company}</AppText>}
           </Stack>
@@ -45,7 +47,11 @@ function VisitContent({ visit, events }: VisitWithEvents) {
           <SyncMark visit={visit} />
         </Stack>
       </Stack>
-      <VisitActions visit={visit} />
+      {visit.anonymizedAt ? (
+        <Banner tone="neutral" icon="privacy" message={t('visits.erased.message')} />
+      ) : (
+        <VisitActions visit={visit} />
+      )}
       <DetailGrid
         details={[
           {

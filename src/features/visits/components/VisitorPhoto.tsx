@@ -2,11 +2,17 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import Avatar from '../../../shared/components/Avatar';
+import IconTile from '../../../shared/components/IconTile';
 import { radii } from '../../../shared/theme/tokens';
 import { useDownloadPhotoQuery, useGetStoredImageQuery } from '../services/visitsApi';
 
 interface VisitorPhotoProps {
-  visit: { name: string; photoKey: string | null; localPhotoId?: string | null };
+  visit: {
+    name: string;
+    anonymizedAt?: string | null;
+    photoKey: string | null;
+    localPhotoId?: string | null;
+  };
   size?: number;
 }
 
@@ -14,7 +20,7 @@ const MAX_THUMBNAIL_SIZE = 64;
 
 /** The photo from the device or else the server, and the initials until there is one. */
 export default function VisitorPhoto({
-  visit: { name, photoKey, localPhotoId },
+  visit: { name, anonymizedAt, photoKey, localPhotoId },
   size = 48,
 }: VisitorPhotoProps) {
   const { t } = useTranslation();
@@ -26,6 +32,7 @@ export default function VisitorPhoto({
     isDownloadNeeded ? { photoKey, size: isLarge ? 'full' : 'thumbnail' } : skipToken,
   ).currentData;
 
+  if (anonymizedAt) return <IconTile icon="privacy" tone="neutral" size={size} />;
   const base64 = downloadedImage ?? storedImage;
   if (!base64) return <Avatar name={name} size={size} />;
   return (

@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getVisitAt } from '../../../shared/api/generated/visitRules';
+import AppText from '../../../shared/components/AppText';
+import Stack from '../../../shared/components/Stack';
+import { useLayout } from '../../../shared/hooks/useLayout';
+import { formatDuration, formatMoment, joinParts } from '../../../shared/i18n/formatting';
+import type { LocalVisit } from '../../../store/database/visitQueries';
+import { useCurrentTime, useWorkspace } from '../../../store/workspace';
+import { getVisitorName } from '../services/getVisitorName';
+import BadgeTag from './BadgeTag';
+import StatusTag, { isOverdue } from './StatusTag';
+import SyncMark from './SyncMark';
+import VisitorPhoto from './VisitorPhoto';
+
+interface VisitRowContentProps {
+  visit: LocalVisit;
+  hasStatus?: boolean;
+}
+
+function VisitRowContent({ visit, hasStatus }: VisitRowContentProps) {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const { namesById, organization, actor } = useWorkspace();
+  const now = useCurrentTime();
+
+  function formatTime(): string {
+    if (visit.status === 'pending_approval' && visit.waitingSince)
+      return formatDuration(now - Date.parse(visit.waitingSince));
+    if (hasStatus || !visit.checkedInAt)
+      return formatMoment(getVisitAt(visit), organization.timezone, now);
+    return t(visit.checkedOutAt ? 'visits.timeOut' : 'visits.timeIn', {
+      time: formatMoment(visit.checkedOutAt ?? visit.checkedInAt, organization.timezone, now),
+    });
+  }
+
+  const origin = visit.company ?? namesById[visit.purposeId];
+  const destination =
+    visit.hostUserId === actor.userId ? null : namesById[visit.hostUserId ?? visit.departmentId];
+  // A phone row is too narrow for both, and the desk needs the host more than the company.
+  const caption = isCompact ? (destination ?? origin) : joinParts(origin, destination);
+  return (
+    <>
+      <VisitorPhoto visit={visit} />
+      <Stack isFlexible>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {getVisitorName(visit)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          {caption}
+        </AppText>
+        <SyncMark visit={visit} />
+      </Stack>
+      <Stack gap="xxs" style={styles.summary}>
+        {hasStatus || isOverdue(visit, now) ? (
+          <StatusTag visit={visit} />
+        ) : (
+          <BadgeTag visit={visit} />
+        )}
+        <AppText variant="caption" color="textSecondary">
+          {formatTime()}
+        </AppText>
+      </Stack>
+    </>
+  );
+}
+
+// Every read of the device database returns new objects, so props are compared by content.
+export default memo(
+  VisitRowContent,
+  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
+);
+
+const styles = StyleSheet.create({ summary: { maxWidth: '45%', alignItems: 'flex-end' } });
