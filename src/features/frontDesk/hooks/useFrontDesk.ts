@@ -4,6 +4,7 @@ import type { VisitListRequest } from '../../../store/database/visitQueries';
 import { useCountLocalVisitsQuery } from '../../../store/localQueries';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import { usePagedLocalVisits } from '../../visits/hooks/usePagedLocalVisits';
+import { useDefaultVisitId } from './useDefaultVisitId';
 
 export type DeskView = 'checked_in' | 'pending_approval' | 'expected' | 'checked_out';
 export type DeskCounts = Record<DeskView, number | undefined>;
@@ -31,5 +32,7 @@ export function useFrontDesk() {
   // A search covers every visit on the device, whichever counter is selected.
   const { query, loadNextPage } = usePagedLocalVisits(search ? { search } : filters[view]);
 
-  return { view, setView, search, setSearch, counts, query, loadNextPage };
+  const defaultVisitId = useDefaultVisitId(`${view}:${search}`, query.currentData);
+
+  return { view, setView, search, setSearch, counts, query, loadNextPage, defaultVisitId };
 }

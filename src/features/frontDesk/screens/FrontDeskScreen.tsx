@@ -13,6 +13,8 @@ import { spacing } from '../../../shared/theme/tokens';
 import { formatInstant } from '../../../shared/utils/time';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
+import WaitingRowActions from '../../approvals/components/WaitingRowActions';
+import { useRollCallAction } from '../../rollCall/hooks/useRollCallAction';
 import Screen from '../../shell/components/Screen';
 import TransitionDialog from '../../visits/components/TransitionDialog';
 import VisitList from '../../visits/components/VisitList';
@@ -31,7 +33,9 @@ export default function FrontDeskScreen() {
     isReadOnly,
   } = useWorkspace();
   const now = useCurrentTime();
-  const { view, setView, search, setSearch, counts, query, loadNextPage } = useFrontDesk();
+  const { view, setView, search, setSearch, counts, query, loadNextPage, defaultVisitId } =
+    useFrontDesk();
+  const rollCall = useRollCallAction();
   const [leavingVisit, setLeavingVisit] = useState<LocalVisit | null>(null);
 
   const register: ButtonProps = {
@@ -70,12 +74,12 @@ export default function FrontDeskScreen() {
               formatInstant(now, timezone, 'time'),
             )
       }
-      actions={isCompact ? [] : [register]}
+      actions={[rollCall.action ?? [], isCompact ? [] : [register]].flat()}
       headerContent={<DeskCounters counts={counts} selectedView={view} onSelect={setView} />}
     >
       {isCompact && !isDayEmpty && <Button {...register} />}
       {isCompact && <SearchField placeholder={t('frontDesk.searchShort')} onSearch={setSearch} />}
-      <VisitSplitView defaultVisitId={query.data?.[0]?.id}>
+      <VisitSplitView defaultVisitId={defaultVisitId}>
         {({ selectedVisitId, openVisit }) => (
           <>
             {!isCompact && (
@@ -99,6 +103,7 @@ export default function FrontDeskScreen() {
                       isSelected={visit.id === selectedVisitId}
                       onPress={() => openVisit(visit.id)}
                     >
+                      {visit.status === 'pending_approval' && <WaitingRowActions visit={visit} />}
                       <DeskRowAction
                         visit={visit}
                         isSelected={visit.id === selectedVisitId}
@@ -119,6 +124,7 @@ export default function FrontDeskScreen() {
           onClose={() => setLeavingVisit(null)}
         />
       )}
+      {rollCall.dialog}
     </Screen>
   );
 }

@@ -16,8 +16,16 @@ import VisitFormFields from './VisitFormFields';
 export default function DeskRegistration({ previousVisit }: { previousVisit?: Visit }) {
   const { t } = useTranslation();
   const { isExpanded, isCompact } = useLayout();
-  const { form, photoBase64, setPhotoBase64, save, failure, hasErrors, hasUnsavedChanges } =
-    useRegistration(previousVisit);
+  const {
+    form,
+    photoBase64,
+    setPhotoBase64,
+    save,
+    failure,
+    hasErrors,
+    hasUnsavedChanges,
+    watchlistDialog,
+  } = useRegistration(previousVisit);
   const [isAskingTime, setIsAskingTime] = useState(false);
 
   function saveAsExpected(expectedAt: string) {
@@ -71,6 +79,7 @@ export default function DeskRegistration({ previousVisit }: { previousVisit?: Vi
       {isAskingTime && (
         <ExpectedTimeDialog onConfirm={saveAsExpected} onClose={() => setIsAskingTime(false)} />
       )}
+      {watchlistDialog}
       <DiscardGuard hasChanges={hasUnsavedChanges} />
     </ModalScreen>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../../shared/components/Card';
@@ -18,6 +18,8 @@ interface VisitPhotoFormProps {
   submitLabel?: string;
   isPhotoRequired(visit: LocalVisit): boolean;
   onSubmit(visit: LocalVisit, photoBase64: string | null): Promise<void>;
+  /** Shown above the visitor. */
+  children?: ReactNode;
 }
 
 /** The camera for a visit that already exists. */
@@ -27,6 +29,7 @@ export default function VisitPhotoForm({
   submitLabel,
   isPhotoRequired,
   onSubmit,
+  children,
 }: VisitPhotoFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -54,6 +57,7 @@ export default function VisitPhotoForm({
       ]}
     >
       <FormScrollView>
+        {children}
         <Card>{visit ? <VisitorSummary visit={visit} /> : <ListSkeleton rowCount={1} />}</Card>
         <PhotoCapture photoBase64={photoBase64} onChange={setPhotoBase64} style={styles.camera} />
       </FormScrollView>

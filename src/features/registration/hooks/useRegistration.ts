@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureError } from '../../../shared/api/failures';
-import type { Visit } from '../../../shared/api/types';
+import type { Schemas, Visit } from '../../../shared/api/types';
 import { useToast } from '../../../shared/components/ToastProvider';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useCloseScreen } from '../../../shared/hooks/useCloseScreen';
@@ -9,6 +9,7 @@ import { useServices } from '../../../shared/platform/services';
 import { useAppDispatch } from '../../../store/hooks';
 import { submitMutation } from '../../../store/sync/syncThunks';
 import { useWorkspace } from '../../../store/workspace';
+import { useWatchlistGate } from '../../watchlist/hooks/useWatchlistGate';
 import { getNewVisitInput } from '../services/getNewVisitInput';
 import type { VisitFormOutput } from '../services/visitFormSchema';
 import { useCheckInConfirmation } from './useCheckInConfirmation';
@@ -22,41 +23,57 @@ export function useRegistration(previousVisit: Visit | undefined) {
   const confirmCheckIn = useCheckInConfirmation();
   const workspace = useWorkspace();
   const { isClosing, closeScreen } = useCloseScreen();
-  const [visitId] = useState(useServices().createId);
+  const watchlistGate = useWatchlistGate();
+  const { createId } = useServices();
+  const [visitId] = useState(createId);
   const [photoBase64, setPhotoBase64] = useState<string | null>(null);
   const form = useVisitForm(getNewVisitInput(workspace, previousVisit));
   const { isDirty, errors } = form.formState;
   const hasPhoto = photoBase64 !== null;
 
-  /** With `expectedAt` null, the visitor is checked in now. */
-  async function saveVisit(fields: VisitFormOutput, expectedAt: string | null): Promise<void> {
-    if (expectedAt === null && workspace.organization.photoRequired && !hasPhoto) {
+  function createVisit(payload: Schemas['NewVisitInput']): Promise<void> {
+    return dispatch(
+      submitMutation(
+        { type: 'visit.create', visitId, payload: { ...payload, hasPhoto } },
+        photoBase64,
+      ),
+    );
+  }
+
+  async function checkIn(fields: VisitFormOutput): Promise<void> {
+    if (workspace.organization.photoRequired && !hasPhoto) {
       throw new FailureError({
         code: 'PHOTO_REQUIRED',
         message: 'photoRequired is on and no photo was taken',
       });
     }
-    const payload = {
-      ...fields,
-      expectedAt,
-      hasPhoto,
-      initialStatus: expectedAt === null ? ('checked_in' as const) : ('expected' as const),
-    };
-    await dispatch(submitMutation({ type: 'visit.create', visitId, payload }, photoBase64));
-    if (expectedAt === null) confirmCheckIn({ ...fields, id: visitId });
-    else
-      showToast({
-        icon: 'calendar',
-        title: t('registration.savedAsExpected', { name: fields.name }),
-      });
+    const visitor = { ...fields, id: visitId };
+    const isCheckedIn = await watchlistGate.guardCheckIn(visitor, () =>
+      createVisit({ ...fields, initialStatus: 'checked_in' }),
+    );
+    if (!isCheckedIn) return;
+    confirmCheckIn(visitor);
     closeScreen();
   }
 
+  async function saveAsExpected(fields: VisitFormOutput, expectedAt: string): Promise<void> {
+    await createVisit({ ...fields, initialStatus: 'expected', expectedAt, passToken: createId() });
+    showToast({
+      icon: 'calendar',
+      title: t('registration.savedAsExpected', { name: fields.name }),
+    });
+    closeScreen();
+  }
+
+  /** With `expectedAt` null, the visitor is checked in now. */
   const save = useAsyncAction((expectedAt: string | null) =>
-    form.handleSubmit((fields) => saveVisit(fields, expectedAt))(),
+    form.handleSubmit((fields) =>
+      expectedAt === null ? checkIn(fields) : saveAsExpected(fields, expectedAt),
+    )(),
   );
   return {
     form,
+    watchlistDialog: watchlistGate.dialog,
     photoBase64,
     setPhotoBase64,
     save,

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../../store/workspace';
 import { useVisitTransition } from '../../visits/hooks/useVisitTransition';
+import { useWatchlistGate } from '../../watchlist/hooks/useWatchlistGate';
 import VisitPhotoForm from '../components/VisitPhotoForm';
 import { useCheckInConfirmation } from '../hooks/useCheckInConfirmation';
 
@@ -10,6 +11,7 @@ export default function CheckInVisitorScreen({ route }: StaticScreenProps<{ visi
   const { photoRequired } = useWorkspace().organization;
   const transitionVisit = useVisitTransition();
   const confirmCheckIn = useCheckInConfirmation();
+  const watchlistGate = useWatchlistGate();
   return (
     <VisitPhotoForm
       visitId={route.params.visitId}
@@ -17,9 +19,13 @@ export default function CheckInVisitorScreen({ route }: StaticScreenProps<{ visi
       submitLabel={t('registration.checkInNow')}
       isPhotoRequired={(visit) => photoRequired && !visit.hasPhoto}
       onSubmit={async (visit, photoBase64) => {
-        await transitionVisit(visit, 'check_in', { photoBase64 });
-        confirmCheckIn(visit);
+        const isCheckedIn = await watchlistGate.guardCheckIn(visit, () =>
+          transitionVisit(visit, 'check_in', { photoBase64 }),
+        );
+        if (isCheckedIn) confirmCheckIn(visit);
       }}
-    />
+    >
+      {watchlistGate.dialog}
+    </VisitPhotoForm>
   );
 }
