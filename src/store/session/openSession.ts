@@ -31,7 +31,8 @@ const createUserSession =
 
     function handleFailure({ code }: Failure): void {
       if (runtime.session !== session) return;
-      if (code === 'UNAUTHENTICATED') void dispatch(closeSession('session_expired'));
+      // closeSession signs out even when a full disk keeps it from clearing the cache.
+      if (code === 'UNAUTHENTICATED') dispatch(closeSession('session_expired')).catch(() => {});
       // The new profile shows which organization it was, and signs out if that is the active one.
       if (code === 'MEMBER_DEACTIVATED') startProfileRefresh();
     }

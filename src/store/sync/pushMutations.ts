@@ -1,3 +1,5 @@
+import type { Socket } from 'socket.io-client';
+import { getFailure } from '../../shared/api/failures';
 import type { Schemas } from '../../shared/api/types';
 import type { SqlConnection } from '../../shared/platform/sqlConnection';
 import {
@@ -8,6 +10,8 @@ import {
 } from '../database/mutationTable';
 import { getSyncState, updateSyncState } from '../database/syncStateTable';
 import { reprojectVisits, saveConfirmedVisits } from '../database/visitWrites';
+import { deleteQueuedChanges, getVisitIds } from './resolveRejections';
+import { sendSocketMessages } from './sendSocketMessages';
 import { recordServerTime } from './serverClock';
 import { getOrganizationHeaders, type SyncContext } from './syncContext';
 
@@ -59,12 +63,16 @@ async function pushBatch(
     await recordServerTime(sql, response.serverTime, receivedAt);
     await updateSyncState(sql, orgId, { deviceNumber: response.deviceNumber });
     await saveResults(context, sql, batch, response);
+    const anonymized = batch.filter(({ mutation }) =>
+      response.results.some(({ id, code }) => code === 'VISIT_ANONYMIZED' && id === mutation.id),
+    );
+    await deleteQueuedChanges(sql, orgId, getVisitIds(anonymized));
     await saveConfirmedVisits(sql, orgId, response, 'additional');
     const returnedVisitIds = new Set(response.visits.map(({ id }) => id));
     await reprojectVisits(
       sql,
       orgId,
-      batch.map(({ mutation }) => mutation.visitId).filter((id) => !returnedVisitIds.has(id)),
+      getVisitIds(batch).filter((id) => !returnedVisitIds.has(id)),
     );
   });
   context.onLocalChange(['Visits']);
@@ -75,8 +83,26 @@ async function pushBatch(
   }
 }
 
-/** Sends the queue in order until nothing sendable is left. */
-export async function pushMutations(context: SyncContext, orgId: string): Promise<void> {
+/** Halves a batch that exceeds a body size limit, which would otherwise block the queue for good. */
+async function pushBatchPrefix(
+  context: SyncContext,
+  orgId: string,
+  batch: QueuedMutation[],
+): Promise<void> {
+  try {
+    await pushBatch(context, orgId, batch);
+  } catch (error) {
+    if (getFailure(error).code !== 'PAYLOAD_TOO_LARGE' || batch.length === 1) throw error;
+    await pushBatchPrefix(context, orgId, batch.slice(0, Math.ceil(batch.length / 2)));
+  }
+}
+
+/** Sends the queue in order until nothing sendable is left. `socket` belongs to `orgId`. */
+export async function pushMutations(
+  context: SyncContext,
+  orgId: string,
+  socket?: Socket,
+): Promise<void> {
   const { deviceNumber } = await context.database.read((sql) => getSyncState(sql, orgId));
   // An empty batch obtains the deviceNumber that provisional badges need.
   if (deviceNumber === null) await pushBatch(context, orgId, []);
@@ -84,6 +110,9 @@ export async function pushMutations(context: SyncContext, orgId: string): Promis
   for (;;) {
     const batch = await context.database.read((sql) => listSendableMutations(sql, orgId));
     if (batch.length === 0) return;
-    await pushBatch(context, orgId, batch);
+    const unsent = socket?.connected
+      ? await sendSocketMessages(context, orgId, socket, batch)
+      : batch;
+    if (unsent.length > 0) await pushBatchPrefix(context, orgId, unsent);
   }
 }

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { requireActiveSession, type AppThunk } from '../runtime';
 import { connectRealtime } from './connectRealtime';
+import { probeServer } from './probeServer';
 import { notificationReceived } from './syncSlice';
 
 const POLL_INTERVAL_MS = 30_000;
@@ -22,8 +23,10 @@ export const startLiveSync = (): AppThunk<() => void> => (dispatch, getState, ru
   session.socket = realtime.socket;
 
   let pollCount = 0;
-  const pollTimer = setInterval(() => {
-    if (!realtime.socket.connected || ++pollCount % CONNECTED_POLL_DIVISOR === 0) startSync();
+  const pollTimer = setInterval(async () => {
+    const isPollDue = !realtime.socket.connected || ++pollCount % CONNECTED_POLL_DIVISOR === 0;
+    // On a network that passes nothing, the socket still counts as connected for a while.
+    if (isPollDue || (await probeServer(runtime.sendPublicRequest))) startSync();
   }, POLL_INTERVAL_MS);
   const unsubscribeConnectivity = runtime.services.connectivity.subscribe(startSync);
   const appStateSubscription = AppState.addEventListener(

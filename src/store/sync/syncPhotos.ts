@@ -64,7 +64,11 @@ async function uploadPhoto(
   } catch (error) {
     const { code } = getFailure(error);
     const isPermanent = PERMANENT_FAILURES.includes(code);
-    await context.database.write((sql) => recordPhotoAttempt(sql, id, isPermanent ? code : null));
+    await context.database.write((sql) =>
+      code === 'VISIT_ANONYMIZED'
+        ? deletePhoto(sql, id)
+        : recordPhotoAttempt(sql, id, isPermanent ? code : null),
+    );
     if (!isPermanent) throw error;
   } finally {
     upload.dispose();

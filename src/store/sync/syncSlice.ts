@@ -20,6 +20,7 @@ export const syncSlice = createSlice({
   initialState,
   reducers: {
     syncStarted: (state) => ({ ...state, isSyncing: true }),
+    probeFailed: (state, { payload }: PayloadAction<Failure>) => ({ ...state, failure: payload }),
     syncFinished: (_state, { payload }: PayloadAction<Failure | null>) => ({
       failure: payload,
       isSyncing: false,
@@ -32,5 +33,5 @@ export const syncSlice = createSlice({
   },
 });
 
-export const { syncStarted, syncFinished } = syncSlice.actions;
+export const { syncStarted, probeFailed, syncFinished } = syncSlice.actions;
 export const { selectIsOffline } = syncSlice.selectors;

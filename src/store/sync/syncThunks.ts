@@ -11,12 +11,15 @@ import {
   enqueuePhoto,
   type MutationDraft,
 } from './enqueueMutations';
+import { probeServer } from './probeServer';
 import { syncOrganization } from './syncOrganization';
 import { downloadThumbnails, uploadPhotos } from './syncPhotos';
-import { selectIsOffline, syncFinished, syncStarted } from './syncSlice';
+import { probeFailed, selectIsOffline, syncFinished, syncStarted } from './syncSlice';
 
 /** How long a check-in waits for its badge number before it gets a provisional one. */
 const BADGE_TIMEOUT_MS = 2000;
+/** How long a sync may run before the server is probed. */
+const PROBE_DELAY_MS = 3000;
 const INACTIVE_ORGANIZATION_INTERVAL_MS = 5 * MINUTE_MS;
 
 async function isInactiveOrganizationDue(session: UserSession, orgId: string): Promise<boolean> {
@@ -29,19 +32,36 @@ async function isInactiveOrganizationDue(session: UserSession, orgId: string): P
   );
 }
 
+/** Reports the device as offline if a slow sync gets no answer. Returns the function that cancels. */
+const scheduleProbe =
+  (): AppThunk<() => void> =>
+  (dispatch, _getState, { sendPublicRequest }) => {
+    let isCancelled = false;
+    const timer = setTimeout(async () => {
+      const failure = await probeServer(sendPublicRequest);
+      if (failure && !isCancelled) dispatch(probeFailed(failure));
+    }, PROBE_DELAY_MS);
+    return () => {
+      isCancelled = true;
+      clearTimeout(timer);
+    };
+  };
+
 /** Syncs the active organization, then the others, so that switching works offline. */
 export const syncRecords =
   (session: UserSession): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const { orgId } = getState().session;
     dispatch(syncStarted());
+    const cancelProbe = dispatch(scheduleProbe());
     try {
-      if (orgId) await syncOrganization(session, orgId);
+      if (orgId) await syncOrganization(session, orgId, session.socket);
       dispatch(syncFinished(null));
     } catch (error) {
       dispatch(syncFinished(getFailure(error)));
       throw error;
     } finally {
+      cancelProbe();
       // Also covers a rejected check-in, and one that the app was closed on.
       if (orgId) await assignProvisionalBadges(session, orgId);
     }
