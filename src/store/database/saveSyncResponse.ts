@@ -1,0 +1,22 @@
+import type { Schemas } from '../../shared/api/types';
+import type { SqlConnection } from '../../shared/platform/sqlConnection';
+import type { QueuedMutation } from './mutationTable';
+import { reprojectVisits, saveConfirmedVisits } from './visitWrites';
+
+/** Stores the records of `response`. Call after the results of `batch` have updated the queue. */
+export async function saveSyncResponse(
+  sql: SqlConnection,
+  orgId: string,
+  batch: QueuedMutation[],
+  response: Schemas['SyncResponse'],
+): Promise<void> {
+  await saveConfirmedVisits(sql, orgId, response, 'additional');
+  const returnedVisitIds = new Set(response.visits.map(({ id }) => id));
+  await reprojectVisits(
+    sql,
+    orgId,
+    batch
+      .flatMap(({ mutation }) => mutation.visitId ?? [])
+      .filter((id) => !returnedVisitIds.has(id)),
+  );
+}
