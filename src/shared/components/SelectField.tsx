@@ -1,4 +1,6 @@
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { getFoldedWords } from '../api/generated/searchRules';
 import { useLayout } from '../hooks/useLayout';
@@ -44,6 +46,10 @@ export default function SelectField({
   const { isCompact } = useLayout();
   const inputStyles = useInputStyles();
   const styles = useStyles();
+  const windowHeight = useWindowDimensions().height;
+  const frameRef = useRef<View>(null);
+  const [isInLowerHalf, setIsInLowerHalf] = useState(false);
+  const selectedLabel = options.find((option) => option.value === value)?.label;
 
   function renderOption(option: SelectOption, isSelected?: boolean) {
     return (
@@ -63,33 +69,40 @@ export default function SelectField({
 
   return (
     <Field label={label} error={error}>
-      <Dropdown
-        testID={testID}
-        accessibilityLabel={label}
-        itemAccessibilityLabelField="label"
-        data={options}
-        value={value}
-        labelField="label"
-        valueField="value"
-        onChange={(option: SelectOption) => onChange(option.value)}
-        search
-        searchQuery={matchesKeyword}
-        searchPlaceholder={t('common.search')}
-        searchPlaceholderTextColor={colors.textSecondary}
-        placeholder={t('common.choose')}
-        mode={isCompact ? 'modal' : 'default'}
-        backgroundColor={isCompact ? colors.scrim : undefined}
-        autoScroll={false}
-        activeColor={colors.primaryContainer}
-        renderItem={renderOption}
-        renderRightIcon={() => <Icon name="expand" />}
-        selectedTextProps={{ numberOfLines: 1 }}
-        style={[inputStyles.frame, error !== undefined && inputStyles.invalid]}
-        selectedTextStyle={inputStyles.text}
-        placeholderStyle={[inputStyles.text, styles.placeholder]}
-        inputSearchStyle={[inputStyles.text, styles.search]}
-        containerStyle={styles.list}
-      />
+      <View ref={frameRef} collapsable={false}>
+        <Dropdown
+          testID={testID}
+          accessibilityLabel={`${label}: ${selectedLabel ?? t('common.choose')}`}
+          onFocus={() =>
+            frameRef.current?.measureInWindow((_x, y) => setIsInLowerHalf(y > windowHeight / 2))
+          }
+          dropdownPosition={isInLowerHalf && !isCompact ? 'top' : 'bottom'}
+          inverted={false}
+          itemAccessibilityLabelField="label"
+          data={options}
+          value={value}
+          labelField="label"
+          valueField="value"
+          onChange={(option: SelectOption) => onChange(option.value)}
+          search
+          searchQuery={matchesKeyword}
+          searchPlaceholder={t('common.search')}
+          searchPlaceholderTextColor={colors.textSecondary}
+          placeholder={t('common.choose')}
+          mode={isCompact ? 'modal' : 'default'}
+          backgroundColor={isCompact ? colors.scrim : undefined}
+          autoScroll={false}
+          activeColor={colors.primaryContainer}
+          renderItem={renderOption}
+          renderRightIcon={() => <Icon name="expand" />}
+          selectedTextProps={{ numberOfLines: 1 }}
+          style={[inputStyles.frame, error !== undefined && inputStyles.invalid]}
+          selectedTextStyle={inputStyles.text}
+          placeholderStyle={[inputStyles.text, styles.placeholder]}
+          inputSearchStyle={[inputStyles.text, styles.search]}
+          containerStyle={styles.list}
+        />
+      </View>
     </Field>
   );
 }
@@ -98,6 +111,7 @@ const useStyles = createStyles((colors) => ({
   placeholder: { color: colors.textSecondary },
   list: {
     overflow: 'hidden',
+    marginBottom: spacing.sm,
     borderRadius: radii.control,
     borderColor: colors.border,
     backgroundColor: colors.surface,
