@@ -1,7 +1,6 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Config } from './config.ts';
 import { ROUTE_PLUGINS } from './modules/index.ts';
 import { registerAuthentication } from './plugins/authentication.ts';
@@ -9,6 +8,7 @@ import { registerContext } from './plugins/context.ts';
 import { registerErrorHandlers } from './plugins/errors.ts';
 import { registerJobs } from './plugins/jobs.ts';
 import { registerOpenApi } from './plugins/openApi.ts';
+import { registerSchemaCompilers } from './plugins/schemaCompilers.ts';
 import type { Services } from './services.ts';
 
 // The route pattern replaces the URL, whose query can hold a visitor's name.
@@ -20,8 +20,7 @@ export async function buildApp(config: Config, services: Services): Promise<Fast
   const app = Fastify({
     logger: { level: config.LOG_LEVEL, serializers: { req: serializeRequest } },
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  registerSchemaCompilers(app);
   registerErrorHandlers(app);
   registerContext(app, config, services);
   registerJobs(app);
