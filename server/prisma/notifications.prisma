@@ -25,3 +25,14 @@ model Notification {
   @@id([orgId, id])
   @@map("notifications")
 }
+
+model PushDevice {
+  /// The APNs or FCM token.
+  token     String @id
+  /// `ios` or `android`.
+  platform  String
+  /// The session that registered the token last. Its user receives the pushes.
+  sessionId String @db.Uuid
+
+  @@map("push_devices")
+}

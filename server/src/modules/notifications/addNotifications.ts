@@ -1,30 +1,20 @@
-import { randomUUID } from 'node:crypto';
-import type { Notification } from '../../generated/prisma/client.ts';
+import { addMilliseconds } from '../../time.ts';
 import type { Batch, ChangeSet } from '../sync/batch.ts';
+import { formerHostJob } from './formerHostJob.ts';
+import { addNotificationsWithDelivery, createNotification } from './outbox.ts';
 import { getTemplateForMember, type VisitChange } from './recipients.ts';
+import { REMINDER_DELAY_MS, reminderJob } from './reminders.ts';
 import type { NotificationContent, NotificationTemplate } from './schemas.ts';
-import { TEMPLATES } from './templates.ts';
 
-export function createNotification(
-  fields: Pick<Notification, 'orgId' | 'userId' | 'visitId' | 'createdAt' | 'changeSeq'>,
-  content: NotificationContent,
-): Notification {
-  return {
-    ...fields,
-    id: randomUUID(),
-    kind: TEMPLATES[content.template].kind,
-    content,
-    read: false,
-    deleted: false,
-  };
-}
+export { addNotificationsWithDelivery, createNotification };
 
 function buildContent(
   batch: Batch,
   { visit, event, message }: VisitChange,
   template: NotificationTemplate,
 ): NotificationContent {
-  const occurredAt = (event?.at ?? message?.at ?? batch.now).toISOString();
+  const arrivedAt = template === 'approval_needed' ? visit.waitingSince : null;
+  const occurredAt = (arrivedAt ?? event?.at ?? message?.at ?? batch.now).toISOString();
   if (template === 'department_arrival') {
     return {
       template,
@@ -42,23 +32,28 @@ function buildContent(
   };
 }
 
-/** Adds `notifications` of one organization to `changeSet`, with their push and email delivery. */
-export function addNotificationsWithDelivery(
-  changeSet: ChangeSet,
-  notifications: Notification[],
-): void {
-  changeSet.notifications.push(...notifications);
-}
-
-/** Adds to `changeSet` the notifications that `change` causes. */
+/** Adds to `changeSet` the notifications that `change` causes, and the jobs that follow them. */
 export function addNotifications(batch: Batch, changeSet: ChangeSet, change: VisitChange): void {
-  const { orgId, id, changeSeq } = change.visit;
+  const { orgId, id: visitId, changeSeq, formerHostUserIds } = change.visit;
   const notifications = [...batch.members.values()].flatMap((member) => {
     const template = getTemplateForMember(batch, change, member);
     if (!template) return [];
-    const visitId = template === 'department_arrival' ? null : id;
-    const fields = { orgId, userId: member.userId, visitId, changeSeq, createdAt: batch.now };
-    return createNotification(fields, buildContent(batch, change, template));
+    const fields = { orgId, userId: member.userId, changeSeq, createdAt: batch.now };
+    return createNotification(
+      { ...fields, visitId: template === 'department_arrival' ? null : visitId },
+      buildContent(batch, change, template),
+    );
   });
-  addNotificationsWithDelivery(changeSet, notifications);
+  addNotificationsWithDelivery(changeSet, notifications, visitId);
+
+  const approvalRequest = notifications.find(({ kind }) => kind === 'approval_needed');
+  if (approvalRequest) {
+    const { userId, id: notificationId } = approvalRequest;
+    const runAt = addMilliseconds(batch.now, REMINDER_DELAY_MS);
+    changeSet.jobs.push(
+      reminderJob.createRequest({ orgId, visitId, userId, notificationId }, runAt),
+    );
+  }
+  if (change.event?.changedFields.includes('hostUserId') && formerHostUserIds.length > 0)
+    changeSet.jobs.push(formerHostJob.createRequest({ orgId, visitId }));
 }
