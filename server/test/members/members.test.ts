@@ -94,3 +94,16 @@ test('two admins who deactivate each other at once leave one active', async () =
     await testApp.database.membership.count({ where: { orgId, role: 'admin', active: true } }),
   ).toBe(1);
 });
+
+test('a fourth invitation email to one address within an hour is refused', async () => {
+  const { admin } = await createTestOrganization(testApp);
+  const { id } = (
+    await admin.request('POST', 'members', { email: 'new@test.example', role: 'user' })
+  ).json();
+  const resendInvitation = async () =>
+    (await admin.request('POST', `members/${id}/resend-invitation`)).statusCode;
+
+  expect([await resendInvitation(), await resendInvitation(), await resendInvitation()]).toEqual([
+    204, 204, 429,
+  ]);
+});

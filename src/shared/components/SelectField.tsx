@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
@@ -24,12 +24,8 @@ interface SelectFieldProps {
   value: string;
   onChange(value: string): void;
   error?: string;
+  isDisabled?: boolean;
   testID?: string;
-}
-
-function matchesKeyword(keyword: string, label: string): boolean {
-  const foldedLabel = getFoldedWords(label).join(' ');
-  return getFoldedWords(keyword).every((word) => foldedLabel.includes(word));
 }
 
 /** A searchable picker. */
@@ -39,6 +35,7 @@ export default function SelectField({
   value,
   onChange,
   error,
+  isDisabled,
   testID,
 }: SelectFieldProps) {
   const { t } = useTranslation();
@@ -50,6 +47,16 @@ export default function SelectField({
   const frameRef = useRef<View>(null);
   const [isInLowerHalf, setIsInLowerHalf] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
+
+  // Folded once per option list, so that typing stays fast with thousands of hosts.
+  const searchableOptions = useMemo(
+    () =>
+      options.map((option) => ({
+        ...option,
+        searchKey: getFoldedWords(`${option.label} ${option.description ?? ''}`).join(' '),
+      })),
+    [options],
+  );
 
   function renderOption(option: SelectOption, isSelected?: boolean) {
     return (
@@ -79,13 +86,17 @@ export default function SelectField({
           dropdownPosition={isInLowerHalf && !isCompact ? 'top' : 'bottom'}
           inverted={false}
           itemAccessibilityLabelField="label"
-          data={options}
+          data={searchableOptions}
+          searchField="searchKey"
+          disable={isDisabled}
           value={value}
           labelField="label"
           valueField="value"
           onChange={(option: SelectOption) => onChange(option.value)}
           search
-          searchQuery={matchesKeyword}
+          searchQuery={(keyword, searchKey) =>
+            getFoldedWords(keyword).every((word) => searchKey.includes(word))
+          }
           searchPlaceholder={t('common.search')}
           searchPlaceholderTextColor={colors.textSecondary}
           placeholder={t('common.choose')}
@@ -96,7 +107,11 @@ export default function SelectField({
           renderItem={renderOption}
           renderRightIcon={() => <Icon name="expand" />}
           selectedTextProps={{ numberOfLines: 1 }}
-          style={[inputStyles.frame, error !== undefined && inputStyles.invalid]}
+          style={[
+            inputStyles.frame,
+            error !== undefined && inputStyles.invalid,
+            isDisabled && styles.disabled,
+          ]}
           selectedTextStyle={inputStyles.text}
           placeholderStyle={[inputStyles.text, styles.placeholder]}
           inputSearchStyle={[inputStyles.text, styles.search]}
@@ -108,6 +123,7 @@ export default function SelectField({
 }
 
 const useStyles = createStyles((colors) => ({
+  disabled: { borderColor: colors.border, backgroundColor: colors.surfaceMuted },
   placeholder: { color: colors.textSecondary },
   list: {
     overflow: 'hidden',

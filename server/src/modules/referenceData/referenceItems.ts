@@ -120,3 +120,28 @@ export function updateReferenceItem<Item extends ReferenceItem & AuditValues, Ne
     return table.updateItem(write, itemId, changes);
   });
 }
+
+/** Gives each item of `ids` its index as sortOrder, in one transaction. */
+export async function reorderReferenceItems<NewFields>(
+  context: MemberContext,
+  table: ReferenceTable<ReferenceItem & { sortOrder: number }, NewFields>,
+  ids: string[],
+): Promise<void> {
+  await runOrganizationWrite(context, async (write) => {
+    const items = await table.listItems(write);
+    for (const [sortOrder, itemId] of ids.entries()) {
+      const item = requireFound(
+        items.find(({ id }) => id === itemId),
+        `${table.subject} ${itemId}`,
+      );
+      if (item.sortOrder === sortOrder) continue;
+      await recordAuditedUpdate(
+        write,
+        { actorId: context.actor.userId, action: `${table.subject}.update` },
+        item,
+        { sortOrder },
+      );
+      await table.updateItem(write, itemId, { sortOrder });
+    }
+  });
+}

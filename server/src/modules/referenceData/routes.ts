@@ -2,6 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { ROLES } from '../../rules/visitRules.ts';
 import {
   createPageSchema,
+  emptyResponseSchema,
   itemParamsSchema,
   organizationParamsSchema as params,
 } from '../../schemas.ts';
@@ -9,6 +10,7 @@ import {
   createReferenceItem,
   departmentTable,
   purposeTable,
+  reorderReferenceItems,
   updateReferenceItem,
   visitorTypeTable,
 } from './referenceItems.ts';
@@ -17,6 +19,7 @@ import {
   departmentSchema,
   newItemSchema,
   newPurposeSchema,
+  orderSchema,
   purposeChangesSchema,
   purposeSchema,
   visitorTypeChangesSchema,
@@ -123,4 +126,21 @@ export const referenceDataRoutes: FastifyPluginAsyncZod = async (app) => {
     },
     ({ member, params, body }) => updateReferenceItem(member, purposeTable, params.itemId, body),
   );
+
+  for (const [collection, table] of [
+    ['types', visitorTypeTable],
+    ['purposes', purposeTable],
+  ] as const) {
+    app.put(
+      `/orgs/:orgId/${collection}/order`,
+      {
+        config: writeConfig,
+        schema: { params, body: orderSchema, response: { 204: emptyResponseSchema } },
+      },
+      async ({ member, body }, reply) => {
+        await reorderReferenceItems(member, table, body.ids);
+        return reply.code(204).send(null);
+      },
+    );
+  }
 };

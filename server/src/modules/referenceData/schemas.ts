@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { TEXT_RULES } from '../../rules/textRules.ts';
-import { createTextSchema } from '../../schemas.ts';
+import { createTextSchema, idSchema } from '../../schemas.ts';
 
 const nameSchema = createTextSchema(TEXT_RULES.referenceName);
 const itemSchema = z.object({
@@ -29,3 +29,5 @@ export const visitorTypeChangesSchema = departmentChangesSchema
 export const purposeChangesSchema = visitorTypeChangesSchema
   .extend({ category: nameSchema })
   .partial();
+
+export const orderSchema = z.object({ ids: z.array(idSchema).max(1000) });

@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+import DepartmentsScreen from './DepartmentsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,11 @@ declare global {
   }
 }
 
-export const departmentScreens: ScreenDefinition[] = [];
+export const departmentScreens: ScreenDefinition[] = [
+  {
+    name: 'Departments',
+    component: DepartmentsScreen,
+    roles: ['admin'],
+    menu: { icon: 'department', labelKey: 'departments.title', section: 'manage' },
+  },
+];

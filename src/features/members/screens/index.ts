@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+import MembersScreen from './MembersScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,11 @@ declare global {
   }
 }
 
-export const memberScreens: ScreenDefinition[] = [];
+export const memberScreens: ScreenDefinition[] = [
+  {
+    name: 'Members',
+    component: MembersScreen,
+    roles: ['admin'],
+    menu: { icon: 'users', labelKey: 'members.title', section: 'manage' },
+  },
+];

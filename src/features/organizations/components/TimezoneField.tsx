@@ -4,6 +4,7 @@ import SelectField, { type SelectOption } from '../../../shared/components/Selec
 
 interface TimezoneFieldProps {
   value: string;
+  isDisabled?: boolean;
   onChange(timezone: string): void;
 }
 
@@ -16,7 +17,7 @@ const OPTIONS: SelectOption[] = rawTimeZones.map(
   }),
 );
 
-export default function TimezoneField({ value, onChange }: TimezoneFieldProps) {
+export default function TimezoneField({ value, isDisabled, onChange }: TimezoneFieldProps) {
   const { t } = useTranslation();
   // A device can report UTC or an alias, which the list does not name.
   const options = OPTIONS.some((option) => option.value === value)
@@ -27,6 +28,7 @@ export default function TimezoneField({ value, onChange }: TimezoneFieldProps) {
       label={t('organizations.timezone')}
       options={options}
       value={value}
+      isDisabled={isDisabled}
       onChange={onChange}
       testID="organizations.timezone"
     />

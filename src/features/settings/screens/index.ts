@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+import SettingsScreen from './SettingsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,11 @@ declare global {
   }
 }
 
-export const settingsScreens: ScreenDefinition[] = [];
+export const settingsScreens: ScreenDefinition[] = [
+  {
+    name: 'Settings',
+    component: SettingsScreen,
+    roles: ['admin'],
+    menu: { icon: 'settings', labelKey: 'settings.title', section: 'manage' },
+  },
+];

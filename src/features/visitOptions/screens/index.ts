@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+import VisitOptionsScreen from './VisitOptionsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,11 @@ declare global {
   }
 }
 
-export const visitOptionScreens: ScreenDefinition[] = [];
+export const visitOptionScreens: ScreenDefinition[] = [
+  {
+    name: 'VisitOptions',
+    component: VisitOptionsScreen,
+    roles: ['admin'],
+    menu: { icon: 'tags', labelKey: 'visitOptions.title', section: 'manage' },
+  },
+];

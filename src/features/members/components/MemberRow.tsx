@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import type { Member } from '../../../shared/api/types';
+import Avatar from '../../../shared/components/Avatar';
+import ListRow from '../../../shared/components/ListRow';
+import Tag from '../../../shared/components/Tag';
+import { joinParts } from '../../../shared/i18n/formatting';
+
+interface MemberRowProps {
+  member: Member;
+  onPress(): void;
+}
+
+export default function MemberRow({
+  member: { displayName, invitedEmail, role, active, accepted },
+  onPress,
+}: MemberRowProps) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      title={displayName}
+      subtitle={joinParts(t(`common.roles.${role}`), displayName !== invitedEmail && invitedEmail)}
+      leading={
+        <Avatar
+          name={displayName}
+          size={40}
+          isRound
+          fill={active ? 'primaryContainer' : 'neutralContainer'}
+          color={active ? 'primary' : 'neutral'}
+        />
+      }
+      trailing={
+        active && !accepted ? (
+          <Tag tone="warning" icon="email" label={t('members.invited')} />
+        ) : undefined
+      }
+      onPress={onPress}
+    />
+  );
+}
