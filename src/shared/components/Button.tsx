@@ -1,9 +1,10 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import type { IconName } from '../theme/icons';
 import { useTheme } from '../theme/ThemeContext';
 import { radii, sizes, spacing } from '../theme/tokens';
 import AppText from './AppText';
+import CountBadge from './CountBadge';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -29,6 +30,8 @@ export interface ButtonProps {
   icon?: IconName;
   /** Shows only `icon`; `label` is then for screen readers. */
   isIconOnly?: boolean;
+  /** Drawn on the top corner. Put the count in `accessibilityLabel` too. */
+  badgeCount?: number;
   isDisabled?: boolean;
   isLoading?: boolean;
   accessibilityLabel?: string;
@@ -43,6 +46,7 @@ export default function Button({
   size = 'medium',
   icon,
   isIconOnly,
+  badgeCount = 0,
   isDisabled,
   isLoading,
   accessibilityLabel = label,
@@ -83,6 +87,11 @@ export default function Button({
           {label}
         </AppText>
       )}
+      {badgeCount > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <CountBadge count={badgeCount} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -96,4 +105,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   label: { flexShrink: 1 },
+  badge: { position: 'absolute', top: 0, end: 0 },
 });

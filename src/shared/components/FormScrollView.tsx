@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { ScrollIntoViewContext } from '../hooks/useScrollIntoView';
 import { sizes, spacing } from '../theme/tokens';
-import Stack from './Stack';
 
 /** Leaves room under the focused field for its error and the next control. */
 const KEYBOARD_OFFSET = 96;
@@ -11,15 +11,25 @@ const KEYBOARD_OFFSET = 96;
 /** A scrolling column of at most `sizes.formWidth` that keeps the focused field above the keyboard. */
 export default function FormScrollView({ children }: { children: ReactNode }) {
   const paddingBottom = useBottomInset();
+  const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const columnRef = useRef<View>(null);
+  const scrollIntoView = useCallback((view: View) => {
+    if (!columnRef.current) return;
+    view.measureLayout(columnRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y: y - spacing.sm }),
+    );
+  }, []);
+
   return (
     <KeyboardAwareScrollView
+      ref={scrollRef}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <Stack gap="lg" style={[styles.column, { paddingBottom }]}>
-        {children}
-      </Stack>
+      <View ref={columnRef} style={[styles.column, { paddingBottom }]}>
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+      </View>
     </KeyboardAwareScrollView>
   );
 }
@@ -28,6 +38,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   column: {
     flexGrow: 1,
+    gap: spacing.lg,
     width: '100%',
     maxWidth: sizes.formWidth,
     alignSelf: 'center',
