@@ -1,7 +1,12 @@
-import { migrateDatabase } from './database/migrations.ts';
+import { exitOnConfigError, parseDatabaseUrl } from './config.ts';
+import { listPendingMigrations, migrateDatabase } from './database/migrations.ts';
 
-const { DATABASE_URL } = process.env;
-if (!DATABASE_URL) throw new Error('Invalid configuration. DATABASE_URL is not set');
+async function runMigrations(): Promise<void> {
+  const databaseUrl = parseDatabaseUrl(process.env);
+  const pendingNames = await listPendingMigrations(databaseUrl);
+  console.log(`Pending migrations: ${pendingNames.join(', ') || 'none'}`);
+  await migrateDatabase(databaseUrl);
+  console.log('The database is up to date.');
+}
 
-const migrationNames = await migrateDatabase(DATABASE_URL);
-console.log(`Applied ${migrationNames.length} migrations. ${migrationNames.join(' ')}`);
+await runMigrations().catch(exitOnConfigError);

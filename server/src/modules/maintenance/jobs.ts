@@ -1,3 +1,16 @@
-import type { Job } from '../../database/jobs.ts';
+import { z } from 'zod';
+import { defineJob, type Job } from '../../database/jobs.ts';
 
-export const maintenanceJobs: Job[] = [];
+export const deleteExpiredRecordsJob = defineJob({
+  name: 'delete_expired_records',
+  schedule: '17 * * * *',
+  payloadSchema: z.object({}),
+  async run({ database, services }) {
+    const where = { expiresAt: { lte: services.getCurrentTime() } };
+    await database.signInCode.deleteMany({ where });
+    await database.session.deleteMany({ where });
+    await database.rateLimit.deleteMany({ where });
+  },
+});
+
+export const maintenanceJobs: Job[] = [deleteExpiredRecordsJob];
