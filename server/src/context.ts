@@ -1,3 +1,4 @@
+import type pg from 'pg';
 import type { Config } from './config.ts';
 import type { Database, ScopedDatabase } from './database/client.ts';
 import type { Organization, Subscription } from './generated/prisma/client.ts';
@@ -10,6 +11,8 @@ export interface AppContext {
   config: Config;
   services: Services;
   database: Database;
+  /** For hot reads whose rows go straight into a response. Its SQL must name orgId. */
+  pool?: pg.Pool;
   realtime: Realtime;
 }
 
