@@ -21,8 +21,8 @@ export default defineConfig(
     },
   },
   {
-    // `npm run generate:api` copies these files into the app, so each must stand alone.
+    // `npm run generate:api` copies these files into the app, so they import only each other.
     files: ['src/rules/*.ts'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['./*', '../*', 'node:*'] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: ['../*', 'node:*'] }] },
   },
 );

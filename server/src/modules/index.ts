@@ -3,6 +3,7 @@ import { analyticsRoutes } from './analytics/routes.ts';
 import { auditRoutes } from './audit/routes.ts';
 import { authRoutes } from './auth/routes.ts';
 import { autoCheckoutJobs } from './autoCheckout/jobs.ts';
+import { refreshSubscriptionJob } from './billing/refreshSubscriptionJob.ts';
 import { billingRoutes } from './billing/routes.ts';
 import { changeRoutes } from './changes/routes.ts';
 import { diagnosticsRoutes } from './diagnostics/routes.ts';
@@ -57,6 +58,7 @@ export const ROUTE_PLUGINS = [
 
 export const JOBS: Job[] = [
   invitationEmailJob,
+  refreshSubscriptionJob,
   ...autoCheckoutJobs,
   ...maintenanceJobs,
   ...notificationJobs,
