@@ -1,4 +1,6 @@
+import { ROLES } from '../../../shared/api/generated/visitRules';
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+import HistoryScreen from './HistoryScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +10,10 @@ declare global {
   }
 }
 
-export const historyScreens: ScreenDefinition[] = [];
+export const historyScreens: ScreenDefinition[] = [
+  {
+    name: 'History',
+    component: HistoryScreen,
+    menu: { icon: 'visitors', labelKey: 'history.title', section: 'main', tabRoles: ROLES },
+  },
+];

@@ -1,26 +1,49 @@
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../shared/components/AppText';
 import Avatar from '../../../shared/components/Avatar';
+import Card from '../../../shared/components/Card';
 import FormScrollView from '../../../shared/components/FormScrollView';
-import ListRow from '../../../shared/components/ListRow';
-import ListSection from '../../../shared/components/ListSection';
+import Stack from '../../../shared/components/Stack';
+import { joinParts } from '../../../shared/i18n/formatting';
 import { useWorkspace } from '../../../store/workspace';
 import SignOutButton from '../../auth/components/SignOutButton';
+import BadgePrintingSettings from '../../badges/components/BadgePrintingSettings';
+import PushPermissionBanner from '../../notifications/components/PushPermissionBanner';
+import DeleteAccountButton from '../../privacy/components/DeleteAccountButton';
 import Screen from '../../shell/components/Screen';
+import AppearanceField from '../components/AppearanceField';
+import ContactForm from '../components/ContactForm';
+import DefaultDepartmentField from '../components/DefaultDepartmentField';
+import NotificationToggle from '../components/NotificationToggle';
 
 export default function ProfileScreen() {
   const { t } = useTranslation();
-  const { displayName, email } = useWorkspace().profile;
+  const { profile, actor } = useWorkspace();
+  const name = profile.displayName ?? profile.email;
   return (
     <Screen title={t('profile.title')} isNarrow>
       <FormScrollView>
-        <ListSection>
-          <ListRow
-            title={displayName ?? email}
-            subtitle={email}
-            leading={<Avatar name={displayName ?? email} isRound />}
-          />
-        </ListSection>
+        <Card gap="lg">
+          <Stack isRow gap="md">
+            <Avatar name={name} size={56} isRound />
+            <Stack isFlexible>
+              <AppText variant="heading">{name}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {joinParts(t(`common.roles.${actor.role}`), profile.email)}
+              </AppText>
+            </Stack>
+          </Stack>
+          <ContactForm />
+          <DefaultDepartmentField />
+        </Card>
+        <NotificationToggle />
+        <PushPermissionBanner />
+        <Card>
+          <AppearanceField />
+        </Card>
+        <BadgePrintingSettings />
         <SignOutButton />
+        <DeleteAccountButton />
       </FormScrollView>
     </Screen>
   );

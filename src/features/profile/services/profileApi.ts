@@ -1,5 +1,6 @@
 import type { Profile, Schemas } from '../../../shared/api/types';
 import { requireSession, type AppThunk } from '../../../store/runtime';
+import { serverApi } from '../../../store/serverApi';
 import { saveProfile } from '../../../store/session/profileThunks';
 
 export const updateProfile =
@@ -15,3 +16,11 @@ export const updateProfile =
       ),
     );
   };
+
+export const { useSetDefaultDepartmentMutation } = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    setDefaultDepartment: build.mutation<Profile, string | null>({
+      query: (departmentId) => ({ method: 'PATCH', url: 'me', data: { departmentId } }),
+    }),
+  }),
+});

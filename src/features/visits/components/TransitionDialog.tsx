@@ -3,20 +3,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TEXT_RULES } from '../../../shared/api/generated/textRules';
-import { isReasonRequired, type VisitAction } from '../../../shared/api/generated/visitRules';
+import { isReasonRequired } from '../../../shared/api/generated/visitRules';
 import Dialog from '../../../shared/components/Dialog';
 import TextField from '../../../shared/components/TextField';
-import { useToast } from '../../../shared/components/ToastProvider';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { createTextSchema } from '../../../shared/utils/fieldSchemas';
-import { playSuccessHaptic } from '../../../shared/utils/haptics';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useWorkspace } from '../../../store/workspace';
-import { useVisitTransition } from '../hooks/useVisitTransition';
+import { useReportedTransition, type ConfirmedAction } from '../hooks/useReportedTransition';
 import VisitorSummary from './VisitorSummary';
-
-/** Check-in has a screen of its own, for the photo. */
-export type ConfirmedAction = Exclude<VisitAction, 'check_in'>;
 
 interface TransitionDialogProps {
   visit: LocalVisit;
@@ -27,8 +22,7 @@ interface TransitionDialogProps {
 /** Asks once, with name and photo, because no transition can be undone. */
 export default function TransitionDialog({ visit, action, onClose }: TransitionDialogProps) {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const transitionVisit = useVisitTransition();
+  const transitionVisit = useReportedTransition();
   const hasReason = isReasonRequired(action, useWorkspace().actor, visit);
   const schema = z.object({ reason: hasReason ? createTextSchema(TEXT_RULES.reason) : z.string() });
   const { control, handleSubmit } = useForm({
@@ -37,9 +31,7 @@ export default function TransitionDialog({ visit, action, onClose }: TransitionD
   });
   const submit = useAsyncAction(() =>
     handleSubmit(async ({ reason }) => {
-      await transitionVisit(visit, action, hasReason ? { reason } : {});
-      playSuccessHaptic();
-      showToast({ title: t(`visits.transition.${action}.done`, { name: visit.name }) });
+      await transitionVisit(visit, action, hasReason ? reason : undefined);
       onClose();
     })(),
   );

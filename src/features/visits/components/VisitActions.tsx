@@ -11,32 +11,47 @@ import Button, { type ButtonProps } from '../../../shared/components/Button';
 import Stack from '../../../shared/components/Stack';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useWorkspace } from '../../../store/workspace';
+import DecisionButtons from '../../approvals/components/DecisionButtons';
 import PrintBadgeButton from '../../badges/components/PrintBadgeButton';
 import PassButton from '../../passes/components/PassButton';
 import EraseVisitorButton from '../../privacy/components/EraseVisitorButton';
+import type { ConfirmedAction } from '../hooks/useReportedTransition';
 import { useVisitActions } from '../hooks/useVisitActions';
-import TransitionDialog, { type ConfirmedAction } from './TransitionDialog';
+import TransitionDialog from './TransitionDialog';
 
-const ACTION_APPEARANCE: Record<VisitAction, Pick<ButtonProps, 'icon' | 'variant'>> = {
+type ButtonAction = Exclude<VisitAction, 'approve' | 'decline'>;
+
+interface VisitActionsProps {
+  visit: LocalVisit;
+  /** Only a visit that the device holds can be edited. */
+  isOnDevice: boolean;
+}
+
+const ACTION_APPEARANCE: Record<ButtonAction, Pick<ButtonProps, 'icon' | 'variant'>> = {
   check_in: { icon: 'checkIn' },
   check_out: { icon: 'checkOut' },
-  approve: { icon: 'check' },
-  decline: { variant: 'danger' },
   cancel: { variant: 'danger' },
 };
 
-export default function VisitActions({ visit }: { visit: LocalVisit }) {
+export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { actor, isReadOnly } = useWorkspace();
   const { actions, canEdit } = useVisitActions(visit);
   const [pendingAction, setPendingAction] = useState<ConfirmedAction | null>(null);
-  const isDeskEditor = canEdit && isDeskRole(actor.role);
+  const isDesk = isDeskRole(actor.role);
+  const isEditable = canEdit && isOnDevice;
+  const buttonActions = actions.filter((action) => action !== 'approve' && action !== 'decline');
   const visitId = visit.id;
 
   return (
     <Stack isRow isWrapping gap="sm">
-      {actions.map((action) => (
+      {visit.status === 'pending_approval' && (
+        <Stack style={actions.includes('approve') ? styles.fullRow : styles.mainButton}>
+          <DecisionButtons visit={visit} />
+        </Stack>
+      )}
+      {buttonActions.map((action) => (
         <Button
           key={action}
           {...ACTION_APPEARANCE[action]}
@@ -54,13 +69,16 @@ export default function VisitActions({ visit }: { visit: LocalVisit }) {
           variant="secondary"
           icon="register"
           label={t('visits.actions.registerAgain')}
-          onPress={() => navigation.navigate('RegisterVisitor', { previousVisit: visit })}
+          onPress={() =>
+            navigation.navigate(isDesk ? 'RegisterVisitor' : 'NewRequest', { previousVisit: visit })
+          }
           style={styles.mainButton}
         />
       )}
       <PassButton visit={visit} />
       <PrintBadgeButton visit={visit} />
-      {isDeskEditor &&
+      {isEditable &&
+        isDesk &&
         visit.status !== 'expected' &&
         (isOpenStatus(visit.status) || visit.isPhotoRejected) && (
           <Button
@@ -71,7 +89,7 @@ export default function VisitActions({ visit }: { visit: LocalVisit }) {
             onPress={() => navigation.navigate('RetakePhoto', { visitId })}
           />
         )}
-      {canEdit && (
+      {isEditable && (
         <Button
           variant="secondary"
           icon="edit"
@@ -92,4 +110,4 @@ export default function VisitActions({ visit }: { visit: LocalVisit }) {
   );
 }
 
-const styles = StyleSheet.create({ mainButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({ mainButton: { flexGrow: 1 }, fullRow: { width: '100%' } });

@@ -8,10 +8,19 @@ interface VisitListProps {
   visits: LocalVisit[];
   renderRow(visit: LocalVisit): ReactElement;
   emptyState: ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
   onEndReached?(): void;
 }
 
-export default function VisitList({ visits, renderRow, emptyState, onEndReached }: VisitListProps) {
+export default function VisitList({
+  visits,
+  renderRow,
+  emptyState,
+  header,
+  footer,
+  onEndReached,
+}: VisitListProps) {
   const paddingBottom = useBottomInset();
   return (
     <FlashList
@@ -19,6 +28,8 @@ export default function VisitList({ visits, renderRow, emptyState, onEndReached 
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderRow(item)}
       ItemSeparatorComponent={Divider}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       // A new arrival appears at the top, and must not be scrolled out of view.

@@ -11,11 +11,17 @@ import VisitDetail from './VisitDetail';
 interface VisitSplitViewProps {
   /** Shown in the detail pane until a row is chosen. */
   defaultVisitId?: string;
+  /** False for a list that draws its own cards. */
+  hasListCard?: boolean;
   children(selection: { selectedVisitId?: string; openVisit(visitId: string): void }): ReactNode;
 }
 
 /** A list card. A chosen visit opens beside it when there is room, and as a screen otherwise. */
-export default function VisitSplitView({ defaultVisitId, children }: VisitSplitViewProps) {
+export default function VisitSplitView({
+  defaultVisitId,
+  hasListCard = true,
+  children,
+}: VisitSplitViewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isExpanded } = useLayout();
@@ -24,16 +30,26 @@ export default function VisitSplitView({ defaultVisitId, children }: VisitSplitV
   const openVisit = isExpanded
     ? setChosenVisitId
     : (visitId: string) => navigation.navigate('VisitDetail', { visitId });
+  const list = children({ selectedVisitId, openVisit });
 
   return (
     <Stack isRow isFlexible gap="lg" style={styles.panes}>
-      <Card isFlush style={[styles.pane, styles.list]}>
-        {children({ selectedVisitId, openVisit })}
-      </Card>
+      {hasListCard ? (
+        <Card isFlush style={[styles.pane, styles.list]}>
+          {list}
+        </Card>
+      ) : (
+        <Stack style={styles.list}>{list}</Stack>
+      )}
       {isExpanded && (
         <Card isFlush style={[styles.pane, styles.detail]} testID="visits.detailPane">
           {selectedVisitId ? (
-            <VisitDetail key={selectedVisitId} visitId={selectedVisitId} />
+            <VisitDetail
+              key={selectedVisitId}
+              visitId={selectedVisitId}
+              // A new first row must not replace the pane while it holds a draft.
+              onCompose={() => setChosenVisitId(selectedVisitId)}
+            />
           ) : (
             <EmptyState
               icon="profile"

@@ -15,5 +15,7 @@ export function usePagedLocalVisits(filter: Omit<VisitListRequest, 'limit'>) {
     if (query.currentData?.length === limit) setExtent({ filterKey, limit: limit + PAGE_SIZE });
   }
 
-  return { query, loadNextPage };
+  // True while a page loads, because its length is not known yet.
+  const hasNextPage = !query.currentData || query.currentData.length === limit;
+  return { query, hasNextPage, loadNextPage };
 }

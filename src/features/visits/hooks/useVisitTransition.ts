@@ -1,5 +1,5 @@
 import { getFailure } from '../../../shared/api/failures';
-import { isDeskRole, type VisitAction } from '../../../shared/api/generated/visitRules';
+import { isDeskRole, type Actor, type VisitAction } from '../../../shared/api/generated/visitRules';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsOffline } from '../../../store/sync/syncSlice';
@@ -13,10 +13,16 @@ interface TransitionOptions {
 }
 
 /**
- * Returns the function that performs a status action. The desk queues it. A host's decision needs
- * a connection, because a queued one would leave the visitor waiting while the host believes
- * otherwise.
+ * A host's decision is never queued, because the visitor would wait while the host believes
+ * otherwise. That includes a host with a desk role, unless they recorded the arrival themself.
  */
+export function isConnectionRequired(actor: Actor, visit: LocalVisit): boolean {
+  if (!isDeskRole(actor.role)) return true;
+  const isAwaitedHost = visit.status === 'pending_approval' && visit.hostUserId === actor.userId;
+  return isAwaitedHost && visit.statusChangedBy !== actor.userId;
+}
+
+/** Returns the function that performs a status action, directly or through the queue. */
 export function useVisitTransition() {
   const dispatch = useAppDispatch();
   const { actor } = useWorkspace();
@@ -28,16 +34,16 @@ export function useVisitTransition() {
     action: VisitAction,
     { reason, photoBase64 }: TransitionOptions = {},
   ): Promise<void> => {
-    const isDesk = isDeskRole(actor.role);
+    const isQueueable = !isConnectionRequired(actor, visit);
     // Online, the desk's decision also goes direct, so that the first of two racing ones wins.
     const isRacingDecision =
       visit.status === 'pending_approval' && visit.syncState === 'synced' && !isOffline;
-    if (!isDesk || isRacingDecision) {
+    if (!isQueueable || isRacingDecision) {
       try {
         await sendTransition({ visitId: visit.id, action, reason }).unwrap();
         return;
       } catch (error) {
-        if (!isDesk || getFailure(error).code !== 'NETWORK_UNAVAILABLE') throw error;
+        if (!isQueueable || getFailure(error).code !== 'NETWORK_UNAVAILABLE') throw error;
       }
     }
     const payload = {

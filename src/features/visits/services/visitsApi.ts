@@ -1,4 +1,4 @@
-import type { Schemas, Visit, VisitEvent } from '../../../shared/api/types';
+import type { Message, Schemas, Visit, VisitEvent } from '../../../shared/api/types';
 import type { SqlConnection } from '../../../shared/platform/sqlConnection';
 import { mergeById } from '../../../shared/utils/collections';
 import { listVisitMutations, type QueuedMutation } from '../../../store/database/mutationTable';
@@ -10,10 +10,18 @@ import { getFailure } from '../../../shared/api/failures';
 import { requireActiveSession, type AppState, type Runtime } from '../../../store/runtime';
 import { serverApi } from '../../../store/serverApi';
 import { downloadPhoto, type PhotoSize } from '../../../store/sync/syncPhotos';
+import { buildThread, type ThreadMessage } from '../../messages/services/threadMessages';
 
-export interface VisitWithEvents {
+export interface VisitRecord {
   visit: LocalVisit;
   events: VisitEvent[];
+  messages: ThreadMessage[];
+  /** False for older history, which is read from the server. */
+  isOnDevice: boolean;
+}
+
+export function convertToLocalVisit(visit: Visit): LocalVisit {
+  return { ...visit, syncState: 'synced', localPhotoId: null, isPhotoRejected: false };
 }
 
 /** The event that the server will write for `queued`, under the same id. */
@@ -21,6 +29,7 @@ function predictEvents(
   orgId: string,
   { mutation, actorId, targetStatus, rejection }: QueuedMutation,
 ): VisitEvent[] {
+  if (mutation.visitId === null) return [];
   const event = {
     id: mutation.id,
     orgId,
@@ -44,21 +53,21 @@ function predictEvents(
     : [];
 }
 
-async function loadVisitWithEvents(
+async function loadVisitRecord(
   sql: SqlConnection,
   orgId: string,
   visitId: string,
-): Promise<VisitWithEvents | null> {
+): Promise<VisitRecord | null> {
   const visit = await findVisit(sql, orgId, visitId);
   if (!visit) return null;
-  const confirmedEvents =
-    (await loadConfirmedVisits(sql, orgId, [visitId])).get(visitId)?.events ?? [];
-  const queuedEvents = (await listVisitMutations(sql, orgId, [visitId])).flatMap((queued) =>
-    predictEvents(orgId, queued),
-  );
+  const confirmed = (await loadConfirmedVisits(sql, orgId, [visitId])).get(visitId);
+  const queue = await listVisitMutations(sql, orgId, [visitId]);
+  const queuedEvents = queue.flatMap((queued) => predictEvents(orgId, queued));
   return {
     visit,
-    events: mergeById(queuedEvents, confirmedEvents).sort(
+    isOnDevice: true,
+    messages: buildThread(confirmed?.messages ?? [], queue),
+    events: mergeById(queuedEvents, confirmed?.events ?? []).sort(
       (first, second) => first.changeSeq - second.changeSeq,
     ),
   };
@@ -67,8 +76,8 @@ async function loadVisitWithEvents(
 export const { useGetLocalVisitQuery, useGetStoredImageQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
     /** Null when the device does not hold the visit. */
-    getLocalVisit: build.query<VisitWithEvents | null, string>({
-      query: (visitId) => (sql, orgId) => loadVisitWithEvents(sql, orgId, visitId),
+    getLocalVisit: build.query<VisitRecord | null, string>({
+      query: (visitId) => (sql, orgId) => loadVisitRecord(sql, orgId, visitId),
       providesTags: ['Visits'],
     }),
     getStoredImage: build.query<string | null, string>({
@@ -78,24 +87,48 @@ export const { useGetLocalVisitQuery, useGetStoredImageQuery } = localApi.inject
   }),
 });
 
-export const { useDownloadPhotoQuery, useSendTransitionMutation } = serverApi.injectEndpoints({
-  endpoints: (build) => ({
-    downloadPhoto: build.query<string, { photoKey: string; size: PhotoSize }>({
-      async queryFn({ photoKey, size }, { extra, getState }) {
-        try {
-          const { session, orgId } = requireActiveSession(extra as Runtime, getState() as AppState);
-          return { data: await downloadPhoto(session.sendRequest, orgId, photoKey, size) };
-        } catch (error) {
-          return { error: getFailure(error) };
-        }
-      },
-    }),
-    sendTransition: build.mutation<Visit, { visitId: string } & Schemas['TransitionInput']>({
-      query: ({ visitId, ...data }) => ({
-        method: 'POST',
-        url: `visits/${visitId}/transitions`,
-        data,
+export const { useDownloadPhotoQuery, useGetServerVisitQuery, useSendTransitionMutation } =
+  serverApi.injectEndpoints({
+    endpoints: (build) => ({
+      downloadPhoto: build.query<string, { photoKey: string; size: PhotoSize }>({
+        async queryFn({ photoKey, size }, { extra, getState }) {
+          try {
+            const { session, orgId } = requireActiveSession(
+              extra as Runtime,
+              getState() as AppState,
+            );
+            return { data: await downloadPhoto(session.sendRequest, orgId, photoKey, size) };
+          } catch (error) {
+            return { error: getFailure(error) };
+          }
+        },
+      }),
+      getServerVisit: build.query<VisitRecord, string>({
+        async queryFn(visitId, _api, _options, sendRequest) {
+          const [visit, events, messages] = await Promise.all([
+            sendRequest({ url: `visits/${visitId}` }),
+            sendRequest({ url: `visits/${visitId}/events` }),
+            sendRequest({ url: `visits/${visitId}/messages` }),
+          ]);
+          const error = visit.error ?? events.error ?? messages.error;
+          if (error) return { error };
+          return {
+            data: {
+              visit: convertToLocalVisit(visit.data as Visit),
+              events: (events.data as { items: VisitEvent[] }).items,
+              messages: (messages.data as { items: Message[] }).items,
+              isOnDevice: false,
+            },
+          };
+        },
+        keepUnusedDataFor: 0,
+      }),
+      sendTransition: build.mutation<Visit, { visitId: string } & Schemas['TransitionInput']>({
+        query: ({ visitId, ...data }) => ({
+          method: 'POST',
+          url: `visits/${visitId}/transitions`,
+          data,
+        }),
       }),
     }),
-  }),
-});
+  });

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../../shared/components/AppText';
+import Card from '../../../shared/components/Card';
+import Stack from '../../../shared/components/Stack';
+import Tag from '../../../shared/components/Tag';
+import Touchable from '../../../shared/components/Touchable';
+import { formatDuration, joinParts } from '../../../shared/i18n/formatting';
+import { spacing } from '../../../shared/theme/tokens';
+import type { LocalVisit } from '../../../store/database/visitQueries';
+import { useCurrentTime, useWorkspace } from '../../../store/workspace';
+import MessageThread from '../../messages/components/MessageThread';
+import QuickReplies from '../../messages/components/QuickReplies';
+import VisitorPhoto from '../../visits/components/VisitorPhoto';
+import { useGetLocalVisitQuery } from '../../visits/services/visitsApi';
+import DecisionButtons from './DecisionButtons';
+
+interface ApprovalCardProps {
+  visit: LocalVisit;
+  onPress(): void;
+}
+
+/** A waiting visitor, with everything that the host needs to answer, and the latest message. */
+export default function ApprovalCard({ visit, onPress }: ApprovalCardProps) {
+  const { t } = useTranslation();
+  const { namesById } = useWorkspace();
+  const waitingMs = useCurrentTime() - Date.parse(visit.waitingSince ?? visit.createdAt);
+  const messages = useGetLocalVisitQuery(visit.id).data?.messages ?? [];
+  return (
+    <Card gap="md" testID="approvals.card">
+      <Touchable onPress={onPress} style={styles.visitor}>
+        <VisitorPhoto visit={visit} size={80} />
+        <Stack isFlexible gap="xs" style={styles.text}>
+          <Tag
+            tone="warning"
+            icon="waiting"
+            label={joinParts(t('approvals.atDesk'), formatDuration(waitingMs))}
+          />
+          <Stack>
+            <AppText variant="heading">{visit.name}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {joinParts(visit.company, namesById[visit.purposeId])}
+            </AppText>
+          </Stack>
+        </Stack>
+      </Touchable>
+      <DecisionButtons visit={visit} />
+      <QuickReplies visit={visit} />
+      <MessageThread messages={messages.slice(-1)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  visitor: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import type { VisitListRequest } from '../../../store/database/visitQueries';
+import { useCountLocalVisitsQuery, useListLocalVisitsQuery } from '../../../store/localQueries';
+import { usePagedLocalVisits } from '../../visits/hooks/usePagedLocalVisits';
+
+export const HOST_VIEWS = ['expected', 'onSite', 'past'] as const;
+export type HostView = (typeof HOST_VIEWS)[number];
+
+const FILTERS: Record<HostView, Omit<VisitListRequest, 'limit'>> = {
+  expected: { statuses: ['expected'], isOldestFirst: true },
+  onSite: { statuses: ['checked_in'] },
+  past: { statuses: ['checked_out', 'declined', 'cancelled'] },
+};
+const WAITING_REQUEST: VisitListRequest = {
+  statuses: ['pending_approval'],
+  isOldestFirst: true,
+  limit: 50,
+};
+
+/** The device of a member with role `user` holds only the visits that they host or created. */
+export function useHostVisits() {
+  const [view, setView] = useState<HostView>('expected');
+  const counts = {
+    expected: useCountLocalVisitsQuery(FILTERS.expected).data,
+    onSite: useCountLocalVisitsQuery(FILTERS.onSite).data,
+    past: undefined,
+  };
+  const waitingVisits = useListLocalVisitsQuery(WAITING_REQUEST).data ?? [];
+  return { view, setView, counts, waitingVisits, ...usePagedLocalVisits(FILTERS[view]) };
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { isDeskRole } from '../../../shared/api/generated/visitRules';
+import type { Visit } from '../../../shared/api/types';
+import Chip from '../../../shared/components/Chip';
+import FailureBanner from '../../../shared/components/FailureBanner';
+import Stack from '../../../shared/components/Stack';
+import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useWorkspace } from '../../../store/workspace';
+import { useSendMessage } from '../hooks/useSendMessage';
+
+const HOST_REPLIES = ['onMyWay', 'fiveMinutes', 'sendUp'] as const;
+const DESK_REPLIES = ['inLobby', 'sendingUp'] as const;
+
+/** One-tap messages between the host and the desk, while the visitor is in the building. */
+export default function QuickReplies({ visit }: { visit: Visit }) {
+  const { t } = useTranslation();
+  const { actor, isReadOnly } = useWorkspace();
+  const send = useAsyncAction(useSendMessage(visit.id));
+  const isHost = visit.hostUserId === actor.userId;
+  const isPresent = visit.status === 'pending_approval' || visit.status === 'checked_in';
+  const hasRecipient = isHost || (isDeskRole(actor.role) && visit.hostUserId !== null);
+  if (isReadOnly || !isPresent || !hasRecipient) return null;
+
+  return (
+    <>
+      <Stack isRow isWrapping gap="xs" role="group" aria-label={t('messages.quickReplies')}>
+        {(isHost ? HOST_REPLIES : DESK_REPLIES).map((reply) => (
+          <Chip
+            key={reply}
+            label={t(`messages.replies.${reply}.label`)}
+            onPress={() => send.run(t(`messages.replies.${reply}.body`))}
+          />
+        ))}
+      </Stack>
+      <FailureBanner failure={send.failure} />
+    </>
+  );
+}
