@@ -30,8 +30,9 @@ export const syncSlice = createSlice({
   selectors: {
     /** The server cannot be reached, or cannot answer. */
     selectIsOffline: ({ failure }) => failure !== null && failure.code !== 'LOCAL_STORAGE_FAILED',
+    selectHasStorageFailed: ({ failure }) => failure?.code === 'LOCAL_STORAGE_FAILED',
   },
 });
 
 export const { syncStarted, probeFailed, syncFinished } = syncSlice.actions;
-export const { selectIsOffline } = syncSlice.selectors;
+export const { selectIsOffline, selectHasStorageFailed } = syncSlice.selectors;
