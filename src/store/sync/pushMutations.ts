@@ -8,8 +8,8 @@ import {
   updateMutation,
   type QueuedMutation,
 } from '../database/mutationTable';
+import { saveSyncResponse } from '../database/saveSyncResponse';
 import { getSyncState, updateSyncState } from '../database/syncStateTable';
-import { reprojectVisits, saveConfirmedVisits } from '../database/visitWrites';
 import { deleteQueuedChanges, getVisitIds } from './resolveRejections';
 import { sendSocketMessages } from './sendSocketMessages';
 import { recordServerTime } from './serverClock';
@@ -24,7 +24,7 @@ async function saveResults(
   response: SyncResponse,
 ): Promise<void> {
   const resultsById = new Map(response.results.map((result) => [result.id, result]));
-  const uncreatedVisitIds = new Set<string>();
+  const uncreatedVisitIds = new Set<string | null>();
   for (const queued of batch) {
     const { mutation } = queued;
     const result = resultsById.get(mutation.id);
@@ -67,13 +67,7 @@ async function pushBatch(
       response.results.some(({ id, code }) => code === 'VISIT_ANONYMIZED' && id === mutation.id),
     );
     await deleteQueuedChanges(sql, orgId, getVisitIds(anonymized));
-    await saveConfirmedVisits(sql, orgId, response, 'additional');
-    const returnedVisitIds = new Set(response.visits.map(({ id }) => id));
-    await reprojectVisits(
-      sql,
-      orgId,
-      getVisitIds(batch).filter((id) => !returnedVisitIds.has(id)),
-    );
+    await saveSyncResponse(sql, orgId, batch, response);
   });
   context.onLocalChange(['Visits']);
 

@@ -17,8 +17,11 @@ export default function ChangeRow({ change, tone, trailing }: ChangeRowProps) {
   const now = useCurrentTime();
   return (
     <ListRow
-      title={change.visitorName}
-      subtitle={joinParts(change.label, formatMoment(change.timestamp, timezone, now))}
+      title={change.visitorName || change.label}
+      subtitle={joinParts(
+        change.visitorName && change.label,
+        formatMoment(change.timestamp, timezone, now),
+      )}
       leading={<IconTile icon={change.icon} tone={tone} />}
       trailing={trailing}
     />

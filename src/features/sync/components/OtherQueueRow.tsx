@@ -44,7 +44,7 @@ export default function OtherQueueRow({
   return (
     <>
       <ListRow
-        title={membership.organizationName}
+        title={membership.orgName}
         subtitle={joinParts(
           rejectedCount > 0 && t('sync.otherOrganizations.rejected', { count: rejectedCount }),
           pendingCount > 0 && t('sync.otherOrganizations.pending', { count: pendingCount }),

@@ -32,7 +32,7 @@ export default function RejectedChange({
   const retry = useAsyncAction(onRetry);
   const buttonStyle = useLayout().isCompact ? styles.compactButton : styles.button;
   const getLabel = (action: string) =>
-    t('sync.actions.label', { action, name: change.visitorName });
+    t('sync.actions.label', { action, name: change.visitorName || change.label });
   return (
     <Stack testID="sync.rejectedChange">
       <ChangeRow change={change} tone="danger" />

@@ -1,3 +1,4 @@
+import { DESK_ROLES } from '../../../shared/api/generated/visitRules';
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
 import type { QueuedMutation } from '../../../store/database/mutationTable';
 import FixChangeScreen from './FixChangeScreen';
@@ -16,7 +17,10 @@ export const syncScreens: ScreenDefinition[] = [
   {
     name: 'Sync',
     component: SyncScreen,
-    menu: { icon: 'sync', labelKey: 'sync.title', section: 'account' },
+    roles: DESK_ROLES,
+    menu: { icon: 'sync', labelKey: 'sync.title', section: 'manage' },
   },
+  // A menu entry would add a More tab to a host's phone. Hosts open it from the banner.
+  { name: 'Sync', component: SyncScreen, roles: ['user'] },
   { name: 'FixChange', component: FixChangeScreen, isModal: true },
 ];

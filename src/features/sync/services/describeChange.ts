@@ -9,38 +9,40 @@ import type { QueuedPhoto } from '../../../store/database/photoTables';
 export interface ChangeDescription {
   icon: IconName;
   label: string;
+  /** Empty for a change that concerns no single visitor. */
   visitorName: string;
   timestamp: string;
 }
 
-const ACTION_ICONS = {
-  check_in: 'checkIn',
-  check_out: 'checkOut',
-  approve: 'check',
-  decline: 'declined',
-  cancel: 'cancelled',
+/** The icon and the label key of each kind. */
+const CHANGE_KINDS = {
+  expected: ['calendar', 'expected'],
+  check_in: ['checkIn', 'check_in'],
+  check_out: ['checkOut', 'check_out'],
+  approve: ['check', 'approve'],
+  decline: ['declined', 'decline'],
+  cancel: ['cancelled', 'cancel'],
+  'visit.create': ['register', 'walkIn'],
+  'visit.update': ['edit', 'edit'],
+  'visit.assign_badge': ['users', 'badge'],
+  'message.create': ['message', 'message'],
+  'roll_call.start': ['rollCall', 'rollCallStart'],
+  'roll_call.mark': ['rollCall', 'rollCallMark'],
+  'roll_call.end': ['rollCall', 'rollCallEnd'],
+  'watchlist.decide': ['watchlist', 'watchlistDecision'],
 } as const;
 
-function getIconAndLabel(mutation: Mutation): [IconName, string] {
-  switch (mutation.type) {
-    case 'visit.create':
-      return mutation.payload.initialStatus === 'expected'
-        ? ['calendar', t('sync.changes.expected')]
-        : ['register', t('sync.changes.walkIn')];
-    case 'visit.update':
-      return ['edit', t('sync.changes.edit')];
-    case 'visit.transition':
-      return [ACTION_ICONS[mutation.payload.action], t(`sync.changes.${mutation.payload.action}`)];
-    case 'visit.assign_badge':
-      return ['users', t('sync.changes.badge')];
-    case 'message.create':
-      return ['message', t('sync.changes.message')];
-  }
+/** A mutation's kind is its type, refined by the payload where users see a difference. */
+function getChangeKind(mutation: Mutation) {
+  if (mutation.type === 'visit.transition') return mutation.payload.action;
+  const isExpected =
+    mutation.type === 'visit.create' && mutation.payload.initialStatus === 'expected';
+  return isExpected ? 'expected' : mutation.type;
 }
 
 export function describeMutation({ mutation, visitorName }: QueuedMutation): ChangeDescription {
-  const [icon, label] = getIconAndLabel(mutation);
-  return { icon, label, visitorName, timestamp: mutation.timestamp };
+  const [icon, labelKey] = CHANGE_KINDS[getChangeKind(mutation)];
+  return { icon, label: t(`sync.changes.${labelKey}`), visitorName, timestamp: mutation.timestamp };
 }
 
 export function describePhoto({ visitorName, capturedAt }: QueuedPhoto): ChangeDescription {
