@@ -2,7 +2,7 @@ import type { OrganizationWrite } from '../../database/organizationWrite.ts';
 
 export type AuditValues = Record<string, string | number | boolean | null>;
 
-interface AuditEntryInput {
+export interface AuditEntryInput {
   actorId: string;
   /** `<subject>.<verb>`, for example `member.update`. */
   action: string;
@@ -11,13 +11,18 @@ interface AuditEntryInput {
   after?: AuditValues;
 }
 
-export async function recordAuditEntry(
-  write: OrganizationWrite,
-  entry: AuditEntryInput,
+/** Entries cannot be changed or erased later, so they must hold no personal details. */
+export async function recordAuditEntries(
+  { transaction, orgId, now }: OrganizationWrite,
+  entries: AuditEntryInput[],
 ): Promise<void> {
-  await write.transaction.auditEntry.create({
-    data: { before: {}, after: {}, ...entry, orgId: write.orgId, at: write.now },
+  await transaction.auditEntry.createMany({
+    data: entries.map((entry) => ({ before: {}, after: {}, ...entry, orgId, at: now })),
   });
+}
+
+export function recordAuditEntry(write: OrganizationWrite, entry: AuditEntryInput): Promise<void> {
+  return recordAuditEntries(write, [entry]);
 }
 
 /** Records the fields of `changes` that differ from `row`, and nothing when none does. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { MemberContext, OrganizationContext } from '../../context.ts';
 import { runLockedWrite } from '../../database/organizationWrite.ts';
-import { requireFound } from '../../errors.ts';
+import { ApiError, requireFound } from '../../errors.ts';
 import type { Visit } from '../../generated/prisma/client.ts';
 import { getEarlierInstant } from '../../time.ts';
 import { assertWritable } from '../billing/subscriptionRules.ts';
@@ -62,7 +62,7 @@ export async function attachPhoto(
       timestamp: timestamp.getTime(),
       deviceId: photoKey,
     });
-    if (!stamp) return { visit: previous, unusedPhotoKey: photoKey };
+    if (!stamp || previous.anonymizedAt) return { visit: previous, unusedPhotoKey: photoKey };
 
     const visit = stampVisit(
       { ...previous, photoKey, hasPhoto: true, fieldStamps: { ...fieldStamps, photoKey: stamp } },
@@ -75,6 +75,7 @@ export async function attachPhoto(
   });
   context.realtime.publishChangeSet(changeSet);
   if (unusedPhotoKey) await deletePhoto(context, unusedPhotoKey);
+  if (visit.anonymizedAt) throw new ApiError('VISIT_ANONYMIZED', `visit ${visitId} is anonymized`);
   return visit;
 }
 

@@ -1,0 +1,185 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { expect, test } from 'vitest';
+import { HOUR_MS } from '../../src/time.ts';
+import { createImage } from '../support/images.ts';
+import { createTestApp } from '../support/testApp.ts';
+import { createTestOrganization } from '../support/testOrganization.ts';
+import { findTablesContaining } from './findTablesContaining.ts';
+
+const testApp = await createTestApp();
+const jpeg = await createImage().jpeg().toBuffer();
+
+async function createErasureFixture() {
+  const organization = await createTestOrganization(testApp);
+  const { admin, security, host, createVisit } = organization;
+  return {
+    ...organization,
+    async createFinishedVisit(fields: object = {}) {
+      const visit = await createVisit({ hostUserId: host.userId, ...fields });
+      testApp.clock.advance(HOUR_MS);
+      return (await security.transitionVisit(visit.id, 'check_out')).json();
+    },
+    eraseVisits: (...visitIds: string[]) => admin.request('POST', 'erasures', { visitIds }),
+    listPhotoFiles: () => readdir(path.join(testApp.photoDirectory, organization.orgId)),
+  };
+}
+
+test("leaves the person's details in no table", async () => {
+  const { admin, security, host, buildWalkIn, buildMutation, eraseVisits } =
+    await createErasureFixture();
+  const details = ['Quillfeather', '2025550198', 'Brightmoor'];
+  await admin.request('PATCH', 'settings', { requireHostApproval: true });
+  const person = {
+    name: 'Zelda Quillfeather',
+    phone: '+12025550198',
+    company: 'Brightmoor',
+    visitorEmail: 'quillfeather@test.example',
+    note: 'Ms Quillfeather needs a ramp',
+    hostUserId: host.userId,
+  };
+  const [admitted, declined] = [buildWalkIn(person), buildWalkIn(person)];
+  const buildTransition = (visitId: string, action: string) =>
+    buildMutation('visit.transition', visitId, { action, reason: 'Quillfeather called' });
+  await security.sync(
+    admitted,
+    declined,
+    buildMutation('message.create', admitted.visitId, { body: 'Quillfeather is at the desk' }),
+  );
+  await host.sync(
+    buildTransition(admitted.visitId, 'approve'),
+    buildTransition(declined.visitId, 'decline'),
+  );
+  await security.sync(buildTransition(admitted.visitId, 'check_out'));
+  await admin.request('GET', 'log-export?search=Quillfeather');
+  expect(await findTablesContaining(testApp.database, details)).toEqual([
+    'public.messages',
+    'public.notifications',
+    'public.visit_events',
+    'public.visits',
+  ]);
+
+  await eraseVisits(admitted.visitId, declined.visitId);
+
+  expect(await findTablesContaining(testApp.database, details)).toEqual([]);
+});
+
+test('deletes the photo and its thumbnail from the photo store', async () => {
+  const { security, createFinishedVisit, eraseVisits, listPhotoFiles } =
+    await createErasureFixture();
+  const visit = await createFinishedVisit();
+  await security.uploadFile(`/visits/${visit.id}/photo`, 'photo', jpeg);
+  expect(await listPhotoFiles()).toHaveLength(2);
+
+  await eraseVisits(visit.id);
+  await testApp.runJobs();
+
+  expect(await listPhotoFiles()).toEqual([]);
+});
+
+test('keeps the status, times and badge', async () => {
+  const { admin, createFinishedVisit, eraseVisits } = await createErasureFixture();
+  const { id, status, checkedInAt, checkedOutAt, badgeNo } = await createFinishedVisit();
+
+  await eraseVisits(id);
+
+  expect(await admin.getVisit(id)).toMatchObject({ status, checkedInAt, checkedOutAt, badgeNo });
+});
+
+test("the change feed replaces the visit and removes the host's notifications", async () => {
+  const { host, createFinishedVisit, eraseVisits } = await createErasureFixture();
+  const visit = await createFinishedVisit();
+  const { changeSeq, notifications } = await host.getChanges();
+
+  await eraseVisits(visit.id);
+
+  const changes = await host.getChanges(changeSeq);
+  expect(changes.visits).toMatchObject([{ id: visit.id, name: '', phone: '' }]);
+  expect(changes.removedNotificationIds).toHaveLength(notifications.length);
+});
+
+test('rejects a late offline edit', async () => {
+  const { security, createFinishedVisit, buildMutation, eraseVisits } =
+    await createErasureFixture();
+  const visit = await createFinishedVisit();
+  await eraseVisits(visit.id);
+
+  const response = await security.sync(buildMutation('visit.update', visit.id, { name: 'Tomás' }));
+
+  expect(response).toMatchObject({
+    results: [{ code: 'VISIT_ANONYMIZED' }],
+    visits: [{ name: '' }],
+  });
+});
+
+test('refuses a late photo and stores no file', async () => {
+  const { security, createFinishedVisit, eraseVisits, listPhotoFiles } =
+    await createErasureFixture();
+  const visit = await createFinishedVisit();
+  await eraseVisits(visit.id);
+
+  const response = await security.uploadFile(`/visits/${visit.id}/photo`, 'photo', jpeg);
+
+  expect(response.json().code).toBe('VISIT_ANONYMIZED');
+  expect(await listPhotoFiles()).toEqual([]);
+});
+
+test('the candidates tell apart two people who share a phone or a name', async () => {
+  const { admin, createFinishedVisit, createVisit } = await createErasureFixture();
+  await createFinishedVisit({ name: 'Tomás Herrera Ruiz', phone: '+12025550100' });
+  await createFinishedVisit({ name: 'TOMAS HERRERA', phone: '+12025550101' });
+  await createFinishedVisit({ name: 'Lucía Herrera' });
+  const visit = await createFinishedVisit();
+  await createVisit();
+
+  const response = await admin.request('GET', `visits/${visit.id}/erasure-candidates`);
+
+  expect(response.json()).toMatchObject({
+    openVisitCount: 1,
+    candidates: [
+      { visit: { id: visit.id }, isSameName: true, isSamePhone: true },
+      { isSameName: false, isSamePhone: true },
+      { isSameName: true, isSamePhone: false },
+    ],
+  });
+});
+
+test('erases nothing when one of the visits is open', async () => {
+  const { admin, createFinishedVisit, createVisit, eraseVisits } = await createErasureFixture();
+  const finishedVisit = await createFinishedVisit();
+
+  const response = await eraseVisits(finishedVisit.id, (await createVisit()).id);
+
+  expect(response.statusCode).toBe(400);
+  expect((await admin.getVisit(finishedVisit.id)).anonymizedAt).toBeNull();
+});
+
+test("does not reach another organization's visit", async () => {
+  const foreignVisit = await (await createErasureFixture()).createFinishedVisit();
+  const { eraseVisits } = await createErasureFixture();
+
+  expect((await eraseVisits(foreignVisit.id)).statusCode).toBe(404);
+});
+
+test('a repeated erasure is audited once', async () => {
+  const { admin, createFinishedVisit, eraseVisits } = await createErasureFixture();
+  const visit = await createFinishedVisit();
+
+  await eraseVisits(visit.id);
+  await eraseVisits(visit.id);
+
+  expect(await admin.getItems('audit-entries?subject=erasure')).toMatchObject([
+    { actorId: admin.userId, after: { visitCount: 1 } },
+  ]);
+});
+
+test('works after the subscription has ended', async () => {
+  const { orgId, createFinishedVisit, eraseVisits } = await createErasureFixture();
+  const visit = await createFinishedVisit();
+  await testApp.database.subscription.update({
+    where: { orgId },
+    data: { status: 'expired', endedAt: new Date(0) },
+  });
+
+  expect((await eraseVisits(visit.id)).json()).toEqual({ visitCount: 1 });
+});
