@@ -1,50 +1,107 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { NotificationFilter } from '../../../shared/api/generated/notificationRules';
+import type { Notification } from '../../../shared/api/types';
+import AppText from '../../../shared/components/AppText';
 import AsyncContent from '../../../shared/components/AsyncContent';
+import Banner from '../../../shared/components/Banner';
 import EmptyState from '../../../shared/components/EmptyState';
-import FormScrollView from '../../../shared/components/FormScrollView';
-import IconTile from '../../../shared/components/IconTile';
-import ListRow from '../../../shared/components/ListRow';
-import ListSection from '../../../shared/components/ListSection';
-import { formatMoment } from '../../../shared/i18n/formatting';
-import { useCurrentTime, useWorkspace } from '../../../store/workspace';
+import ListSkeleton from '../../../shared/components/ListSkeleton';
+import { useAppSelector } from '../../../store/hooks';
+import { useGetSyncStateQuery } from '../../../store/localQueries';
+import { selectIsOffline } from '../../../store/sync/syncSlice';
 import Screen from '../../shell/components/Screen';
-import { useListLocalNotificationsQuery } from '../services/notificationsApi';
+import NotificationDialog from '../components/NotificationDialog';
+import NotificationFilters from '../components/NotificationFilters';
+import NotificationList from '../components/NotificationList';
+import type { NotificationHandlers } from '../components/NotificationRow';
+import PushPermissionBanner from '../components/PushPermissionBanner';
+import { useNotificationActions } from '../hooks/useNotificationActions';
+import { useNotifications } from '../hooks/useNotifications';
+import { useOpenNotification } from '../hooks/useOpenNotification';
 
 export default function NotificationsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { timezone } = useWorkspace().organization;
-  const now = useCurrentTime();
-  const query = useListLocalNotificationsQuery();
+  const [filter, setFilter] = useState<NotificationFilter>('all');
+  const [dialogNotification, setDialogNotification] = useState<Notification | null>(null);
+  const isOffline = useAppSelector(selectIsOffline);
+  const unreadCount = useGetSyncStateQuery().data?.unreadCount ?? 0;
+  const list = useNotifications(filter, isOffline);
+  const actions = useNotificationActions();
+  const openNotification = useOpenNotification();
+
+  const handlers: NotificationHandlers = {
+    onOpen(notification) {
+      if (!openNotification(notification))
+        setDialogNotification({ ...notification, read: notification.read || !isOffline });
+    },
+    onShowActions: setDialogNotification,
+    onToggleRead: actions.toggleRead,
+    onDelete: actions.deleteNotification,
+  };
+  const markAllReadAction = {
+    label: t('notifications.markAllRead'),
+    variant: 'secondary',
+    isDisabled: unreadCount === 0 || isOffline || actions.isMarkingAllRead,
+    onPress: actions.markAllRead,
+  } as const;
+  const showAllAction = {
+    label: t('notifications.showAll'),
+    variant: 'secondary',
+    onPress: () => setFilter('all'),
+  } as const;
+
+  const emptyState = (
+    <EmptyState
+      icon={filter === 'unread' ? 'check' : 'notifications'}
+      title={t(`notifications.empty.${filter}.title`)}
+      message={t(`notifications.empty.${filter}.message`)}
+      action={filter === 'all' ? undefined : showAllAction}
+    />
+  );
+  const footer = (
+    <>
+      {list.isLoadingOlder && <ListSkeleton rowCount={2} />}
+      {list.hasOlderFailed && !isOffline && (
+        <Banner
+          tone="danger"
+          icon="error"
+          message={t('notifications.olderFailed')}
+          action={{ label: t('common.tryAgain'), onPress: list.retryOlder }}
+        />
+      )}
+    </>
+  );
+
   return (
-    <Screen title={t('notifications.title')} isNarrow>
-      <AsyncContent query={query}>
+    <Screen title={t('notifications.title')} actions={[markAllReadAction]} isNarrow>
+      {isOffline ? (
+        <AppText variant="caption" color="textSecondary">
+          {t('notifications.offline')}
+        </AppText>
+      ) : (
+        <PushPermissionBanner />
+      )}
+      <NotificationFilters selectedFilter={filter} onSelect={setFilter} />
+      <AsyncContent query={list.query}>
         {(notifications) => (
-          <FormScrollView>
-            {notifications.length === 0 && (
-              <EmptyState
-                icon="notifications"
-                title={t('notifications.empty.title')}
-                message={t('notifications.empty.message')}
-              />
-            )}
-            <ListSection>
-              {notifications.map(({ id, title, content, visitId }) => (
-                <ListRow
-                  key={id}
-                  title={title}
-                  subtitle={formatMoment(content.occurredAt, timezone, now)}
-                  leading={<IconTile icon="notifications" />}
-                  onPress={
-                    visitId ? () => navigation.navigate('VisitDetail', { visitId }) : undefined
-                  }
-                />
-              ))}
-            </ListSection>
-          </FormScrollView>
+          <NotificationList
+            key={filter}
+            notifications={notifications.filter(({ id }) => !actions.deletedIds.includes(id))}
+            handlers={handlers}
+            emptyState={emptyState}
+            footer={footer}
+            onEndReached={list.loadOlder}
+          />
         )}
       </AsyncContent>
+      {dialogNotification && (
+        <NotificationDialog
+          notification={dialogNotification}
+          handlers={handlers}
+          onClose={() => setDialogNotification(null)}
+        />
+      )}
     </Screen>
   );
 }

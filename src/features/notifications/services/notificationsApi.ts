@@ -1,15 +1,50 @@
+import type { NotificationFilter } from '../../../shared/api/generated/notificationRules';
 import type { Notification } from '../../../shared/api/types';
 import { listRecords } from '../../../store/database/recordTable';
 import { localApi } from '../../../store/localApi';
+import { serverApi } from '../../../store/serverApi';
+
+interface NotificationPage {
+  items: Notification[];
+  nextCursor: string | null;
+}
 
 export const { useListLocalNotificationsQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
     listLocalNotifications: build.query<Notification[], void>({
-      query: () => async (sql, orgId) =>
-        (await listRecords(sql, orgId, 'notification')).sort(
-          (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-        ),
+      query: () => (sql, orgId) => listRecords(sql, orgId, 'notification'),
       providesTags: ['Notifications'],
+    }),
+  }),
+});
+
+export const {
+  useListNotificationsInfiniteQuery,
+  useSetNotificationReadMutation,
+  useDeleteNotificationMutation,
+  useMarkAllNotificationsReadMutation,
+} = serverApi.injectEndpoints({
+  endpoints: (build) => ({
+    listNotifications: build.infiniteQuery<NotificationPage, NotificationFilter, string | null>({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: ({ nextCursor }) => nextCursor,
+      },
+      query: ({ queryArg: filter, pageParam }) => ({
+        url: 'notifications',
+        params: { filter, cursor: pageParam ?? undefined },
+      }),
+      // A page that is out of view is not refreshed, and would bring back deleted rows.
+      keepUnusedDataFor: 0,
+    }),
+    setNotificationRead: build.mutation<void, Pick<Notification, 'id' | 'read'>>({
+      query: ({ id, read }) => ({ method: 'PATCH', url: `notifications/${id}`, data: { read } }),
+    }),
+    deleteNotification: build.mutation<void, string>({
+      query: (id) => ({ method: 'DELETE', url: `notifications/${id}`, data: {} }),
+    }),
+    markAllNotificationsRead: build.mutation<void, void>({
+      query: () => ({ method: 'POST', url: 'notifications/mark-all-read', data: {} }),
     }),
   }),
 });
