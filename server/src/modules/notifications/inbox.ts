@@ -29,8 +29,8 @@ export async function listNotifications(
     where: {
       ...getInboxFilter(context),
       ...getCursorFilter('createdAt', cursor),
-      read,
-      kind: kinds && { in: kinds },
+      ...(read !== undefined && { read }),
+      ...(kinds && { kind: { in: kinds } }),
     },
     orderBy: [{ createdAt: 'desc' }, { id: 'desc' }],
     take: PAGE_SIZE + 1,
