@@ -29,6 +29,10 @@ export const lightColors = {
   scrim: 'rgba(7, 20, 40, 0.55)',
   cameraControl: 'rgba(7, 37, 74, 0.85)',
   tabBar: 'rgba(255, 255, 255, 0.9)',
+  chartTeal: '#12A08A',
+  chartAmber: '#C98500',
+  chartViolet: '#7C5CDB',
+  chartRose: '#D6457F',
 };
 
 export type Colors = typeof lightColors;
@@ -61,4 +65,8 @@ export const darkColors: Colors = {
   neutralContainer: '#232F45',
   scrim: 'rgba(0, 0, 0, 0.65)',
   tabBar: 'rgba(21, 30, 47, 0.9)',
+  chartTeal: '#3CCBB2',
+  chartAmber: '#F2B63D',
+  chartViolet: '#A78FF5',
+  chartRose: '#F27FAC',
 };

@@ -1,3 +1,19 @@
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+import OverviewScreen from './OverviewScreen';
 
-export const overviewScreens: ScreenDefinition[] = [];
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Overview: undefined;
+    }
+  }
+}
+
+export const overviewScreens: ScreenDefinition[] = [
+  {
+    name: 'Overview',
+    component: OverviewScreen,
+    roles: ['admin'],
+    menu: { icon: 'home', labelKey: 'overview.title', section: 'main', tabRoles: ['admin'] },
+  },
+];

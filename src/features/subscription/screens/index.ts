@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+import SubscriptionScreen from './SubscriptionScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,11 @@ declare global {
   }
 }
 
-export const subscriptionScreens: ScreenDefinition[] = [];
+export const subscriptionScreens: ScreenDefinition[] = [
+  {
+    name: 'Subscription',
+    component: SubscriptionScreen,
+    roles: ['admin'],
+    menu: { icon: 'subscription', labelKey: 'subscription.title', section: 'manage' },
+  },
+];

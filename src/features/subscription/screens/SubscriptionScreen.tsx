@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { getFailure } from '../../../shared/api/failures';
+import Banner from '../../../shared/components/Banner';
+import PageScrollView from '../../../shared/components/PageScrollView';
+import Skeleton from '../../../shared/components/Skeleton';
+import { useRefetchOnSync } from '../../../store/useRefetchOnSync';
+import { useWorkspace } from '../../../store/workspace';
+import Screen from '../../shell/components/Screen';
+import PaymentHistory from '../components/PaymentHistory';
+import PlanCard from '../components/PlanCard';
+import { useGetBillingQuery } from '../services/billingApi';
+
+export default function SubscriptionScreen() {
+  const { t } = useTranslation();
+  const cachedSubscription = useWorkspace().subscription;
+  const { data, error, refetch } = useGetBillingQuery();
+  useRefetchOnSync(refetch);
+
+  const failureCode = error && getFailure(error).code;
+  const isUnreachable = failureCode === 'NETWORK_UNAVAILABLE';
+  return (
+    <Screen title={t('subscription.title')} isNarrow>
+      <PageScrollView>
+        {failureCode && (
+          <Banner
+            tone={isUnreachable ? 'warning' : 'danger'}
+            icon={isUnreachable ? 'offline' : 'error'}
+            message={t(isUnreachable ? 'subscription.unreachable' : `errors.${failureCode}`)}
+            action={{ label: t('common.tryAgain'), onPress: refetch }}
+          />
+        )}
+        <PlanCard subscription={data && !error ? data.subscription : cachedSubscription} />
+        {data ? <PaymentHistory payments={data.payments} /> : !error && <Skeleton height={200} />}
+      </PageScrollView>
+    </Screen>
+  );
+}
