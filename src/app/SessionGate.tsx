@@ -33,10 +33,12 @@ export default function SessionGate() {
   const isReady = status !== 'restoring' && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
+    // The error boundary remounts this component while the session stays open.
+    if (status !== 'restoring') return;
     dispatch(restorePreferences())
       .then(() => dispatch(restoreSession()))
       .catch(() => dispatch(databaseOpenFailed()));
-  }, [dispatch]);
+  }, [dispatch, status]);
 
   useEffect(() => {
     if (isReady) void hideAsync();

@@ -16,6 +16,7 @@ const PATTERNS = {
   time: 'HH:mm',
   isoDate: 'YYYY-MM-DD',
   weekday: 'dddd',
+  shortWeekday: 'ddd',
   dayMonth: 'D MMM',
   shortDate: 'ddd D MMM',
   longDate: 'dddd D MMMM',
