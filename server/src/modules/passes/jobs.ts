@@ -1,3 +1,4 @@
 import type { Job } from '../../database/jobs.ts';
+import { passEmailJob } from './passEmailJob.ts';
 
-export const passJobs: Job[] = [];
+export const passJobs: Job[] = [passEmailJob];

@@ -1,0 +1,2 @@
+-- Counts one person's visits.
+CREATE INDEX visits_by_phone ON visits ("orgId", phone);
