@@ -1,11 +1,20 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+export const LABEL_SIZES = ['roll62mm', 'sheet4x3in'] as const;
+export type LabelSize = (typeof LABEL_SIZES)[number];
+
 /** Settings of this device, whoever is signed in. */
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
+  labelSize: LabelSize;
+  isPrintAtCheckInEnabled: boolean;
 }
 
-const initialState: Preferences = { appearance: 'system' };
+const initialState: Preferences = {
+  appearance: 'system',
+  labelSize: 'roll62mm',
+  isPrintAtCheckInEnabled: false,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

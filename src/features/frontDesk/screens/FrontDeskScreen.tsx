@@ -7,6 +7,7 @@ import Button, { type ButtonProps } from '../../../shared/components/Button';
 import Divider from '../../../shared/components/Divider';
 import EmptyState from '../../../shared/components/EmptyState';
 import SearchField from '../../../shared/components/SearchField';
+import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { joinParts } from '../../../shared/i18n/formatting';
 import { spacing } from '../../../shared/theme/tokens';
@@ -45,6 +46,13 @@ export default function FrontDeskScreen() {
     isDisabled: isReadOnly,
     onPress: () => navigation.navigate('RegisterVisitor'),
   };
+  const scan: ButtonProps = {
+    label: t('passes.scan.title'),
+    icon: 'scan',
+    variant: 'secondary',
+    size: 'large',
+    onPress: () => navigation.navigate('ScanPass'),
+  };
   const isDayEmpty = !search && Object.values(counts).every((count) => count === 0);
   const emptyName = search ? 'search' : view;
   const emptyState = isDayEmpty ? (
@@ -52,7 +60,7 @@ export default function FrontDeskScreen() {
       icon="checkIn"
       title={t('frontDesk.empty.day.title')}
       message={t('frontDesk.empty.day.message')}
-      action={{ ...register, size: 'medium' }}
+      action={isCompact ? undefined : { ...register, size: 'medium' }}
     />
   ) : (
     <EmptyState
@@ -74,10 +82,15 @@ export default function FrontDeskScreen() {
               formatInstant(now, timezone, 'time'),
             )
       }
-      actions={[rollCall.action ?? [], isCompact ? [] : [register]].flat()}
+      actions={[rollCall.action ?? [], isCompact ? [] : [scan, register]].flat()}
       headerContent={<DeskCounters counts={counts} selectedView={view} onSelect={setView} />}
     >
-      {isCompact && !isDayEmpty && <Button {...register} />}
+      {isCompact && (
+        <Stack isRow gap="sm">
+          <Button {...register} style={styles.register} />
+          <Button {...scan} isIconOnly />
+        </Stack>
+      )}
       {isCompact && <SearchField placeholder={t('frontDesk.searchShort')} onSearch={setSearch} />}
       <VisitSplitView defaultVisitId={defaultVisitId}>
         {({ selectedVisitId, openVisit }) => (
@@ -130,5 +143,6 @@ export default function FrontDeskScreen() {
 }
 
 const styles = StyleSheet.create({
+  register: { flex: 1 },
   search: { padding: spacing.md, paddingHorizontal: spacing.lg },
 });

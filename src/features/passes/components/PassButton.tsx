@@ -1,5 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../shared/components/Button';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 
-export default function PassButton(_props: { visit: LocalVisit }) {
-  return null;
+export default function PassButton({ visit }: { visit: LocalVisit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (visit.status !== 'expected' || visit.passToken === null) return null;
+  return (
+    <Button
+      variant="secondary"
+      icon="pass"
+      label={t('passes.title')}
+      onPress={() => navigation.navigate('VisitorPass', { visitId: visit.id })}
+    />
+  );
 }

@@ -6,9 +6,11 @@ import DiscardGuard from '../../../shared/components/DiscardGuard';
 import FormScrollView from '../../../shared/components/FormScrollView';
 import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
+import VisitorSuggestions from '../../returningVisitors/components/VisitorSuggestions';
 import ModalScreen from '../../shell/components/ModalScreen';
 import { useRegistration } from '../hooks/useRegistration';
 import ArrivalHint from './ArrivalHint';
+import CameraColumn from './CameraColumn';
 import ExpectedTimeDialog from './ExpectedTimeDialog';
 import PhotoCapture from './PhotoCapture';
 import VisitFormFields from './VisitFormFields';
@@ -25,6 +27,7 @@ export default function DeskRegistration({ previousVisit }: { previousVisit?: Vi
     hasErrors,
     hasUnsavedChanges,
     watchlistDialog,
+    openVisit,
   } = useRegistration(previousVisit);
   const [isAskingTime, setIsAskingTime] = useState(false);
 
@@ -63,14 +66,15 @@ export default function DeskRegistration({ previousVisit }: { previousVisit?: Vi
     >
       <Stack isRow isFlexible gap="lg" style={styles.columns}>
         {isExpanded && (
-          <Stack gap="lg" style={styles.sideColumn}>
+          <CameraColumn>
             {camera}
-          </Stack>
+            <VisitorSuggestions form={form} onOpenVisit={openVisit} />
+          </CameraColumn>
         )}
         <Stack isFlexible>
           <FormScrollView>
             {!isExpanded && camera}
-            <VisitFormFields form={form}>
+            <VisitFormFields form={form} hasSuggestions={!isExpanded} onOpenVisit={openVisit}>
               <ArrivalHint form={form} />
             </VisitFormFields>
           </FormScrollView>
@@ -87,8 +91,7 @@ export default function DeskRegistration({ previousVisit }: { previousVisit?: Vi
 
 const styles = StyleSheet.create({
   columns: { alignItems: 'stretch' },
-  sideColumn: { width: '35%' },
-  sideCamera: { aspectRatio: 4 / 5 },
+  sideCamera: { aspectRatio: 5 / 6 },
   compactCamera: { aspectRatio: 4 / 3 },
   wideCamera: { aspectRatio: 2 },
 });

@@ -1,22 +1,24 @@
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { isDeskRole } from '../../../shared/api/generated/visitRules';
 import FieldRow from '../../../shared/components/FieldRow';
 import SelectField from '../../../shared/components/SelectField';
 import { useWorkspace } from '../../../store/workspace';
+import { useChoiceField } from '../hooks/useChoiceField';
 import type { VisitForm } from '../hooks/useVisitForm';
 
 /** Host and department. Choosing a host fills in their department. */
-export default function DestinationFields({ form: { control } }: { form: VisitForm }) {
+export default function DestinationFields({ form }: { form: VisitForm }) {
   const { t } = useTranslation();
   const { members, departments, namesById, actor } = useWorkspace();
-  const department = useController({ control, name: 'departmentId' });
-  const host = useController({ control, name: 'hostUserId' });
+  const { registerView, ...department } = useChoiceField(form, 'departmentId');
+  const host = useController({ control: form.control, name: 'hostUserId' });
   const hostUserId = host.field.value;
 
   const departmentOptions = departments
-    .filter(({ id, archived }) => !archived || id === department.field.value)
+    .filter(({ id, archived }) => !archived || id === department.value)
     .map(({ id, name }) => ({ value: id, label: name }));
   const hostOptions = useMemo(
     () => [
@@ -36,7 +38,7 @@ export default function DestinationFields({ form: { control } }: { form: VisitFo
     host.field.onChange(nextUserId);
     const departmentId = members.find(({ userId }) => userId === nextUserId)?.departmentId;
     if (departmentOptions.some(({ value }) => value === departmentId))
-      department.field.onChange(departmentId);
+      department.onChange(departmentId);
   }
 
   return (
@@ -50,14 +52,16 @@ export default function DestinationFields({ form: { control } }: { form: VisitFo
           testID="registration.host"
         />
       )}
-      <SelectField
-        label={t('visits.fields.departmentId')}
-        options={departmentOptions}
-        value={department.field.value}
-        onChange={department.field.onChange}
-        error={department.fieldState.error?.message}
-        testID="registration.department"
-      />
+      <View ref={registerView}>
+        <SelectField
+          label={t('visits.fields.departmentId')}
+          options={departmentOptions}
+          value={department.value}
+          onChange={department.onChange}
+          error={department.error}
+          testID="registration.department"
+        />
+      </View>
     </FieldRow>
   );
 }

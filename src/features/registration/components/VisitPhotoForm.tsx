@@ -14,6 +14,7 @@ import PhotoCapture from './PhotoCapture';
 
 interface VisitPhotoFormProps {
   visitId: string;
+  initialPhotoBase64?: string | null;
   title: string;
   submitLabel?: string;
   isPhotoRequired(visit: LocalVisit): boolean;
@@ -25,6 +26,7 @@ interface VisitPhotoFormProps {
 /** The camera for a visit that already exists. */
 export default function VisitPhotoForm({
   visitId,
+  initialPhotoBase64 = null,
   title,
   submitLabel,
   isPhotoRequired,
@@ -34,7 +36,7 @@ export default function VisitPhotoForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const visit = useGetLocalVisitQuery(visitId).data?.visit;
-  const [photoBase64, setPhotoBase64] = useState<string | null>(null);
+  const [photoBase64, setPhotoBase64] = useState(initialPhotoBase64);
   const submit = useAsyncAction(async () => {
     if (visit) await onSubmit(visit, photoBase64);
     navigation.goBack();

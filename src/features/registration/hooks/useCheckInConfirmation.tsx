@@ -4,15 +4,17 @@ import type { Visit } from '../../../shared/api/types';
 import { useToast } from '../../../shared/components/ToastProvider';
 import { playSuccessHaptic } from '../../../shared/utils/haptics';
 import { useWorkspace } from '../../../store/workspace';
+import { useBadgePrinting } from '../../badges/hooks/useBadgePrinting';
 import LiveBadgeTag from '../components/LiveBadgeTag';
 
-/** Returns the function that confirms a check-in with a haptic and a toast with the badge. */
+/** Returns the function that confirms a check-in with a haptic, a toast and the printed badge. */
 export function useCheckInConfirmation() {
   const { t } = useTranslation();
   const showToast = useToast();
   const { organization, namesById } = useWorkspace();
+  const { printBadgeAtCheckIn } = useBadgePrinting();
 
-  return (visit: Pick<Visit, 'id' | 'name' | 'hostUserId'>): void => {
+  return (visit: Pick<Visit, 'id' | 'name' | 'hostUserId'>, photoBase64: string | null): void => {
     playSuccessHaptic();
     if (
       getTargetStatus('check_in', visit, organization.requireHostApproval) === 'pending_approval'
@@ -30,6 +32,7 @@ export function useCheckInConfirmation() {
         title: t('registration.checkedIn', { name: visit.name }),
         trailing: <LiveBadgeTag visitId={visit.id} />,
       });
+      printBadgeAtCheckIn(visit.id, photoBase64);
     }
   };
 }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureError } from '../../../shared/api/failures';
 import type { Schemas, Visit } from '../../../shared/api/types';
@@ -18,6 +19,7 @@ import { useVisitForm } from './useVisitForm';
 /** The state and the actions of the desk's registration form. */
 export function useRegistration(previousVisit: Visit | undefined) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const confirmCheckIn = useCheckInConfirmation();
@@ -30,6 +32,17 @@ export function useRegistration(previousVisit: Visit | undefined) {
   const form = useVisitForm(getNewVisitInput(workspace, previousVisit));
   const { isDirty, errors } = form.formState;
   const hasPhoto = photoBase64 !== null;
+
+  // Leaves one render after `openVisit`, by when the `DiscardGuard` has been released.
+  const [existingVisit, openVisit] = useState<Visit | null>(null);
+  useEffect(() => {
+    if (existingVisit?.status === 'expected') {
+      const params = { visitId: existingVisit.id, photoBase64 };
+      navigation.dispatch(StackActions.replace('CheckInVisitor', params));
+    } else if (existingVisit) {
+      navigation.dispatch(StackActions.replace('VisitDetail', { visitId: existingVisit.id }));
+    }
+  }, [existingVisit, navigation, photoBase64]);
 
   function createVisit(payload: Schemas['NewVisitInput']): Promise<void> {
     return dispatch(
@@ -52,7 +65,7 @@ export function useRegistration(previousVisit: Visit | undefined) {
       createVisit({ ...fields, initialStatus: 'checked_in' }),
     );
     if (!isCheckedIn) return;
-    confirmCheckIn(visitor);
+    confirmCheckIn(visitor, photoBase64);
     closeScreen();
   }
 
@@ -77,8 +90,9 @@ export function useRegistration(previousVisit: Visit | undefined) {
     photoBase64,
     setPhotoBase64,
     save,
+    openVisit,
     failure: save.failure?.code === 'PHOTO_REQUIRED' && hasPhoto ? null : save.failure,
     hasErrors: Object.keys(errors).length > 0,
-    hasUnsavedChanges: (isDirty || hasPhoto) && !isClosing,
+    hasUnsavedChanges: (isDirty || hasPhoto) && !isClosing && !existingVisit,
   };
 }

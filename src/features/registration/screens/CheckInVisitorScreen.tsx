@@ -6,7 +6,9 @@ import { useWatchlistGate } from '../../watchlist/hooks/useWatchlistGate';
 import VisitPhotoForm from '../components/VisitPhotoForm';
 import { useCheckInConfirmation } from '../hooks/useCheckInConfirmation';
 
-export default function CheckInVisitorScreen({ route }: StaticScreenProps<{ visitId: string }>) {
+export default function CheckInVisitorScreen({
+  route,
+}: StaticScreenProps<{ visitId: string; photoBase64?: string | null }>) {
   const { t } = useTranslation();
   const { photoRequired } = useWorkspace().organization;
   const transitionVisit = useVisitTransition();
@@ -15,6 +17,7 @@ export default function CheckInVisitorScreen({ route }: StaticScreenProps<{ visi
   return (
     <VisitPhotoForm
       visitId={route.params.visitId}
+      initialPhotoBase64={route.params.photoBase64}
       title={t('registration.checkInTitle')}
       submitLabel={t('registration.checkInNow')}
       isPhotoRequired={(visit) => photoRequired && !visit.hasPhoto}
@@ -22,7 +25,7 @@ export default function CheckInVisitorScreen({ route }: StaticScreenProps<{ visi
         const isCheckedIn = await watchlistGate.guardCheckIn(visit, () =>
           transitionVisit(visit, 'check_in', { photoBase64 }),
         );
-        if (isCheckedIn) confirmCheckIn(visit);
+        if (isCheckedIn) confirmCheckIn(visit, photoBase64);
       }}
     >
       {watchlistGate.dialog}

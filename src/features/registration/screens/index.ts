@@ -11,7 +11,7 @@ declare global {
     interface RootParamList {
       RegisterVisitor: { previousVisit: Visit } | undefined;
       EditVisit: { visit: Visit };
-      CheckInVisitor: { visitId: string };
+      CheckInVisitor: { visitId: string; photoBase64?: string | null };
       RetakePhoto: { visitId: string };
     }
   }

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { formatScanCode } from '../../../shared/api/generated/passRules';
+import AppText from '../../../shared/components/AppText';
+import Card from '../../../shared/components/Card';
+import DetailGrid from '../../../shared/components/DetailGrid';
+import Divider from '../../../shared/components/Divider';
+import Stack from '../../../shared/components/Stack';
+import Tag from '../../../shared/components/Tag';
+import { lightColors } from '../../../shared/theme/colors';
+import { createStyles } from '../../../shared/theme/ThemeContext';
+import { radii, spacing } from '../../../shared/theme/tokens';
+import type { PassContent } from '../services/renderPassPage';
+
+const QR_CODE_SIZE = 196;
+
+export default function PassCard({ pass }: { pass: PassContent }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Card gap="lg" style={styles.card}>
+      <Stack gap="sm" style={styles.summary}>
+        <AppText variant="label" color="textSecondary" isCentered>
+          {pass.organizationName}
+        </AppText>
+        <AppText variant="title" role="heading" isCentered>
+          {pass.visitorName}
+        </AppText>
+        {pass.expectedTime && <Tag tone="primary" icon="calendar" label={pass.expectedTime} />}
+        <View accessible role="img" aria-label={t('passes.qrCode')} style={styles.code}>
+          <QRCode
+            value={formatScanCode(pass.code)}
+            size={QR_CODE_SIZE}
+            color={lightColors.headerEnd}
+            backgroundColor={lightColors.surface}
+          />
+        </View>
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('passes.instruction')}
+        </AppText>
+      </Stack>
+      <Divider />
+      <DetailGrid details={pass.details} />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  card: { padding: spacing.xl, borderRadius: radii.sheet },
+  summary: { alignItems: 'center' },
+  // Scanners need a dark code on a light margin, in the dark theme too.
+  code: { padding: spacing.lg, borderRadius: radii.card, backgroundColor: lightColors.surface },
+}));

@@ -1,0 +1,44 @@
+import type { ScanCode } from '../../../shared/api/generated/passRules';
+import type { Visit } from '../../../shared/api/types';
+import { getLocalDate } from '../../../shared/utils/time';
+
+export type VisitOutcome =
+  | 'ready'
+  | 'otherDay'
+  | 'waiting'
+  | 'passOnSite'
+  | 'passUsed'
+  | 'badgeOnSite'
+  | 'badgeCheckedOut'
+  | 'cancelled'
+  | 'declined';
+
+/** A visit without `expectedAt` is expected on any day. */
+export function isExpectedToday(visit: Visit, timezone: string, now: number): boolean {
+  return (
+    visit.status === 'expected' &&
+    getLocalDate(visit.expectedAt ?? now, timezone) === getLocalDate(now, timezone)
+  );
+}
+
+/** What a scanned code of `visit` means for the guard. */
+export function getScanOutcome(
+  kind: ScanCode['kind'],
+  visit: Visit,
+  timezone: string,
+  now: number,
+): VisitOutcome {
+  switch (visit.status) {
+    case 'expected':
+      return isExpectedToday(visit, timezone, now) ? 'ready' : 'otherDay';
+    case 'pending_approval':
+      return 'waiting';
+    case 'checked_in':
+      return kind === 'pass' ? 'passOnSite' : 'badgeOnSite';
+    case 'checked_out':
+      return kind === 'pass' ? 'passUsed' : 'badgeCheckedOut';
+    case 'cancelled':
+    case 'declined':
+      return visit.status;
+  }
+}
