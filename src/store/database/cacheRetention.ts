@@ -20,7 +20,7 @@ export async function clearCachedRecords(sql: SqlConnection, orgId: string): Pro
   await reprojectVisits(
     sql,
     orgId,
-    queue.map(({ mutation }) => mutation.visitId),
+    queue.flatMap(({ mutation }) => mutation.visitId ?? []),
   );
 }
 
@@ -41,6 +41,10 @@ export async function pruneCachedRecords(
   );
   await sql.runAsync(
     "DELETE FROM records WHERE orgId = ? AND kind = 'notification' AND data ->> 'createdAt' < ?",
+    [orgId, historyStart],
+  );
+  await sql.runAsync(
+    "DELETE FROM records WHERE orgId = ? AND kind = 'rollCall' AND data ->> 'endedAt' < ?",
     [orgId, historyStart],
   );
   await deleteUnusedThumbnails(sql, orgId);

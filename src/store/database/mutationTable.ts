@@ -5,7 +5,7 @@ import type { SqlConnection, SqlValue } from '../../shared/platform/sqlConnectio
 export interface QueueEntry {
   mutation: Mutation;
   actorId: string;
-  /** Names the change on the Sync screen, also when the visit has left the device. */
+  /** Names the change on the Sync screen, also after the visit is gone. Empty without a visitId. */
   visitorName: string;
   /** For a create or a transition: the status that the device showed afterwards. */
   targetStatus: VisitStatus | null;
@@ -46,6 +46,11 @@ export function listVisitMutations(
     orgId,
     JSON.stringify(visitIds),
   ]);
+}
+
+/** The mutations of the roll call and the watchlist. */
+export function listSafetyMutations(sql: SqlConnection, orgId: string): Promise<QueuedMutation[]> {
+  return selectMutations(sql, 'orgId = ? AND visitId IS NULL', [orgId]);
 }
 
 /** The next batch. Mutations that depend on a rejected `visit.create` wait with it. */

@@ -69,7 +69,7 @@ function applyQueuedMutation(
       applyTargetStatus({ ...defaults, ...fields, ...origin, status: initialStatus }, queued)
     );
   }
-  if (!visit || queued.rejection) return visit;
+  if (!visit || queued.rejection || mutation.visitId === null) return visit;
 
   switch (mutation.type) {
     case 'visit.update':

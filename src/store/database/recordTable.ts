@@ -4,6 +4,7 @@ import type {
   Notification,
   Organization,
   Purpose,
+  Schemas,
   Subscription,
   VisitorType,
 } from '../../shared/api/types';
@@ -18,6 +19,8 @@ interface Records {
   type: VisitorType;
   purpose: Purpose;
   notification: Notification;
+  rollCall: Schemas['RollCall'];
+  watchlistEntry: Schemas['WatchlistEntry'];
 }
 
 export async function listRecords<Kind extends keyof Records>(

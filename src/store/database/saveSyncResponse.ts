@@ -1,6 +1,7 @@
 import type { Schemas } from '../../shared/api/types';
 import type { SqlConnection } from '../../shared/platform/sqlConnection';
 import type { QueuedMutation } from './mutationTable';
+import { saveRollCalls } from './rollCallTable';
 import { reprojectVisits, saveConfirmedVisits } from './visitWrites';
 
 /** Stores the records of `response`. Call after the results of `batch` have updated the queue. */
@@ -10,6 +11,7 @@ export async function saveSyncResponse(
   batch: QueuedMutation[],
   response: Schemas['SyncResponse'],
 ): Promise<void> {
+  await saveRollCalls(sql, orgId, response.rollCalls);
   await saveConfirmedVisits(sql, orgId, response, 'additional');
   const returnedVisitIds = new Set(response.visits.map(({ id }) => id));
   await reprojectVisits(

@@ -17,6 +17,7 @@ interface InstantRange {
 
 export interface VisitFilter {
   id?: string;
+  ids?: string[];
   statuses?: readonly VisitStatus[];
   visitRange?: InstantRange;
   checkOutRange?: InstantRange;
@@ -31,10 +32,11 @@ export interface VisitListRequest extends VisitFilter {
 
 function buildCondition(
   orgId: string,
-  { id, statuses, visitRange, checkOutRange, departmentId, search }: VisitFilter,
+  { id, ids, statuses, visitRange, checkOutRange, departmentId, search }: VisitFilter,
 ) {
   const clauses: [sql: string, ...values: SqlValue[]][] = [['visits.orgId = ?', orgId]];
   if (id) clauses.push(['visits.id = ?', id]);
+  if (ids) clauses.push(['visits.id IN (SELECT value FROM json_each(?))', JSON.stringify(ids)]);
   if (statuses) clauses.push([`status IN (${statuses.map(() => '?').join(', ')})`, ...statuses]);
   if (visitRange) clauses.push(['visitAt >= ? AND visitAt < ?', visitRange.start, visitRange.end]);
   if (checkOutRange)

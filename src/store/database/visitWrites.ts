@@ -83,6 +83,18 @@ export async function reprojectVisits(
   await writeVisitRows(sql, orgId, visitIds, await loadConfirmedVisits(sql, orgId, visitIds));
 }
 
+/** A queued edit, message or photo would keep an erased visitor's details on the device. */
+async function deleteAnonymizedQueues(sql: SqlConnection, orgId: string, visits: Visit[]) {
+  const visitIds = visits.filter(({ anonymizedAt }) => anonymizedAt).map(({ id }) => id);
+  if (visitIds.length === 0) return;
+  for (const table of ['mutations', 'photos']) {
+    await sql.runAsync(
+      `DELETE FROM ${table} WHERE orgId = ? AND visitId IN (SELECT value FROM json_each(?))`,
+      [orgId, JSON.stringify(visitIds)],
+    );
+  }
+}
+
 /**
  * Stores visits from the server, unless the device holds a newer version. The change feed sends
  * each visit's `complete` events and messages; a write's response sends `additional` ones.
@@ -93,6 +105,7 @@ export async function saveConfirmedVisits(
   records: VisitRecords,
   content: 'complete' | 'additional',
 ): Promise<void> {
+  await deleteAnonymizedQueues(sql, orgId, records.visits);
   const visitIds = records.visits.map(({ id }) => id);
   const confirmedVisits = await loadConfirmedVisits(sql, orgId, visitIds);
   const eventsByVisit = groupBy(records.events ?? [], ({ visitId }) => visitId);

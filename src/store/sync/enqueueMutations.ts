@@ -20,6 +20,8 @@ type DraftOf<Each> = Each extends Mutation
   : never;
 export type MutationDraft = DraftOf<Mutation>;
 
+type VisitDraft = Extract<MutationDraft, { visitId: string }>;
+
 export interface EnqueueOptions {
   photoBase64?: string | null;
   /** An offline check-in gets its provisional badge at once. */
@@ -59,11 +61,25 @@ async function getDraftTargetStatus(
   return getTargetStatus(action, visit, requireHostApproval);
 }
 
-async function insertDraft(
-  context: SyncContext,
+async function createMutation(
+  { services }: SyncContext,
   sql: SqlConnection,
   orgId: string,
   draft: MutationDraft,
+): Promise<Mutation> {
+  return {
+    ...draft,
+    id: services.createId(),
+    timestamp: await createTimestamp(sql, services.getDeviceTime()),
+    baseChangeSeq: (await getSyncState(sql, orgId)).changeSeq,
+  };
+}
+
+async function insertVisitDraft(
+  context: SyncContext,
+  sql: SqlConnection,
+  orgId: string,
+  draft: VisitDraft,
   options: EnqueueOptions,
 ): Promise<void> {
   const { visitId } = draft;
@@ -78,14 +94,7 @@ async function insertDraft(
     });
 
   const targetStatus = await getDraftTargetStatus(sql, orgId, draft, visit);
-  const timestamp = await createTimestamp(sql, context.services.getDeviceTime());
-  const { changeSeq } = await getSyncState(sql, orgId);
-  const mutation: Mutation = {
-    ...draft,
-    id: context.services.createId(),
-    timestamp,
-    baseChangeSeq: changeSeq,
-  };
+  const mutation = await createMutation(context, sql, orgId, draft);
   if (
     options.isOffline &&
     targetStatus === 'checked_in' &&
@@ -106,7 +115,13 @@ async function insertDraft(
   if (options.photoBase64) {
     await insertPhoto(
       sql,
-      { id: context.services.createId(), orgId, visitId, visitorName, capturedAt: timestamp },
+      {
+        id: context.services.createId(),
+        orgId,
+        visitId,
+        visitorName,
+        capturedAt: mutation.timestamp,
+      },
       options.photoBase64,
     );
   }
@@ -120,7 +135,12 @@ export async function enqueueMutation(
   draft: MutationDraft,
   options: EnqueueOptions = {},
 ): Promise<void> {
-  await context.database.write((sql) => insertDraft(context, sql, orgId, draft, options));
+  await context.database.write(async (sql) => {
+    if (draft.visitId !== null) return insertVisitDraft(context, sql, orgId, draft, options);
+    const mutation = await createMutation(context, sql, orgId, draft);
+    const entry = { mutation, actorId: context.userId, visitorName: '', targetStatus: null };
+    return insertMutation(sql, orgId, entry);
+  });
   context.onLocalChange(['Visits']);
 }
 
@@ -152,14 +172,14 @@ export async function enqueuePhoto(
  */
 export async function assignProvisionalBadges(context: SyncContext, orgId: string): Promise<void> {
   const assignedCount = await context.database.write(async (sql) => {
-    const checkIns = (await listMutations(sql, orgId)).filter(
-      ({ targetStatus, mutation }) =>
-        targetStatus === 'checked_in' && !('provisionalBadge' in mutation.payload),
-    );
+    const visitIds = (await listMutations(sql, orgId))
+      .filter(
+        ({ targetStatus, mutation }) =>
+          targetStatus === 'checked_in' && !('provisionalBadge' in mutation.payload),
+      )
+      .flatMap(({ mutation }) => mutation.visitId ?? []);
     let count = 0;
-    for (const {
-      mutation: { visitId },
-    } of checkIns) {
+    for (const visitId of visitIds) {
       const visit = await findVisit(sql, orgId, visitId);
       if (
         visit?.status !== 'checked_in' ||
@@ -168,7 +188,13 @@ export async function assignProvisionalBadges(context: SyncContext, orgId: strin
       )
         continue;
       const payload = { provisionalBadge: await issueProvisionalBadge(sql, orgId) };
-      await insertDraft(context, sql, orgId, { type: 'visit.assign_badge', visitId, payload }, {});
+      await insertVisitDraft(
+        context,
+        sql,
+        orgId,
+        { type: 'visit.assign_badge', visitId, payload },
+        {},
+      );
       count++;
     }
     return count;

@@ -2,10 +2,13 @@ import type { Changes, Schemas } from '../../shared/api/types';
 import type { SqlConnection } from '../../shared/platform/sqlConnection';
 import { clearCachedRecords, pruneCachedRecords } from '../database/cacheRetention';
 import { deleteRecords, saveRecords } from '../database/recordTable';
+import { saveRollCalls } from '../database/rollCallTable';
 import { getSyncState, updateSyncState } from '../database/syncStateTable';
 import { removeConfirmedVisits, saveConfirmedVisits } from '../database/visitWrites';
 import { recordServerTime } from './serverClock';
 import { getOrganizationHeaders, LOCAL_TAGS, type LocalTag, type SyncContext } from './syncContext';
+
+const NO_DESK_CHANGES = { rollCalls: [], watchlistEntries: [], removedWatchlistEntryIds: [] };
 
 /** Returns the tags of the data that changed. */
 async function saveChanges(
@@ -14,6 +17,7 @@ async function saveChanges(
   changes: Changes,
 ): Promise<LocalTag[]> {
   const { reset, changeSeq, historyCursor, unreadCount, serverTime } = changes;
+  const { rollCalls, watchlistEntries, removedWatchlistEntryIds } = changes.desk ?? NO_DESK_CHANGES;
   if (reset) await clearCachedRecords(sql, orgId);
 
   const isReferenceDataChanged = [
@@ -26,6 +30,9 @@ async function saveChanges(
   ].includes(true);
   await saveRecords(sql, orgId, 'notification', changes.notifications);
   await deleteRecords(sql, orgId, 'notification', changes.removedNotificationIds);
+  await saveRecords(sql, orgId, 'watchlistEntry', watchlistEntries);
+  await deleteRecords(sql, orgId, 'watchlistEntry', removedWatchlistEntryIds);
+  await saveRollCalls(sql, orgId, rollCalls);
   await saveConfirmedVisits(sql, orgId, changes, 'complete');
   await removeConfirmedVisits(sql, orgId, changes.removedVisitIds);
   await pruneCachedRecords(sql, orgId, serverTime);
@@ -40,7 +47,8 @@ async function saveChanges(
     SyncState: true,
     Images: false,
     ReferenceData: isReferenceDataChanged,
-    Visits: changes.visits.length + changes.removedVisitIds.length > 0,
+    Visits: changes.visits.length + changes.removedVisitIds.length + rollCalls.length > 0,
+    Watchlist: watchlistEntries.length + removedWatchlistEntryIds.length > 0,
     Notifications: changes.notifications.length + changes.removedNotificationIds.length > 0,
   };
   return LOCAL_TAGS.filter((tag) => reset || isChanged[tag]);

@@ -3,11 +3,12 @@ import type { MutationResult } from '../../shared/api/types';
 import type { AppServices } from '../../shared/platform/services';
 import type { LocalDatabase } from '../database/localDatabase';
 
-/** The groups of local data that screens subscribe to. `Visits` includes the queues. */
+/** The groups of local data that screens subscribe to. `Visits` includes queues and roll calls. */
 export const LOCAL_TAGS = [
   'Visits',
   'ReferenceData',
   'Notifications',
+  'Watchlist',
   'Images',
   'SyncState',
 ] as const;

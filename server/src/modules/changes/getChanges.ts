@@ -17,6 +17,7 @@ import {
   listEvents,
   listMessages,
 } from '../visits/visitQueries.ts';
+import { getDeskIncrement, getDeskSnapshot } from './getDeskChanges.ts';
 import type { Changes, HistoryPage } from './schemas.ts';
 
 const FEED_PAGE_SIZE = 500;
@@ -40,14 +41,14 @@ async function loadReferenceData(context: MemberContext, where: { changeSeq?: Pr
   return { members, departments, types, purposes };
 }
 
+function getHistoryStart({ services }: MemberContext): Date {
+  return addMilliseconds(services.getCurrentTime(), -DEVICE_HISTORY_DAYS * DAY_MS);
+}
+
 function findFinishedVisits(context: MemberContext, cursor: string | undefined) {
-  const historyStart = addMilliseconds(
-    context.services.getCurrentTime(),
-    -DEVICE_HISTORY_DAYS * DAY_MS,
-  );
   return findVisitPage(
     context,
-    { status: { notIn: [...OPEN_STATUSES] }, visitAt: { gte: historyStart } },
+    { status: { notIn: [...OPEN_STATUSES] }, visitAt: { gte: getHistoryStart(context) } },
     cursor,
     FEED_PAGE_SIZE,
   );
@@ -127,5 +128,10 @@ export async function getChanges(context: MemberContext, since: number): Promise
     organization,
     subscription: formatSubscription(context.subscription, serverTime),
     unreadCount: await countUnreadNotifications(context),
+    ...(isDeskRole(actor.role) && {
+      desk: reset
+        ? await getDeskSnapshot(context, getHistoryStart(context))
+        : await getDeskIncrement(context, since),
+    }),
   };
 }

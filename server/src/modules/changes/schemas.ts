@@ -5,7 +5,9 @@ import { memberSchema } from '../members/schemas.ts';
 import { notificationSchema } from '../notifications/schemas.ts';
 import { organizationSchema } from '../organizations/schemas.ts';
 import { departmentSchema, purposeSchema, visitorTypeSchema } from '../referenceData/schemas.ts';
+import { rollCallSchema } from '../rollCall/schemas.ts';
 import { messageSchema, visitEventSchema, visitSchema } from '../visits/schemas.ts';
+import { watchlistEntrySchema } from '../watchlist/schemas.ts';
 
 /** Each visit comes with all of its events and messages. */
 const visitRecordsSchema = z.object({
@@ -19,6 +21,12 @@ const visitRecordsSchema = z.object({
 });
 
 export const historyPageSchema = visitRecordsSchema.extend({}).meta({ id: 'HistoryPage' });
+
+const deskChangesSchema = z.object({
+  rollCalls: z.array(rollCallSchema),
+  watchlistEntries: z.array(watchlistEntrySchema),
+  removedWatchlistEntryIds: z.array(z.string()),
+});
 
 export const changesSchema = visitRecordsSchema
   .extend({
@@ -36,8 +44,10 @@ export const changesSchema = visitRecordsSchema
     notifications: z.array(notificationSchema),
     removedNotificationIds: z.array(z.string()),
     unreadCount: z.int(),
+    desk: deskChangesSchema.optional().describe('Only for the roles admin and security'),
   })
   .meta({ id: 'Changes' });
 
 export type Changes = z.output<typeof changesSchema>;
+export type DeskChanges = z.output<typeof deskChangesSchema>;
 export type HistoryPage = z.output<typeof historyPageSchema>;

@@ -32,5 +32,11 @@ export async function applyBatch(
     mutations.length,
   );
   context.realtime.publishChangeSet(changeSet);
-  return { resultsById: batch.storedResults, visits: [...batch.visits.values()], changeSet };
+  if (changeSet.rollCalls.size > 0) context.realtime.publishDeskChange(context.orgId);
+  return {
+    resultsById: batch.storedResults,
+    visits: [...batch.visits.values()],
+    rollCalls: [...batch.rollCalls.values()],
+    changeSet,
+  };
 }

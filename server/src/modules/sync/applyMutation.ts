@@ -1,16 +1,19 @@
 import { ApiError, requireFound } from '../../errors.ts';
 import type { Visit, VisitEvent } from '../../generated/prisma/client.ts';
 import { buildSearchKey } from '../../rules/searchRules.ts';
-import { canViewVisit, getVisitAt } from '../../rules/visitRules.ts';
+import { canViewVisit, getVisitAt, isDeskRole } from '../../rules/visitRules.ts';
 import { getEarlierInstant, getLocalDate } from '../../time.ts';
 import { addNotifications } from '../notifications/addNotifications.ts';
+import { applyRollCallMutation } from '../rollCall/applyRollCallMutation.ts';
+import { createRollCallChange } from '../rollCall/loadRollCalls.ts';
+import { recordDecision } from '../watchlist/recordDecision.ts';
 import type { Batch, ChangeSet, EventDraft, MutationOutcome } from './batch.ts';
 import { assignBadge } from './mutations/assignBadge.ts';
 import { createMessage } from './mutations/createMessage.ts';
 import { createVisit } from './mutations/createVisit.ts';
 import { transitionVisit } from './mutations/transitionVisit.ts';
 import { updateVisit } from './mutations/updateVisit.ts';
-import type { Mutation, MutationResult } from './schemas.ts';
+import type { Mutation, MutationResult, SafetyMutation, VisitMutation } from './schemas.ts';
 
 export function createRejection(id: string, error: unknown): MutationResult {
   if (!(error instanceof ApiError)) throw error;
@@ -51,7 +54,7 @@ export function createEvent(
   };
 }
 
-function getOutcome(batch: Batch, mutation: Mutation): MutationOutcome {
+function getOutcome(batch: Batch, mutation: VisitMutation): MutationOutcome {
   if (mutation.type === 'visit.create') return createVisit(batch, mutation);
 
   const storedVisit = batch.visits.get(mutation.visitId);
@@ -80,21 +83,13 @@ function assignBadgeNumber(batch: Batch, visit: Visit): Visit {
   return { ...visit, badgeDate, badgeNo };
 }
 
-/** Applies `input` to `batch`, adds the rows to write to `changeSet`, and returns the result. */
-export function applyMutation(
+function applyVisitMutation(
   batch: Batch,
   changeSet: ChangeSet,
-  input: Mutation,
+  mutation: VisitMutation,
   changeSeq: number,
-): MutationResult {
-  const mutation = { ...input, timestamp: getEarlierInstant(input.timestamp, batch.now) };
-  let outcome: MutationOutcome;
-  try {
-    outcome = getOutcome(batch, mutation);
-  } catch (error) {
-    return createRejection(mutation.id, error);
-  }
-
+): MutationOutcome['notice'] {
+  const outcome = getOutcome(batch, mutation);
   if (outcome.visit) {
     const visit = stampVisit(assignBadgeNumber(batch, outcome.visit), batch.now, changeSeq);
     batch.visits.set(visit.id, visit);
@@ -105,5 +100,45 @@ export function applyMutation(
     if (outcome.message) changeSet.messages.push(outcome.message);
     addNotifications(batch, changeSet, { visit, event, message: outcome.message });
   }
-  return { id: mutation.id, status: 'applied', ...outcome.notice };
+  return outcome.notice;
+}
+
+/** These record what happened at the desk, so an ended subscription does not refuse them. */
+function applySafetyMutation(
+  batch: Batch,
+  changeSet: ChangeSet,
+  mutation: SafetyMutation,
+  changeSeq: number,
+): void {
+  const { role, userId } = batch.actor;
+  if (!isDeskRole(role)) throw new ApiError('FORBIDDEN', `role ${role} is not a desk role`);
+  if (mutation.type === 'watchlist.decide') {
+    recordDecision(batch, changeSet, mutation, changeSeq);
+  } else {
+    const change = createRollCallChange(mutation, userId, batch.now);
+    applyRollCallMutation(batch, changeSet, change, changeSeq);
+  }
+}
+
+/**
+ * Applies `input` to `batch`, adds the rows to write to `changeSet`, and returns the result.
+ * A rule throws its refusal before it changes either.
+ */
+export function applyMutation(
+  batch: Batch,
+  changeSet: ChangeSet,
+  input: Mutation,
+  changeSeq: number,
+): MutationResult {
+  const mutation = { ...input, timestamp: getEarlierInstant(input.timestamp, batch.now) };
+  try {
+    if (mutation.visitId === null) {
+      applySafetyMutation(batch, changeSet, mutation, changeSeq);
+      return { id: mutation.id, status: 'applied' };
+    }
+    const notice = applyVisitMutation(batch, changeSet, mutation, changeSeq);
+    return { id: mutation.id, status: 'applied', ...notice };
+  } catch (error) {
+    return createRejection(mutation.id, error);
+  }
 }

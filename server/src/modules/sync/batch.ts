@@ -9,7 +9,10 @@ import type {
   Subscription,
   Visit,
   VisitEvent,
+  WatchlistDecision,
 } from '../../generated/prisma/client.ts';
+import type { RollCallChange } from '../../rules/rollCallRules.ts';
+import type { FormattedRollCall } from '../rollCall/schemas.ts';
 import type { MutationResult } from './schemas.ts';
 
 export type BatchMember = Pick<
@@ -30,10 +33,16 @@ export interface Batch {
   departments: Map<string, Pick<Department, 'name' | 'archived'>>;
   types: Map<string, { archived: boolean }>;
   purposes: Map<string, { archived: boolean }>;
-  /** Hosts, creators, members of the departments in `departments`, and all security members. */
+  /**
+   * Hosts, creators, members of the departments in `departments`, all security members,
+   * and for a watchlist decision all admins.
+   */
   members: Map<string, BatchMember>;
   /** Local date to the highest badgeNo of that date. */
   lastBadgeNumbers: Map<string, number>;
+  /** The batch's roll call mutations. Without one, `rollCalls` is empty. */
+  rollCallChanges: RollCallChange[];
+  rollCalls: Map<string, FormattedRollCall>;
 }
 
 export type EventDraft = Pick<VisitEvent, 'kind'> &
@@ -58,10 +67,21 @@ export interface ChangeSet {
   events: VisitEvent[];
   messages: Message[];
   notifications: Notification[];
+  rollCalls: Map<string, FormattedRollCall>;
+  watchlistDecisions: WatchlistDecision[];
   results: MutationResult[];
   jobs: JobRequest[];
 }
 
 export function createChangeSet(): ChangeSet {
-  return { visits: new Map(), events: [], messages: [], notifications: [], results: [], jobs: [] };
+  return {
+    visits: new Map(),
+    events: [],
+    messages: [],
+    notifications: [],
+    rollCalls: new Map(),
+    watchlistDecisions: [],
+    results: [],
+    jobs: [],
+  };
 }

@@ -3,13 +3,13 @@ import type { MemberContext } from '../../context.ts';
 import { ApiError, requireFound } from '../../errors.ts';
 import type { Message, Visit } from '../../generated/prisma/client.ts';
 import { applyBatch } from './applyBatch.ts';
-import type { Mutation, MutationOf } from './schemas.ts';
+import type { MutationOf, VisitMutation } from './schemas.ts';
 
 type DirectMutation = {
-  [Type in Mutation['type']]: Pick<MutationOf<Type>, 'type' | 'visitId' | 'payload'> & {
+  [Type in VisitMutation['type']]: Pick<MutationOf<Type>, 'type' | 'visitId' | 'payload'> & {
     id?: string;
   };
-}[Mutation['type']];
+}[VisitMutation['type']];
 
 /** Applies one REST or socket write through the same rules as `/sync`, and throws a rejection. */
 export async function applyDirectMutation(

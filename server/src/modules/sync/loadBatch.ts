@@ -1,6 +1,12 @@
 import type { MemberContext } from '../../context.ts';
 import type { OrganizationWrite } from '../../database/organizationWrite.ts';
+import { ROLL_CALL_STATUSES } from '../../rules/rollCallRules.ts';
 import { getEarlierInstant, getLocalDate } from '../../time.ts';
+import {
+  createRollCallChange,
+  isRollCallMutation,
+  loadRollCalls,
+} from '../rollCall/loadRollCalls.ts';
 import type { Batch } from './batch.ts';
 import { mutationResultSchema, type Mutation } from './schemas.ts';
 
@@ -40,8 +46,18 @@ export async function loadBatch(
   const storedResults = await transaction.storedMutationResult.findMany({
     where: { id: { in: mutations.map(({ id }) => id) } },
   });
+  const rollCallChanges = mutations
+    .filter(isRollCallMutation)
+    .map((mutation) => createRollCallChange(mutation, context.actor.userId, write.now));
+  const needsRoster = rollCallChanges.some(({ type }) => type !== 'roll_call.mark');
+  const needsAdmins = mutations.some(({ type }) => type === 'watchlist.decide');
   const visits = await transaction.visit.findMany({
-    where: { id: { in: collectDistinct(mutations.map(({ visitId }) => visitId)) } },
+    where: {
+      OR: [
+        { id: { in: collectDistinct(mutations.map(({ visitId }) => visitId)) } },
+        ...(needsRoster ? [{ status: { in: [...ROLL_CALL_STATUSES] } }] : []),
+      ],
+    },
   });
 
   const payloads = mutations.flatMap(({ type, payload }) =>
@@ -60,7 +76,7 @@ export async function loadBatch(
       OR: [
         { userId: { in: userIds } },
         { departmentId: { in: departmentIds } },
-        { role: 'security' },
+        { role: { in: needsAdmins ? ['security', 'admin'] : ['security'] } },
       ],
     },
   });
@@ -82,5 +98,7 @@ export async function loadBatch(
     purposes: indexById(await transaction.purpose.findMany()),
     members: new Map(members.map((member) => [member.userId, member])),
     lastBadgeNumbers: await loadLastBadgeNumbers(write, mutations),
+    rollCallChanges,
+    rollCalls: indexById(await loadRollCalls(write, rollCallChanges)),
   };
 }

@@ -3,11 +3,13 @@ import type { OrganizationWrite } from '../../database/organizationWrite.ts';
 import { Prisma } from '../../generated/prisma/client.ts';
 import type { ChangeSet } from './batch.ts';
 
-const VISIT_ASSIGNMENTS = Prisma.raw(
-  Object.values(Prisma.VisitScalarFieldEnum)
-    .map((column) => `"${column}" = excluded."${column}"`)
-    .join(', '),
-);
+function buildUpsertClause(columns: Record<string, string>): Prisma.Sql {
+  const assignments = Object.values(columns).map((column) => `"${column}" = excluded."${column}"`);
+  return Prisma.raw(`ON CONFLICT ("orgId", id) DO UPDATE SET ${assignments.join(', ')}`);
+}
+
+const VISIT_UPSERT = buildUpsertClause(Prisma.VisitScalarFieldEnum);
+const ROLL_CALL_UPSERT = buildUpsertClause(Prisma.RollCallScalarFieldEnum);
 
 /** Column names equal field names, so PostgreSQL reads `rows` from their JSON form. */
 function buildInsertSql(orgId: string, tableName: string, rows: object[]): Prisma.Sql {
@@ -16,6 +18,15 @@ function buildInsertSql(orgId: string, tableName: string, rows: object[]): Prism
     INSERT INTO ${table}
     SELECT * FROM jsonb_populate_recordset(NULL::${table}, ${JSON.stringify(rows)}::jsonb)
     WHERE "orgId" = ${orgId}::uuid`;
+}
+
+/** Empty for most batches, so that PostgreSQL does not plan these inserts for a check-in. */
+function buildSafetySql(orgId: string, { rollCalls, watchlistDecisions }: ChangeSet): Prisma.Sql {
+  if (rollCalls.size === 0 && watchlistDecisions.length === 0) return Prisma.empty;
+  return Prisma.sql`
+    saved_roll_calls AS (
+      ${buildInsertSql(orgId, 'roll_calls', [...rollCalls.values()])} ${ROLL_CALL_UPSERT}),
+    saved_decisions AS (${buildInsertSql(orgId, 'watchlist_decisions', watchlistDecisions)}),`;
 }
 
 /** Writes every row of `changeSet` in one statement. */
@@ -28,10 +39,11 @@ export async function saveChangeSet(
     WITH
       saved_visits AS (
         ${buildInsertSql(orgId, 'visits', [...changeSet.visits.values()])}
-        ON CONFLICT ("orgId", id) DO UPDATE SET ${VISIT_ASSIGNMENTS}),
+        ${VISIT_UPSERT}),
       saved_events AS (${buildInsertSql(orgId, 'visit_events', changeSet.events)}),
       saved_messages AS (${buildInsertSql(orgId, 'messages', changeSet.messages)}),
       saved_notifications AS (${buildInsertSql(orgId, 'notifications', changeSet.notifications)}),
+      ${buildSafetySql(orgId, changeSet)}
       saved_results AS (${buildInsertSql(orgId, 'mutation_results', results)})
     ${buildEnqueueSql(changeSet.jobs)}`;
 }

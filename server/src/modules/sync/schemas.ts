@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_BATCH_SIZE } from '../../rules/visitRules.ts';
 import { errorCodeSchema, idSchema, instantSchema, integerSchema } from '../../schemas.ts';
+import { newMarkSchema, rollCallSchema, rosterSchema } from '../rollCall/schemas.ts';
 import {
   messageSchema,
   newMessageSchema,
@@ -11,6 +12,7 @@ import {
   visitEventSchema,
   visitSchema,
 } from '../visits/schemas.ts';
+import { newDecisionSchema } from '../watchlist/schemas.ts';
 
 const envelopeSchema = z.object({
   id: idSchema,
@@ -20,6 +22,9 @@ const envelopeSchema = z.object({
     .describe("The device's change feed cursor at `timestamp`"),
   visitId: idSchema,
 });
+
+/** For the roll call and the watchlist, whose mutations change no visit. */
+const safetyEnvelopeSchema = envelopeSchema.extend({ visitId: z.null() });
 
 export const mutationSchema = z
   .discriminatedUnion('type', [
@@ -31,6 +36,13 @@ export const mutationSchema = z
       payload: z.object({ provisionalBadge: provisionalBadgeSchema }),
     }),
     envelopeSchema.extend({ type: z.literal('message.create'), payload: newMessageSchema }),
+    safetyEnvelopeSchema.extend({ type: z.literal('roll_call.start'), payload: rosterSchema }),
+    safetyEnvelopeSchema.extend({ type: z.literal('roll_call.mark'), payload: newMarkSchema }),
+    safetyEnvelopeSchema.extend({ type: z.literal('roll_call.end'), payload: rosterSchema }),
+    safetyEnvelopeSchema.extend({
+      type: z.literal('watchlist.decide'),
+      payload: newDecisionSchema,
+    }),
   ])
   .meta({ id: 'Mutation' });
 
@@ -64,6 +76,7 @@ export const syncResponseSchema = z
     visits: z.array(visitSchema),
     events: z.array(visitEventSchema),
     messages: z.array(messageSchema),
+    rollCalls: z.array(rollCallSchema),
     badges: z.array(
       z.object({ visitId: z.string(), provisionalBadge: z.string().nullable(), badgeNo: z.int() }),
     ),
@@ -73,6 +86,8 @@ export const syncResponseSchema = z
   .meta({ id: 'SyncResponse' });
 
 export type Mutation = z.output<typeof mutationSchema>;
+export type VisitMutation = Extract<Mutation, { visitId: string }>;
+export type SafetyMutation = Exclude<Mutation, VisitMutation>;
 export type MutationOf<Type extends Mutation['type']> = Extract<Mutation, { type: Type }>;
 export type MutationResult = z.output<typeof mutationResultSchema>;
 export type SyncRequest = z.output<typeof syncRequestSchema>;

@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.ts';
 import { runLockedWrite } from '../../database/organizationWrite.ts';
-import { canViewVisit } from '../../rules/visitRules.ts';
+import { canViewVisit, isDeskRole } from '../../rules/visitRules.ts';
 import { parseInput } from '../../schemas.ts';
 import { applyBatch } from './applyBatch.ts';
 import { createRejection } from './applyMutation.ts';
@@ -56,6 +56,7 @@ export async function syncDevice(
     events: applied?.changeSet.events.filter(({ visitId }) => visibleVisitIds.has(visitId)) ?? [],
     messages:
       applied?.changeSet.messages.filter(({ visitId }) => visibleVisitIds.has(visitId)) ?? [],
+    rollCalls: applied && isDeskRole(context.actor.role) ? applied.rollCalls : [],
     badges: visits.flatMap(({ id, provisionalBadge, badgeNo }) =>
       badgeNo === null ? [] : [{ visitId: id, provisionalBadge, badgeNo }],
     ),
