@@ -64,6 +64,12 @@ test.each([
   expect(rows[0]?.name).toBe('Inés Díaz');
 });
 
+test('skips a row that has only a remark in an ignored column', async () => {
+  const { problems } = await parseText('Email,Remark\nines@test.example,\n,checked');
+
+  expect(problems).toEqual([]);
+});
+
 test('names the columns that it ignores', async () => {
   const { ignoredColumns } = await parseMemberFile(readFixture('members-title-row.csv'));
 

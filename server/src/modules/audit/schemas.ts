@@ -19,17 +19,20 @@ export const auditEntrySchema = z
   })
   .meta({ id: 'AuditEntry' });
 
-const auditSubjectSchema = z.enum([
-  'member',
-  'settings',
-  'department',
-  'type',
-  'purpose',
-  'watchlist',
-  'import',
-  'export',
-  'erasure',
-]);
+const auditSubjectSchema = z
+  .enum([
+    'member',
+    'settings',
+    'department',
+    'type',
+    'purpose',
+    'watchlist',
+    'import',
+    'export',
+    'erasure',
+    'subscription',
+  ])
+  .meta({ id: 'AuditSubject' });
 
 export const auditQuerySchema = z.object({
   subject: auditSubjectSchema.optional(),

@@ -29,6 +29,14 @@ function findTable(sheets: string[][][]): { sheet: string[][]; header: Header } 
   throw createFileError('header_missing');
 }
 
+/** A remark in an ignored column does not make a member, unless it holds an email address. */
+function isBlankRow(cells: string[], { columnIndexes }: Header): boolean {
+  const usedIndexes = Object.values(columnIndexes);
+  return cells.every((cell, index) =>
+    usedIndexes.includes(index) ? cell.trim() === '' : !cell.includes('@'),
+  );
+}
+
 function listIgnoredColumns(sheet: string[][], { rowIndex, columnIndexes }: Header): string[] {
   const usedIndexes = Object.values(columnIndexes);
   return (sheet[rowIndex] ?? [])
@@ -49,7 +57,7 @@ export async function parseMemberFile(bytes: Buffer): Promise<MemberFile> {
   const rowsByEmail = new Map<string, MemberRow>();
   const problems: RowProblem[] = [];
   for (const [index, cells] of sheet.entries()) {
-    if (index <= header.rowIndex || cells.every((cell) => cell.trim() === '')) continue;
+    if (index <= header.rowIndex || isBlankRow(cells, header)) continue;
     if (rowsByEmail.size + problems.length === MAX_IMPORT_ROW_COUNT)
       throw createFileError('too_many_rows');
     const row = parseRow(cells, index + 1, header);

@@ -1,3 +1,19 @@
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+import AuditLogScreen from './AuditLogScreen';
 
-export const auditLogScreens: ScreenDefinition[] = [];
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      AuditLog: undefined;
+    }
+  }
+}
+
+export const auditLogScreens: ScreenDefinition[] = [
+  {
+    name: 'AuditLog',
+    component: AuditLogScreen,
+    roles: ['admin'],
+    menu: { icon: 'auditLog', labelKey: 'auditLog.title', section: 'manage' },
+  },
+];

@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+import MemberImportScreen from './MemberImportScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,6 @@ declare global {
   }
 }
 
-export const memberImportScreens: ScreenDefinition[] = [];
+export const memberImportScreens: ScreenDefinition[] = [
+  { name: 'MemberImport', component: MemberImportScreen, roles: ['admin'], isModal: true },
+];

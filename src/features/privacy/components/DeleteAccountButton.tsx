@@ -1,3 +1,15 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../shared/components/Button';
+import DeleteAccountDialog from './DeleteAccountDialog';
+
 export default function DeleteAccountButton() {
-  return null;
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button variant="text" label={t('privacy.account.action')} onPress={() => setIsOpen(true)} />
+      {isOpen && <DeleteAccountDialog onClose={() => setIsOpen(false)} />}
+    </>
+  );
 }

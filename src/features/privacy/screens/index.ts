@@ -1,3 +1,25 @@
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
+import EraseVisitorScreen from './EraseVisitorScreen';
+import FindVisitorToEraseScreen from './FindVisitorToEraseScreen';
+import PrivacyScreen from './PrivacyScreen';
 
-export const privacyScreens: ScreenDefinition[] = [];
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Privacy: undefined;
+      FindVisitorToErase: undefined;
+      EraseVisitor: { visitId: string };
+    }
+  }
+}
+
+export const privacyScreens: ScreenDefinition[] = [
+  {
+    name: 'Privacy',
+    component: PrivacyScreen,
+    roles: ['admin'],
+    menu: { icon: 'privacy', labelKey: 'privacy.title', section: 'manage' },
+  },
+  { name: 'FindVisitorToErase', component: FindVisitorToEraseScreen, roles: ['admin'] },
+  { name: 'EraseVisitor', component: EraseVisitorScreen, roles: ['admin'], isModal: true },
+];

@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../shared/components/AppText';
+import Avatar from '../../../shared/components/Avatar';
+import CounterCard from '../../../shared/components/CounterCard';
+import IconTile from '../../../shared/components/IconTile';
+import ListCardRow from '../../../shared/components/ListCardRow';
+import ListRow from '../../../shared/components/ListRow';
+import Stack from '../../../shared/components/Stack';
+import { useBottomInset } from '../../../shared/hooks/useBottomInset';
+import { joinParts } from '../../../shared/i18n/formatting';
+import { spacing } from '../../../shared/theme/tokens';
+import { listPreviewRows, type PreviewSection } from '../services/listPreviewRows';
+import type { ImportResult } from '../services/memberImportApi';
+import PreviewNotices from './PreviewNotices';
+
+interface PreviewStepProps {
+  fileName: string | undefined;
+  preview: ImportResult;
+}
+
+const SECTIONS = [
+  { name: 'newMembers', icon: 'register', tone: 'success' },
+  { name: 'changedMembers', icon: 'edit', tone: 'primary' },
+  { name: 'problems', icon: 'warning', tone: 'warning' },
+] as const;
+
+export default function PreviewStep({ fileName, preview }: PreviewStepProps) {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomInset();
+  const [section, setSection] = useState<PreviewSection>(
+    SECTIONS.find(({ name }) => preview[name].length > 0)?.name ?? 'newMembers',
+  );
+  const rows = listPreviewRows(preview, section);
+  const { unchangedCount } = preview;
+
+  const header = (
+    <Stack gap="md" style={{ paddingBottom: spacing.md }}>
+      <AppText color="textSecondary">
+        {joinParts(
+          fileName,
+          unchangedCount > 0 && t('memberImport.unchanged', { count: unchangedCount }),
+        )}
+      </AppText>
+      <Stack isRow gap="sm" role="radiogroup" aria-label={t('memberImport.previewTitle')}>
+        {SECTIONS.map(({ name, icon, tone }) => (
+          <CounterCard
+            key={name}
+            icon={icon}
+            tone={tone}
+            label={t(`memberImport.sections.${name}`)}
+            value={preview[name].length}
+            isSelected={name === section}
+            onPress={() => setSection(name)}
+          />
+        ))}
+      </Stack>
+      <PreviewNotices preview={preview} />
+    </Stack>
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ key }) => key}
+      renderItem={({ item, index }) => (
+        <ListCardRow index={index} rowCount={rows.length}>
+          <ListRow
+            title={item.title}
+            subtitle={item.subtitle}
+            leading={
+              section === 'problems' ? (
+                <IconTile icon="warning" tone="warning" />
+              ) : (
+                <Avatar name={item.title} size={40} isRound />
+              )
+            }
+          />
+        </ListCardRow>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <AppText color="textSecondary" isCentered style={{ padding: spacing.xxl }}>
+          {t(`memberImport.emptySections.${section}`)}
+        </AppText>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
