@@ -19,7 +19,8 @@ const TITLES: Record<NotificationTemplate, (content: NotificationContent) => str
 
 /** All the wording of notification titles, pushes and host emails. */
 export const TEXTS = {
-  locale: 'en-US',
+  /** Formats times with the 24-hour clock, as the app does. */
+  locale: 'en-GB',
   titles: TITLES,
   email: {
     arrival: (organizationName: string) =>

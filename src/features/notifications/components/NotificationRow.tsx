@@ -41,8 +41,8 @@ export default function NotificationRow({ notification, handlers }: Notification
   const now = useCurrentTime();
   const { read } = notification;
   const { icon, tone, title, detail } = describeNotification(notification);
-  const subtitle = joinParts(detail, formatOccurrence(notification, timezone, now));
-  const description = joinParts(title, subtitle);
+  const time = formatOccurrence(notification, timezone, now);
+  const description = joinParts(title, detail, time);
 
   return (
     <Swipeable
@@ -77,9 +77,26 @@ export default function NotificationRow({ notification, handlers }: Notification
           <IconTile icon={icon} tone={tone} />
           <Stack isFlexible gap="xxs">
             <AppText variant={read ? 'body' : 'bodyStrong'}>{title}</AppText>
-            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-              {subtitle}
-            </AppText>
+            <Stack isRow gap="xs">
+              {detail && (
+                <>
+                  <AppText
+                    variant="caption"
+                    color="textSecondary"
+                    numberOfLines={1}
+                    style={styles.detail}
+                  >
+                    {detail}
+                  </AppText>
+                  <AppText variant="caption" color="textSecondary">
+                    ·
+                  </AppText>
+                </>
+              )}
+              <AppText variant="caption" color="textSecondary">
+                {time}
+              </AppText>
+            </Stack>
           </Stack>
           {!read && <View style={styles.unreadDot} />}
         </Touchable>
@@ -105,7 +122,10 @@ const useStyles = createStyles((colors) => ({
     paddingStart: spacing.lg,
     paddingVertical: spacing.md,
   },
+  detail: { flexShrink: 1 },
   unreadDot: {
+    position: 'absolute',
+    start: spacing.xs,
     width: spacing.sm,
     height: spacing.sm,
     borderRadius: radii.pill,
