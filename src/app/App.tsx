@@ -1,10 +1,13 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import RenderErrorBoundary from '../features/diagnostics/components/RenderErrorBoundary';
 import ToastProvider from '../shared/components/ToastProvider';
+import { createErrorReporter } from '../shared/diagnostics/errorReports';
+import { installGlobalErrorHandler } from '../shared/diagnostics/installGlobalErrorHandler';
 import '../shared/i18n/i18n';
 import { ServicesContext, type AppServices } from '../shared/platform/services';
 import { createStore } from '../store/store';
@@ -21,6 +24,9 @@ void preventAutoHideAsync();
 
 export default function App({ services, children }: AppProps) {
   const [store] = useState(() => createStore(services));
+  const [reportError] = useState(() => createErrorReporter(services.apiUrl));
+  useEffect(() => installGlobalErrorHandler(reportError), [reportError]);
+
   return (
     <GestureHandlerRootView>
       <ServicesContext value={services}>
@@ -28,10 +34,12 @@ export default function App({ services, children }: AppProps) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider>
-                <ToastProvider>
-                  <SessionGate />
-                  {children}
-                </ToastProvider>
+                <RenderErrorBoundary reportError={reportError}>
+                  <ToastProvider>
+                    <SessionGate />
+                    {children}
+                  </ToastProvider>
+                </RenderErrorBoundary>
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
