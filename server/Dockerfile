@@ -5,7 +5,7 @@ COPY package.json package-lock.json .npmrc prisma.config.ts tsconfig.json tsconf
 COPY prisma prisma
 RUN npm ci
 COPY src src
-RUN npm run build && npm prune --omit=dev
+RUN npm run build && npm prune --omit=dev --include=prod
 
 FROM node:24-bookworm-slim
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 PHOTO_DIRECTORY=/var/lib/gatebook/photos
