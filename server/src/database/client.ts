@@ -25,9 +25,14 @@ export function createPool(connectionString: string, onError: (error: Error) => 
   return pool;
 }
 
+/** SQL that starts with `-- statement: <name>` is prepared once per connection. */
+function getStatementName(sql: string): string {
+  return /^\s*-- statement: (\w+)/.exec(sql)?.[1] ?? '';
+}
+
 export function createDatabase(pool: pg.Pool): Database {
   return new PrismaClient({
-    adapter: new PrismaPg(pool),
+    adapter: new PrismaPg(pool, { statementNameGenerator: ({ sql }) => getStatementName(sql) }),
     // The default format quotes query arguments, which hold visitor data.
     errorFormat: 'minimal',
     transactionOptions: { maxWait: CONNECTION_TIMEOUT_MS, timeout: TRANSACTION_TIMEOUT_MS },

@@ -35,6 +35,7 @@ export function registerContext(
   const context = {
     config,
     services,
+    pool,
     database: createDatabase(pool),
     realtime: createRealtime(io),
   };
