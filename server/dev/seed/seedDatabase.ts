@@ -12,6 +12,7 @@ import {
 } from '../../src/modules/referenceData/referenceItems.ts';
 import { DEMO_ORGANIZATIONS, type DemoMember, type DemoOrganization } from './demoData.ts';
 import { planVisits } from './planVisits.ts';
+import { seedRollCall, seedWatchlist } from './seedSafety.ts';
 import { seedVisits } from './seedVisits.ts';
 
 async function createUser(context: AppContext, { email, name }: DemoMember, index: number) {
@@ -93,6 +94,8 @@ async function seedOrganization(
     contextsByEmail,
     planVisits(demo, context.services.getCurrentTime(), timezone),
   );
+  await seedRollCall(desk);
+  await seedWatchlist(admin);
   return admin;
 }
 

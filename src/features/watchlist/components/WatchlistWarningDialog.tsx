@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { findWatchlistMatches } from '../../../shared/api/generated/watchlistRules';
+import AppText from '../../../shared/components/AppText';
+import Button from '../../../shared/components/Button';
+import Dialog from '../../../shared/components/Dialog';
+import Stack from '../../../shared/components/Stack';
+import { joinParts } from '../../../shared/i18n/formatting';
+import { createStyles } from '../../../shared/theme/ThemeContext';
+import { radii, spacing } from '../../../shared/theme/tokens';
+import { formatPhone } from '../../../shared/utils/phone';
+import type { WatchlistDecision, WatchlistEntry } from '../services/watchlistApi';
+
+export type Decision = WatchlistDecision['decision'];
+export type WatchlistMatch = ReturnType<typeof findWatchlistMatches<WatchlistEntry>>[number];
+
+interface WatchlistWarningDialogProps {
+  matches: WatchlistMatch[];
+  /** Null when the guard dismisses the warning. */
+  onDecide(decision: Decision | null): void;
+}
+
+function getMatchKey({ isSameName, isSamePhone }: WatchlistMatch) {
+  if (isSameName && isSamePhone) return 'watchlist.match.both';
+  return isSameName ? 'watchlist.match.name' : 'watchlist.match.phone';
+}
+
+/** The visitor may see this screen, so it names the watchlist only after the guard asks. */
+export default function WatchlistWarningDialog({ matches, onDecide }: WatchlistWarningDialogProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const dialogProps = { title: t('watchlist.warning.title'), onClose: () => onDecide(null) };
+
+  if (!isRevealed) {
+    return (
+      <Dialog
+        {...dialogProps}
+        message={t('watchlist.warning.message')}
+        confirm={{ label: t('watchlist.warning.reveal'), onPress: () => setIsRevealed(true) }}
+      />
+    );
+  }
+  return (
+    <Dialog {...dialogProps} message={t('watchlist.warning.decide')}>
+      {matches.map((match) => (
+        <Stack key={match.entry.id} gap="xs" style={styles.match}>
+          <AppText variant="label" color="warning">
+            {t(getMatchKey(match))}
+          </AppText>
+          <AppText variant="rowTitle">
+            {joinParts(match.entry.name, match.entry.phone && formatPhone(match.entry.phone))}
+          </AppText>
+          <AppText>{match.entry.reason}</AppText>
+        </Stack>
+      ))}
+      <Stack isRow isWrapping gap="sm">
+        <Button
+          variant="danger"
+          label={t('watchlist.warning.refuse')}
+          onPress={() => onDecide('refused')}
+          style={styles.button}
+        />
+        <Button
+          variant="secondary"
+          label={t('watchlist.warning.admit')}
+          onPress={() => onDecide('admitted')}
+          style={styles.button}
+        />
+      </Stack>
+    </Dialog>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  match: {
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.warningContainer,
+  },
+  button: { flexGrow: 1, minWidth: '40%' },
+}));

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import AsyncContent from '../../../shared/components/AsyncContent';
+import Button from '../../../shared/components/Button';
+import EmptyState from '../../../shared/components/EmptyState';
+import FailureBanner from '../../../shared/components/FailureBanner';
+import FormScrollView from '../../../shared/components/FormScrollView';
+import ListSection from '../../../shared/components/ListSection';
+import Screen from '../../shell/components/Screen';
+import DecisionRow from '../components/DecisionRow';
+import { useListWatchlistDecisionsInfiniteQuery } from '../services/watchlistApi';
+
+export default function WatchlistDecisionsScreen() {
+  const { t } = useTranslation();
+  const query = useListWatchlistDecisionsInfiniteQuery();
+  const decisions = query.data?.pages.flatMap(({ items }) => items);
+  return (
+    <Screen title={t('watchlist.decisions.title')} isNarrow>
+      <AsyncContent query={{ ...query, data: decisions }}>
+        {(items) => (
+          <FormScrollView>
+            {items.length === 0 && (
+              <EmptyState
+                icon="auditLog"
+                title={t('watchlist.decisions.emptyTitle')}
+                message={t('watchlist.decisions.emptyMessage')}
+              />
+            )}
+            <ListSection>
+              {items.map((item) => (
+                <DecisionRow key={item.id} item={item} />
+              ))}
+            </ListSection>
+            <FailureBanner failure={query.error} />
+            {query.hasNextPage && (
+              <Button
+                variant="text"
+                label={t('watchlist.decisions.loadOlder')}
+                isLoading={query.isFetching}
+                onPress={query.fetchNextPage}
+              />
+            )}
+          </FormScrollView>
+        )}
+      </AsyncContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import AsyncContent from '../../../shared/components/AsyncContent';
+import Avatar from '../../../shared/components/Avatar';
+import type { ButtonProps } from '../../../shared/components/Button';
+import EmptyState from '../../../shared/components/EmptyState';
+import FormScrollView from '../../../shared/components/FormScrollView';
+import IconTile from '../../../shared/components/IconTile';
+import ListRow from '../../../shared/components/ListRow';
+import ListSection from '../../../shared/components/ListSection';
+import { formatPhone } from '../../../shared/utils/phone';
+import { useWorkspace } from '../../../store/workspace';
+import Screen from '../../shell/components/Screen';
+import { useListWatchlistEntriesQuery } from '../services/watchlistApi';
+
+export default function WatchlistScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isReadOnly } = useWorkspace();
+  const query = useListWatchlistEntriesQuery();
+  const addAction: ButtonProps = {
+    label: t('watchlist.add'),
+    icon: 'add',
+    isDisabled: isReadOnly,
+    onPress: () => navigation.navigate('WatchlistEntry', {}),
+  };
+
+  return (
+    <Screen
+      title={t('watchlist.title')}
+      subtitle={t('watchlist.subtitle')}
+      actions={[addAction]}
+      isNarrow
+    >
+      <AsyncContent query={query}>
+        {(entries) => (
+          <FormScrollView>
+            <ListSection>
+              <ListRow
+                title={t('watchlist.decisions.title')}
+                subtitle={t('watchlist.decisions.subtitle')}
+                leading={<IconTile icon="auditLog" />}
+                onPress={() => navigation.navigate('WatchlistDecisions')}
+              />
+            </ListSection>
+            <ListSection title={t('watchlist.entryCount', { count: entries.length })}>
+              {entries.map((entry) => (
+                <ListRow
+                  key={entry.id}
+                  title={entry.name}
+                  subtitle={
+                    entry.phone ? `${formatPhone(entry.phone)}\n${entry.reason}` : entry.reason
+                  }
+                  leading={
+                    <Avatar name={entry.name} size={40} fill="warningContainer" color="warning" />
+                  }
+                  onPress={() => navigation.navigate('WatchlistEntry', { entry })}
+                />
+              ))}
+            </ListSection>
+            {entries.length === 0 && (
+              <EmptyState
+                icon="watchlist"
+                title={t('watchlist.empty.title')}
+                message={t('watchlist.empty.message')}
+                action={addAction}
+              />
+            )}
+          </FormScrollView>
+        )}
+      </AsyncContent>
+    </Screen>
+  );
+}
