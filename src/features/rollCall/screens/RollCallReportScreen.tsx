@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 import AsyncContent from '../../../shared/components/AsyncContent';
-import FormScrollView from '../../../shared/components/FormScrollView';
+import PageScrollView from '../../../shared/components/PageScrollView';
 import { useToast } from '../../../shared/components/ToastProvider';
 import { useWorkspace } from '../../../store/workspace';
 import Screen from '../../shell/components/Screen';
@@ -40,9 +40,9 @@ export default function RollCallReportScreen({ route }: StaticScreenProps<{ roll
     >
       <AsyncContent<RollCallWithVisits> query={query}>
         {(report) => (
-          <FormScrollView>
+          <PageScrollView>
             <RollCallReport report={report} />
-          </FormScrollView>
+          </PageScrollView>
         )}
       </AsyncContent>
     </Screen>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Card from '../../../shared/components/Card';
 import EmptyState from '../../../shared/components/EmptyState';
-import FormScrollView from '../../../shared/components/FormScrollView';
+import PageScrollView from '../../../shared/components/PageScrollView';
 import Screen from '../../shell/components/Screen';
 import ActiveRollCall from '../components/ActiveRollCall';
 import PastRollCalls from '../components/PastRollCalls';
@@ -23,7 +23,7 @@ export default function RollCallScreen() {
         <Screen title={t('rollCall.title')} isNarrow>
           <AsyncContent query={query}>
             {() => (
-              <FormScrollView>
+              <PageScrollView>
                 <Card isFlush>
                   <EmptyState
                     icon="rollCall"
@@ -38,7 +38,7 @@ export default function RollCallScreen() {
                   />
                 </Card>
                 <PastRollCalls />
-              </FormScrollView>
+              </PageScrollView>
             )}
           </AsyncContent>
         </Screen>

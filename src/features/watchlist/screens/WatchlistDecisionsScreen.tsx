@@ -3,8 +3,9 @@ import AsyncContent from '../../../shared/components/AsyncContent';
 import Button from '../../../shared/components/Button';
 import EmptyState from '../../../shared/components/EmptyState';
 import FailureBanner from '../../../shared/components/FailureBanner';
-import FormScrollView from '../../../shared/components/FormScrollView';
+import PageScrollView from '../../../shared/components/PageScrollView';
 import ListSection from '../../../shared/components/ListSection';
+import { useRefetchOnSync } from '../../../store/useRefetchOnSync';
 import Screen from '../../shell/components/Screen';
 import DecisionRow from '../components/DecisionRow';
 import { useListWatchlistDecisionsInfiniteQuery } from '../services/watchlistApi';
@@ -12,12 +13,13 @@ import { useListWatchlistDecisionsInfiniteQuery } from '../services/watchlistApi
 export default function WatchlistDecisionsScreen() {
   const { t } = useTranslation();
   const query = useListWatchlistDecisionsInfiniteQuery();
+  useRefetchOnSync(query.refetch);
   const decisions = query.data?.pages.flatMap(({ items }) => items);
   return (
     <Screen title={t('watchlist.decisions.title')} isNarrow>
       <AsyncContent query={{ ...query, data: decisions }}>
         {(items) => (
-          <FormScrollView>
+          <PageScrollView>
             {items.length === 0 && (
               <EmptyState
                 icon="auditLog"
@@ -39,7 +41,7 @@ export default function WatchlistDecisionsScreen() {
                 onPress={query.fetchNextPage}
               />
             )}
-          </FormScrollView>
+          </PageScrollView>
         )}
       </AsyncContent>
     </Screen>

@@ -4,7 +4,7 @@ import AsyncContent from '../../../shared/components/AsyncContent';
 import Avatar from '../../../shared/components/Avatar';
 import type { ButtonProps } from '../../../shared/components/Button';
 import EmptyState from '../../../shared/components/EmptyState';
-import FormScrollView from '../../../shared/components/FormScrollView';
+import PageScrollView from '../../../shared/components/PageScrollView';
 import IconTile from '../../../shared/components/IconTile';
 import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
@@ -34,7 +34,7 @@ export default function WatchlistScreen() {
     >
       <AsyncContent query={query}>
         {(entries) => (
-          <FormScrollView>
+          <PageScrollView>
             <ListSection>
               <ListRow
                 title={t('watchlist.decisions.title')}
@@ -66,7 +66,7 @@ export default function WatchlistScreen() {
                 action={addAction}
               />
             )}
-          </FormScrollView>
+          </PageScrollView>
         )}
       </AsyncContent>
     </Screen>

@@ -50,7 +50,7 @@ export const {
         getNextPageParam: ({ nextCursor }) => nextCursor,
       },
       query: ({ pageParam }) => ({ url: 'watchlist-decisions', params: { cursor: pageParam } }),
-      // An admin opens the list from a notification, and must see that decision.
+      // The list holds visitors' names, which can be erased at any time.
       keepUnusedDataFor: 0,
     }),
   }),

@@ -1,0 +1,72 @@
+import { createTestOrganization } from '../test/support/apiFixtures';
+import { expect, test } from './support/fixtures';
+import { fillRegistration, getButton, getVisitRow, openScreen, signIn } from './support/steps';
+
+const ENTRY = { name: 'HERRERA, Tomas', reason: 'Access revoked' };
+
+test('an entry that an admin adds warns at check-in, and the admission is listed', async ({
+  openDevice,
+}) => {
+  const { admin } = await createTestOrganization();
+  const { page } = await openDevice();
+  await signIn(page, admin);
+  await openScreen(page, 'Watchlist');
+  await getButton(page, 'Add person').first().click();
+  await page.getByLabel('Full name').fill(ENTRY.name);
+  await page.getByLabel('Reason').fill(ENTRY.reason);
+  await getButton(page, 'Save').click();
+  await getButton(page, /HERRERA, Tomas/).waitFor();
+
+  await openScreen(page, 'Front desk');
+  await fillRegistration(page);
+  await getButton(page, 'Check in now').click();
+  await getButton(page, 'Show note').click();
+  await getButton(page, 'Admit').click();
+  await expect(getVisitRow(page, 'Tomás Herrera')).toContainText('#1');
+
+  await openScreen(page, 'Watchlist');
+  await getButton(page, /^Decisions/).click();
+  await expect(getButton(page, /Tomás Herrera.*Admitted by Dana Okafor/s)).toBeVisible();
+});
+
+test('a refusal offline is recorded on reconnecting, and registers no visit', async ({
+  openDevice,
+}) => {
+  const { admin, security } = await createTestOrganization();
+  await admin.request('POST', 'watchlist', ENTRY);
+  const { page, setOnline } = await openDevice();
+  await signIn(page, security);
+  await fillRegistration(page);
+  await setOnline(false);
+
+  await getButton(page, 'Check in now').click();
+  await getButton(page, 'Show note').click();
+  await expect(page.getByText(ENTRY.reason)).toBeVisible();
+  await getButton(page, 'Refuse entry').click();
+  await setOnline(true);
+
+  await expect
+    .poll(async () => (await admin.request('GET', 'watchlist-decisions')).items)
+    .toMatchObject([{ decision: 'refused' }]);
+  expect((await admin.request('GET', 'visits')).items).toEqual([]);
+});
+
+test('the warning for an expected visitor shows nothing of the watchlist at first', async ({
+  openDevice,
+}) => {
+  const { admin, security, createVisit } = await createTestOrganization();
+  await admin.request('POST', 'watchlist', ENTRY);
+  await createVisit({ initialStatus: 'expected', expectedAt: new Date().toISOString() });
+  const { page } = await openDevice();
+  await signIn(page, security);
+  await page
+    .getByText(/^Expected/)
+    .first()
+    .click();
+
+  await getButton(page, 'Check in: Tomás Herrera').click();
+  await getButton(page, 'Check in now').click();
+
+  await expect(getButton(page, 'Show note')).toBeVisible();
+  await expect(page.getByText(/watchlist|Access revoked/i)).toHaveCount(0);
+});
