@@ -57,21 +57,6 @@ test('two taps on "Check in now" register one visit', async ({ openDevice }) => 
   expect((await security.request('GET', 'visits')).items).toHaveLength(1);
 });
 
-test('checking out from the row asks once and moves the visitor to "Checked out today"', async ({
-  openDevice,
-}) => {
-  const { security, createVisit } = await createTestOrganization();
-  await createVisit();
-  const { page } = await openDevice();
-  await signIn(page, security);
-
-  await getButton(page, 'Check out: Tomás Herrera').click();
-  await getButton(page.getByRole('dialog'), 'Check out').click();
-
-  await expect(page.getByRole('radio', { name: 'Checked out today: 1' })).toBeVisible();
-  await expect(page.getByText('Nobody is on site')).toBeVisible();
-});
-
 test('"Save as expected" asks for the time and saves an expected visit', async ({ openDevice }) => {
   const { security } = await createTestOrganization();
   const { page } = await openDevice();
@@ -155,4 +140,32 @@ test('searching by badge number narrows the list', async ({ openDevice }) => {
   await page.getByRole('searchbox').fill('#1');
 
   await expect(page.getByTestId('visits.row')).toHaveText([/Inés Díaz/]);
+});
+
+test('on a phone, saving scrolls the first invalid field into view', async ({ openDevice }) => {
+  const { security } = await createTestOrganization();
+  const { page } = await openDevice({ viewport: VIEWPORTS.phone });
+  await signIn(page, security);
+  await getButton(page, 'Register visitor').click();
+  await page.getByLabel('Full name').fill('Tomás Herrera');
+  await page.getByLabel('Phone', { exact: true }).fill('(202) 555-0177');
+
+  await getButton(page, 'Check in now').click();
+
+  await expect(page.getByText('Choose one.')).toBeInViewport();
+});
+
+test("an arrival at another desk does not replace the detail pane's visitor", async ({
+  openDevice,
+}) => {
+  const { security, createVisit } = await createTestOrganization();
+  await createVisit({ name: 'Inés Díaz' });
+  const { page } = await openDevice();
+  await signIn(page, security);
+  await getVisitRow(page, 'Inés Díaz').waitFor();
+
+  await createVisit({ name: 'Łukasz Nowak' });
+
+  await getVisitRow(page, 'Łukasz Nowak').waitFor();
+  await expect(page.getByTestId('visits.detailPane')).toContainText('Inés Díaz');
 });

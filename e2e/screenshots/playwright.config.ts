@@ -1,12 +1,25 @@
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
 import { VIEWPORTS } from '../support/fixtures';
+import { CAMERA_PORTRAIT_PATH } from './drawCameraPortrait';
+
+const launchOptions = baseConfig.use?.launchOptions;
 
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testIgnore: [],
-  globalSetup: '../support/globalSetup.ts',
+  globalSetup: ['../support/globalSetup.ts', './drawCameraPortrait.ts'],
+  use: {
+    ...baseConfig.use,
+    launchOptions: {
+      ...launchOptions,
+      args: [
+        ...(launchOptions?.args ?? []),
+        `--use-file-for-fake-video-capture=${CAMERA_PORTRAIT_PATH}`,
+      ],
+    },
+  },
   outputDir: '../../test-results',
   metadata: { isSeeded: true },
   // Two sign-ins of one demo account would replace each other's code.

@@ -35,6 +35,8 @@ export const test = baseTest.extend<{
         (apiUrl) => localStorage.setItem('apiUrl', apiUrl),
         network.apiUrl,
       );
+      // A print dialog would block the page.
+      await context.addInitScript(() => (window.print = () => {}));
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
       await page.goto(process.env.PREVIEW_URL ?? '');

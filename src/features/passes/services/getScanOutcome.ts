@@ -2,6 +2,8 @@ import type { ScanCode } from '../../../shared/api/generated/passRules';
 import type { Visit } from '../../../shared/api/types';
 import { getLocalDate } from '../../../shared/utils/time';
 
+type ScannedFields = Pick<Visit, 'status' | 'expectedAt'>;
+
 export type VisitOutcome =
   | 'ready'
   | 'otherDay'
@@ -14,7 +16,7 @@ export type VisitOutcome =
   | 'declined';
 
 /** A visit without `expectedAt` is expected on any day. */
-export function isExpectedToday(visit: Visit, timezone: string, now: number): boolean {
+export function isExpectedToday(visit: ScannedFields, timezone: string, now: number): boolean {
   return (
     visit.status === 'expected' &&
     getLocalDate(visit.expectedAt ?? now, timezone) === getLocalDate(now, timezone)
@@ -24,7 +26,7 @@ export function isExpectedToday(visit: Visit, timezone: string, now: number): bo
 /** What a scanned code of `visit` means for the guard. */
 export function getScanOutcome(
   kind: ScanCode['kind'],
-  visit: Visit,
+  visit: ScannedFields,
   timezone: string,
   now: number,
 ): VisitOutcome {

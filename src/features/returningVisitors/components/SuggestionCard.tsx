@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getVisitAt } from '../../../shared/api/generated/visitRules';
 import AppText from '../../../shared/components/AppText';
 import Button, { type ButtonProps } from '../../../shared/components/Button';
 import Card from '../../../shared/components/Card';
@@ -9,7 +10,6 @@ import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
 import { formatPhone } from '../../../shared/utils/phone';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
-import { getVisitAt } from '../../../shared/api/generated/visitRules';
 import VisitorPhoto from '../../visits/components/VisitorPhoto';
 import type { Suggestion } from '../services/buildSuggestions';
 
