@@ -92,7 +92,7 @@ for (const [labelName, labelSize] of Object.entries({ roll: '62 mm roll', sheet:
     await getButton(page, /Profile/).click();
     await page.getByRole('radio', { name: labelSize }).click();
     await page.getByRole('switch', { name: 'Print at check-in' }).click();
-    await captureScreen(page, 'badgeSettings');
+    if (labelName === 'roll') await captureScreen(page, 'badgeSettings');
     await openMenuScreen(page, 'Front desk');
     for (const [fileName, name] of Object.entries({ long: LONG_NAME, markup: 'Eve <b>&" Moss' })) {
       await fillRegistration(page, { name });

@@ -52,12 +52,12 @@ export default function CodeScanner({ isBusy, onScan }: CodeScannerProps) {
           style={StyleSheet.absoluteFill}
         />
       )}
-      {hasCameraFailed && (
-        <Banner tone="danger" icon="error" message={t('registration.camera.failed')} />
-      )}
       <View style={styles.viewfinder}>
         {isBusy && <ActivityIndicator size="large" color={colors.onHeader} />}
       </View>
+      {hasCameraFailed && (
+        <Banner tone="danger" icon="error" message={t('registration.camera.failed')} />
+      )}
       <Stack isRow gap="sm" style={styles.controls}>
         <View style={styles.hint}>
           <AppText variant="bodyMedium" color="onHeader" isCentered aria-live="polite">

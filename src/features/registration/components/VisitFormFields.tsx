@@ -83,7 +83,7 @@ export default function VisitFormFields({
       {hasSuggestions && (
         <VisitorSuggestions
           form={form}
-          isDense
+          isInForm
           onAppear={revealSuggestions}
           onOpenVisit={onOpenVisit}
         />

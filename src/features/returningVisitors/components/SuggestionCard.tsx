@@ -17,7 +17,7 @@ interface SuggestionCardProps {
   suggestion: Suggestion;
   /** Null once the suggestion has filled the form. */
   action: (Pick<ButtonProps, 'label' | 'onPress'> & { shortLabel: string }) | null;
-  /** One row, for use between the form's fields. */
+  /** One row instead of a card. */
   isDense: boolean;
 }
 

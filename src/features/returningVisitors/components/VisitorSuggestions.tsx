@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { isDeskRole } from '../../../shared/api/generated/visitRules';
 import type { Visit } from '../../../shared/api/types';
+import Card from '../../../shared/components/Card';
 import Stack from '../../../shared/components/Stack';
 import { parsePhone } from '../../../shared/utils/phone';
 import { useWorkspace } from '../../../store/workspace';
@@ -16,7 +17,8 @@ import SuggestionCard from './SuggestionCard';
 
 interface VisitorSuggestionsProps {
   form: VisitForm;
-  isDense?: boolean;
+  /** Shown between the form's fields, not in a column of its own. */
+  isInForm?: boolean;
   /** Called when the first suggestion appears. */
   onAppear?(): void;
   /** With it, a visitor's current visit is offered instead of their details. */
@@ -26,7 +28,7 @@ interface VisitorSuggestionsProps {
 /** The known visitors who match the name and phone typed so far. */
 export default function VisitorSuggestions({
   form,
-  isDense = false,
+  isInForm = false,
   onAppear,
   onOpenVisit,
 }: VisitorSuggestionsProps) {
@@ -74,16 +76,21 @@ export default function VisitorSuggestions({
   });
   const appliedSuggestion = suggestions.find(({ key }) => key === appliedKey && key === typedKey);
   if (!hasSuggestions) return null;
+
+  const shownSuggestions = appliedSuggestion ? [appliedSuggestion] : suggestions;
+  // In a column of their own, several suggestions fit only as rows of one card.
+  const isRowCard = !isInForm && shownSuggestions.length > 1;
+  const Container = isRowCard ? Card : Stack;
   return (
-    <Stack gap="sm" role="group" aria-label={t('returningVisitors.title')}>
-      {(appliedSuggestion ? [appliedSuggestion] : suggestions).map((suggestion) => (
+    <Container gap="sm" role="group" aria-label={t('returningVisitors.title')}>
+      {shownSuggestions.map((suggestion) => (
         <SuggestionCard
           key={suggestion.key}
           suggestion={suggestion}
           action={appliedSuggestion ? null : getAction(suggestion)}
-          isDense={isDense}
+          isDense={isInForm || isRowCard}
         />
       ))}
-    </Stack>
+    </Container>
   );
 }
