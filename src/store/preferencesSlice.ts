@@ -6,12 +6,14 @@ export type LabelSize = (typeof LABEL_SIZES)[number];
 /** Settings of this device, whoever is signed in. */
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
+  language: 'system' | 'en' | 'ar';
   labelSize: LabelSize;
   isPrintAtCheckInEnabled: boolean;
 }
 
 const initialState: Preferences = {
   appearance: 'system',
+  language: 'system',
   labelSize: 'roll62mm',
   isPrintAtCheckInEnabled: false,
 };

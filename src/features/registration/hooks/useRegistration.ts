@@ -61,8 +61,10 @@ export function useRegistration(previousVisit: Visit | undefined) {
       });
     }
     const visitor = { ...fields, id: visitId };
-    const isCheckedIn = await watchlistGate.guardCheckIn(visitor, () =>
-      createVisit({ ...fields, initialStatus: 'checked_in' }),
+    const isCheckedIn = await watchlistGate.guardCheckIn(
+      visitor,
+      () => createVisit({ ...fields, initialStatus: 'checked_in' }),
+      closeScreen,
     );
     if (!isCheckedIn) return;
     confirmCheckIn(visitor, photoBase64);
