@@ -12,7 +12,7 @@ export interface AppContext {
   services: Services;
   database: Database;
   /** For hot reads whose rows go straight into a response. Its SQL must name orgId. */
-  pool?: pg.Pool;
+  pool: pg.Pool;
   realtime: Realtime;
 }
 

@@ -1,12 +1,29 @@
 import type { AppContext, MemberContext } from '../../context.ts';
 import { createOrganizationContext } from '../../database/organizationWrite.ts';
 import { ApiError } from '../../errors.ts';
-import type { Membership, Organization, Subscription } from '../../generated/prisma/client.ts';
+import { Prisma, type Membership, type Organization, type Subscription } from '../../generated/prisma/client.ts';
 import type { SessionIdentity } from './tokens.ts';
 
 type MemberRow = Organization &
   Subscription &
   Pick<Membership, 'role' | 'active' | 'accessChangeSeq'> & { displayName: string };
+
+// A prepared `SELECT *` would fail once a migration adds a column under a running server.
+function listColumns(tableName: string, fields: Record<string, string>): string {
+  return Object.values(fields).map((field) => `${tableName}."${field}"`).join(', ');
+}
+
+const MEMBER_SQL = `
+  SELECT ${listColumns('organizations', Prisma.OrganizationScalarFieldEnum)},
+    ${listColumns('subscriptions', Prisma.SubscriptionScalarFieldEnum)},
+    memberships.role, memberships.active, memberships."accessChangeSeq",
+    coalesce(users."displayName", users.email) AS "displayName"
+  FROM sessions
+  JOIN users ON users.id = sessions."userId"
+  JOIN memberships ON memberships."userId" = users.id AND memberships.accepted
+  JOIN organizations ON organizations.id = memberships."orgId"
+  JOIN subscriptions ON subscriptions."orgId" = organizations.id
+  WHERE sessions.id = $1 AND memberships."orgId" = $2`;
 
 export async function requireLiveSession(
   context: AppContext,
@@ -22,15 +39,7 @@ export async function loadMemberContext(
   identity: SessionIdentity,
   orgId: string,
 ): Promise<MemberContext> {
-  const [row] = await context.database.$queryRaw<MemberRow[]>`
-    SELECT organizations.*, subscriptions.*, memberships.role, memberships.active,
-      memberships."accessChangeSeq", coalesce(users."displayName", users.email) AS "displayName"
-    FROM sessions
-    JOIN users ON users.id = sessions."userId"
-    JOIN memberships ON memberships."userId" = users.id AND memberships.accepted
-    JOIN organizations ON organizations.id = memberships."orgId"
-    JOIN subscriptions ON subscriptions."orgId" = organizations.id
-    WHERE sessions.id = ${identity.sessionId}::uuid AND memberships."orgId" = ${orgId}::uuid`;
+  const { rows: [row] } = await context.pool.query<MemberRow>({ name: 'load_member', text: MEMBER_SQL, values: [identity.sessionId, orgId] });
 
   if (!row) {
     await requireLiveSession(context, identity);

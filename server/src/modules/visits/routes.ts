@@ -14,7 +14,8 @@ import {
   visitParamsSchema as params,
   visitSchema,
 } from './schemas.ts';
-import { getVisit, listEvents, listMessages, listVisits } from './visitQueries.ts';
+import { findVisitPage } from './visitPages.ts';
+import { getVisit, listEvents, listMessages } from './visitQueries.ts';
 
 export const visitRoutes: FastifyPluginAsyncZod = async (app) => {
   // The mutation rules check role and subscription for each write.
@@ -25,13 +26,15 @@ export const visitRoutes: FastifyPluginAsyncZod = async (app) => {
     '/orgs/:orgId/visits',
     {
       config,
+      // The query selects exactly the schema's fields, so a second pass through Zod adds nothing.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         params: organizationParamsSchema,
         querystring: visitListQuerySchema,
         response: { 200: createPageSchema(visitSchema) },
       },
     },
-    ({ member, query }) => listVisits(member, query),
+    ({ member, query }) => findVisitPage(member, query),
   );
 
   app.post(

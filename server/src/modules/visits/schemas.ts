@@ -136,7 +136,7 @@ export const visitListQuerySchema = visitFilterSchema.extend({
   limit: z.coerce.number().int().min(1).max(200).optional(),
 });
 
+export type ApiVisit = z.output<typeof visitSchema>;
 export type VisitChanges = z.output<typeof visitChangesSchema>;
 export type Transition = z.output<typeof transitionSchema>;
 export type VisitFilter = z.output<typeof visitFilterSchema>;
-export type VisitListQuery = z.output<typeof visitListQuerySchema>;

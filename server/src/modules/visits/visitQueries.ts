@@ -1,11 +1,11 @@
 import type { MemberContext } from '../../context.ts';
-import { createPage, getCursorFilter, PAGE_SIZE } from '../../database/pagination.ts';
+import { createPage, getCursorFilter } from '../../database/pagination.ts';
 import { requireFound } from '../../errors.ts';
 import type { Prisma, Visit } from '../../generated/prisma/client.ts';
 import { getSearchTerms } from '../../rules/searchRules.ts';
 import { isDeskRole, type Actor } from '../../rules/visitRules.ts';
 import { addDays, getLocalHourStart } from '../../time.ts';
-import type { VisitFilter, VisitListQuery } from './schemas.ts';
+import type { VisitFilter } from './schemas.ts';
 
 /** `canViewVisit` as a query filter. */
 export function getVisibilityFilter({ role, userId }: Actor): Prisma.VisitWhereInput {
@@ -52,15 +52,6 @@ export async function findVisitPage(
   return createPage(visits, pageSize, (visit) => visit.visitAt);
 }
 
-export function listVisits(context: MemberContext, query: VisitListQuery) {
-  return findVisitPage(
-    context,
-    buildVisitFilter(context, query),
-    query.cursor,
-    query.limit ?? PAGE_SIZE,
-  );
-}
-
 export async function getVisit(context: MemberContext, visitId: string): Promise<Visit> {
   const visit = await context.database.visit.findFirst({
     where: { id: visitId, ...getVisibilityFilter(context.actor) },
@@ -68,7 +59,7 @@ export async function getVisit(context: MemberContext, visitId: string): Promise
   return requireFound(visit, `visit ${visitId}`);
 }
 
-export async function listEvents(context: MemberContext, visits: Visit[]) {
+export async function listEvents(context: MemberContext, visits: { id: string }[]) {
   if (visits.length === 0) return [];
   return context.database.visitEvent.findMany({
     where: { visitId: { in: visits.map(({ id }) => id) } },
@@ -76,7 +67,7 @@ export async function listEvents(context: MemberContext, visits: Visit[]) {
   });
 }
 
-export async function listMessages(context: MemberContext, visits: Visit[]) {
+export async function listMessages(context: MemberContext, visits: { id: string }[]) {
   if (visits.length === 0) return [];
   return context.database.message.findMany({
     where: { visitId: { in: visits.map(({ id }) => id) } },
