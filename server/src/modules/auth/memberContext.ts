@@ -1,7 +1,12 @@
 import type { AppContext, MemberContext } from '../../context.ts';
 import { createOrganizationContext } from '../../database/organizationWrite.ts';
 import { ApiError } from '../../errors.ts';
-import { Prisma, type Membership, type Organization, type Subscription } from '../../generated/prisma/client.ts';
+import {
+  Prisma,
+  type Membership,
+  type Organization,
+  type Subscription,
+} from '../../generated/prisma/client.ts';
 import type { SessionIdentity } from './tokens.ts';
 
 type MemberRow = Organization &
@@ -10,7 +15,9 @@ type MemberRow = Organization &
 
 // A prepared `SELECT *` would fail once a migration adds a column under a running server.
 function listColumns(tableName: string, fields: Record<string, string>): string {
-  return Object.values(fields).map((field) => `${tableName}."${field}"`).join(', ');
+  return Object.values(fields)
+    .map((field) => `${tableName}."${field}"`)
+    .join(', ');
 }
 
 const MEMBER_SQL = `
@@ -39,7 +46,13 @@ export async function loadMemberContext(
   identity: SessionIdentity,
   orgId: string,
 ): Promise<MemberContext> {
-  const { rows: [row] } = await context.pool.query<MemberRow>({ name: 'load_member', text: MEMBER_SQL, values: [identity.sessionId, orgId] });
+  const {
+    rows: [row],
+  } = await context.pool.query<MemberRow>({
+    name: 'load_member',
+    text: MEMBER_SQL,
+    values: [identity.sessionId, orgId],
+  });
 
   if (!row) {
     await requireLiveSession(context, identity);

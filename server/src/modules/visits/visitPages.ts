@@ -7,7 +7,11 @@ import { addDays, getLocalHourStart } from '../../time.ts';
 import { visitSchema, type ApiVisit, type VisitFilter } from './schemas.ts';
 
 /** Exactly the fields of `visitSchema`, so that a row is safe to send as it is. */
-const API_COLUMNS = Prisma.raw(Object.keys(visitSchema.shape).map((field) => `"${field}"`).join(', '));
+const API_COLUMNS = Prisma.raw(
+  Object.keys(visitSchema.shape)
+    .map((field) => `"${field}"`)
+    .join(', '),
+);
 
 export interface VisitSelection extends VisitFilter {
   /** A further condition on the table `visits`. */
@@ -20,16 +24,22 @@ interface PageRequest extends VisitSelection {
 }
 
 function buildSearchCondition(search: string): Prisma.Sql {
-  const conditions = getSearchTerms(search).map((term) => Prisma.sql`"searchKey" LIKE ${`%${term}%`}`);
+  const conditions = getSearchTerms(search).map(
+    (term) => Prisma.sql`"searchKey" LIKE ${`%${term}%`}`,
+  );
   return conditions.length > 0 ? Prisma.join(conditions, ' AND ') : Prisma.sql`false`;
 }
 
 /** Limits `selection` to the organization, and to the visits that the actor may see. */
-function buildWhereSql({ orgId, actor, organization: { timezone } }: MemberContext, selection: VisitSelection): Prisma.Sql {
+function buildWhereSql(
+  { orgId, actor, organization: { timezone } }: MemberContext,
+  selection: VisitSelection,
+): Prisma.Sql {
   const { from, to, status, departmentId, search, condition } = selection;
   const conditions = [
     Prisma.sql`"orgId" = ${orgId}`,
-    !isDeskRole(actor.role) && Prisma.sql`("hostUserId" = ${actor.userId} OR "createdBy" = ${actor.userId})`,
+    !isDeskRole(actor.role) &&
+      Prisma.sql`("hostUserId" = ${actor.userId} OR "createdBy" = ${actor.userId})`,
     status && Prisma.sql`status = ${status}`,
     departmentId && Prisma.sql`"departmentId" = ${departmentId}`,
     from && Prisma.sql`"visitAt" >= ${getLocalHourStart(from, 0, timezone)}`,
@@ -41,7 +51,10 @@ function buildWhereSql({ orgId, actor, organization: { timezone } }: MemberConte
 }
 
 /** One page of visits, newest first. It reads through pg, which maps rows faster than Prisma. */
-export async function findVisitPage(context: MemberContext, { cursor, limit = PAGE_SIZE, ...selection }: PageRequest) {
+export async function findVisitPage(
+  context: MemberContext,
+  { cursor, limit = PAGE_SIZE, ...selection }: PageRequest,
+) {
   const position = cursor === undefined ? null : decodeCursor(cursor);
   // Words that are each common may never occur together, and the planner would then walk the whole
   // visitAt index. OFFSET 0 makes it find the matches in the trigram index before it sorts them.
@@ -57,7 +70,10 @@ export async function findVisitPage(context: MemberContext, { cursor, limit = PA
   return createPage(rows, limit, getVisitAt);
 }
 
-export async function countVisits(context: MemberContext, selection: VisitSelection): Promise<number> {
+export async function countVisits(
+  context: MemberContext,
+  selection: VisitSelection,
+): Promise<number> {
   const query = Prisma.sql`SELECT count(*) FROM visits WHERE ${buildWhereSql(context, selection)}`;
   const { rows } = await context.pool.query<{ count: string }>(query.text, query.values);
   return Number(rows[0]?.count);
