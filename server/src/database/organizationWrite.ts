@@ -1,6 +1,7 @@
 import type { AppContext, OrganizationContext } from '../context.ts';
-import type { Organization } from '../generated/prisma/client.ts';
+import { Prisma, type Organization } from '../generated/prisma/client.ts';
 import { scopeDatabase, type ScopedTransaction } from './client.ts';
+import { ORGANIZATION_COLUMNS } from './columns.ts';
 
 export interface OrganizationWrite {
   orgId: string;
@@ -29,10 +30,10 @@ export function runLockedWrite<Result>(
 ): Promise<Result> {
   const { orgId } = context;
   return context.database.$transaction(async (transaction) => {
-    const organization = await transaction.organization.update({
-      where: { id: orgId },
-      data: { changeSeq: { increment: changeSeqCount } },
-    });
+    const [organization] = await transaction.$queryRaw<[Organization]>`
+      -- statement: lock_organization
+      UPDATE organizations SET "changeSeq" = "changeSeq" + ${changeSeqCount} WHERE id = ${orgId}::uuid
+      RETURNING ${Prisma.raw(ORGANIZATION_COLUMNS)}`;
     const changeSeq = organization.changeSeq - changeSeqCount + 1;
     return performWrite({
       orgId,

@@ -1,28 +1,16 @@
 import type { AppContext, MemberContext } from '../../context.ts';
+import { ORGANIZATION_COLUMNS, SUBSCRIPTION_COLUMNS } from '../../database/columns.ts';
 import { createOrganizationContext } from '../../database/organizationWrite.ts';
 import { ApiError } from '../../errors.ts';
-import {
-  Prisma,
-  type Membership,
-  type Organization,
-  type Subscription,
-} from '../../generated/prisma/client.ts';
+import type { Membership, Organization, Subscription } from '../../generated/prisma/client.ts';
 import type { SessionIdentity } from './tokens.ts';
 
 type MemberRow = Organization &
   Subscription &
   Pick<Membership, 'role' | 'active' | 'accessChangeSeq'> & { displayName: string };
 
-// A prepared `SELECT *` would fail once a migration adds a column under a running server.
-function listColumns(tableName: string, fields: Record<string, string>): string {
-  return Object.values(fields)
-    .map((field) => `${tableName}."${field}"`)
-    .join(', ');
-}
-
 const MEMBER_SQL = `
-  SELECT ${listColumns('organizations', Prisma.OrganizationScalarFieldEnum)},
-    ${listColumns('subscriptions', Prisma.SubscriptionScalarFieldEnum)},
+  SELECT ${ORGANIZATION_COLUMNS}, ${SUBSCRIPTION_COLUMNS},
     memberships.role, memberships.active, memberships."accessChangeSeq",
     coalesce(users."displayName", users.email) AS "displayName"
   FROM sessions

@@ -8,7 +8,8 @@ import {
   loadRollCalls,
 } from '../rollCall/loadRollCalls.ts';
 import type { Batch } from './batch.ts';
-import { mutationResultSchema, type Mutation } from './schemas.ts';
+import { queryBatchRows } from './queryBatchRows.ts';
+import type { Mutation } from './schemas.ts';
 
 function collectDistinct(values: (string | null | undefined)[]): string[] {
   return [...new Set(values.filter((value) => typeof value === 'string'))];
@@ -18,21 +19,12 @@ function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-async function loadLastBadgeNumbers(
-  { transaction, orgId, organization, now }: OrganizationWrite,
-  mutations: Mutation[],
-) {
-  const dates = collectDistinct(
-    mutations.map(({ timestamp }) =>
-      getLocalDate(getEarlierInstant(timestamp, now), organization.timezone),
-    ),
-  );
-  const rows = await transaction.$queryRaw<{ date: string; badgeNo: number }[]>`
-    SELECT date, (
-      SELECT coalesce(max("badgeNo"), 0) FROM visits WHERE "orgId" = ${orgId}::uuid AND "badgeDate" = date
-    ) AS "badgeNo"
-    FROM unnest(${dates}::text[]) AS date`;
-  return new Map(rows.map(({ date, badgeNo }) => [date, badgeNo]));
+async function listRosterIds({ transaction }: OrganizationWrite): Promise<string[]> {
+  const visits = await transaction.visit.findMany({
+    where: { status: { in: [...ROLL_CALL_STATUSES] } },
+    select: { id: true },
+  });
+  return visits.map(({ id }) => id);
 }
 
 /** Reads the rows that `mutations` touch, with a query count that is independent of their number. */
@@ -42,62 +34,50 @@ export async function loadBatch(
   deviceId: string | null,
   mutations: Mutation[],
 ): Promise<Batch> {
-  const { transaction } = write;
-  const storedResults = await transaction.storedMutationResult.findMany({
-    where: { id: { in: mutations.map(({ id }) => id) } },
-  });
-  const rollCallChanges = mutations
-    .filter(isRollCallMutation)
-    .map((mutation) => createRollCallChange(mutation, context.actor.userId, write.now));
-  const needsRoster = rollCallChanges.some(({ type }) => type !== 'roll_call.mark');
-  const needsAdmins = mutations.some(({ type }) => type === 'watchlist.decide');
-  const visits = await transaction.visit.findMany({
-    where: {
-      OR: [
-        { id: { in: collectDistinct(mutations.map(({ visitId }) => visitId)) } },
-        ...(needsRoster ? [{ status: { in: [...ROLL_CALL_STATUSES] } }] : []),
-      ],
-    },
-  });
-
+  const { actor, subscription } = context;
+  const { transaction, organization, now } = write;
   const payloads = mutations.flatMap(({ type, payload }) =>
     type === 'visit.create' || type === 'visit.update' ? [payload] : [],
   );
-  const departmentIds = collectDistinct(
-    [...payloads, ...visits].map((fields) => fields.departmentId),
-  );
-  const userIds = collectDistinct([
-    context.actor.userId,
-    ...payloads.map((payload) => payload.hostUserId),
-    ...visits.flatMap((visit) => [visit.hostUserId, visit.createdBy, visit.checkedInBy]),
-  ]);
-  const members = await transaction.membership.findMany({
-    where: {
-      OR: [
-        { userId: { in: userIds } },
-        { departmentId: { in: departmentIds } },
-        { role: { in: needsAdmins ? ['security', 'admin'] : ['security'] } },
-      ],
-    },
+  const rollCallChanges = mutations
+    .filter(isRollCallMutation)
+    .map((mutation) => createRollCallChange(mutation, actor.userId, now));
+  const needsRoster = rollCallChanges.some(({ type }) => type !== 'roll_call.mark');
+  const needsAdmins = mutations.some(({ type }) => type === 'watchlist.decide');
+
+  const rows = await queryBatchRows(write, {
+    mutationIds: mutations.map(({ id }) => id),
+    visitIds: collectDistinct([
+      ...mutations.map(({ visitId }) => visitId),
+      ...(needsRoster ? await listRosterIds(write) : []),
+    ]),
+    departmentIds: collectDistinct(payloads.map(({ departmentId }) => departmentId)),
+    userIds: collectDistinct([actor.userId, ...payloads.map(({ hostUserId }) => hostUserId)]),
+    roles: needsAdmins ? ['security', 'admin'] : ['security'],
+    badgeDates: collectDistinct(
+      mutations.map(({ timestamp }) =>
+        getLocalDate(getEarlierInstant(timestamp, now), organization.timezone),
+      ),
+    ),
   });
+  const visits =
+    rows.existingVisitIds.length > 0
+      ? await transaction.visit.findMany({ where: { id: { in: rows.existingVisitIds } } })
+      : [];
 
   return {
-    actor: context.actor,
+    actor,
     deviceId,
-    now: write.now,
-    organization: write.organization,
-    subscription: context.subscription,
-    storedResults: new Map(
-      storedResults.map(({ id, result }) => [id, mutationResultSchema.parse(result)]),
-    ),
+    now,
+    organization,
+    subscription,
+    storedResults: indexById(rows.storedResults),
     visits: indexById(visits),
-    departments: indexById(
-      await transaction.department.findMany({ where: { id: { in: departmentIds } } }),
-    ),
-    types: indexById(await transaction.visitorType.findMany()),
-    purposes: indexById(await transaction.purpose.findMany()),
-    members: new Map(members.map((member) => [member.userId, member])),
-    lastBadgeNumbers: await loadLastBadgeNumbers(write, mutations),
+    departments: indexById(rows.departments),
+    types: indexById(rows.types),
+    purposes: indexById(rows.purposes),
+    members: new Map(rows.members.map((member) => [member.userId, member])),
+    lastBadgeNumbers: new Map(rows.lastBadgeNumbers),
     rollCallChanges,
     rollCalls: indexById(await loadRollCalls(write, rollCallChanges)),
   };

@@ -20,15 +20,6 @@ function buildInsertSql(orgId: string, tableName: string, rows: object[]): Prism
     WHERE "orgId" = ${orgId}::uuid`;
 }
 
-/** Empty for most batches, so that PostgreSQL does not plan these inserts for a check-in. */
-function buildSafetySql(orgId: string, { rollCalls, watchlistDecisions }: ChangeSet): Prisma.Sql {
-  if (rollCalls.size === 0 && watchlistDecisions.length === 0) return Prisma.empty;
-  return Prisma.sql`
-    saved_roll_calls AS (
-      ${buildInsertSql(orgId, 'roll_calls', [...rollCalls.values()])} ${ROLL_CALL_UPSERT}),
-    saved_decisions AS (${buildInsertSql(orgId, 'watchlist_decisions', watchlistDecisions)}),`;
-}
-
 /** Writes every row of `changeSet` in one statement. */
 export async function saveChangeSet(
   { transaction, orgId }: OrganizationWrite,
@@ -36,6 +27,7 @@ export async function saveChangeSet(
 ): Promise<void> {
   const results = changeSet.results.map((result) => ({ orgId, id: result.id, result }));
   await transaction.$queryRaw`
+    -- statement: save_change_set
     WITH
       saved_visits AS (
         ${buildInsertSql(orgId, 'visits', [...changeSet.visits.values()])}
@@ -43,7 +35,11 @@ export async function saveChangeSet(
       saved_events AS (${buildInsertSql(orgId, 'visit_events', changeSet.events)}),
       saved_messages AS (${buildInsertSql(orgId, 'messages', changeSet.messages)}),
       saved_notifications AS (${buildInsertSql(orgId, 'notifications', changeSet.notifications)}),
-      ${buildSafetySql(orgId, changeSet)}
+      saved_roll_calls AS (
+        ${buildInsertSql(orgId, 'roll_calls', [...changeSet.rollCalls.values()])}
+        ${ROLL_CALL_UPSERT}),
+      saved_decisions AS (
+        ${buildInsertSql(orgId, 'watchlist_decisions', changeSet.watchlistDecisions)}),
       saved_results AS (${buildInsertSql(orgId, 'mutation_results', results)})
     ${buildEnqueueSql(changeSet.jobs)}`;
 }

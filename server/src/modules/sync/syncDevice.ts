@@ -14,8 +14,13 @@ import {
 
 async function getDeviceNumber(context: MemberContext, deviceId: string): Promise<number> {
   const key = { orgId: context.orgId, userId: context.actor.userId, deviceId };
+  const { rows } = await context.pool.query<{ deviceNumber: number }>({
+    name: 'find_device',
+    text: 'SELECT "deviceNumber" FROM devices WHERE "orgId" = $1 AND "userId" = $2 AND "deviceId" = $3',
+    values: [key.orgId, key.userId, key.deviceId],
+  });
   const device =
-    (await context.database.device.findFirst({ where: key })) ??
+    rows[0] ??
     (await runLockedWrite(context, async ({ transaction }) => {
       const { _max } = await transaction.device.aggregate({ _max: { deviceNumber: true } });
       const deviceNumber = (_max.deviceNumber ?? 0) + 1;
