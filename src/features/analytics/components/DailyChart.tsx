@@ -83,10 +83,10 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
                 frontColor: day === selectedDay ? colors.text : colors.primary,
               }))}
               height={PLOT_HEIGHT}
-              width={plotWidth}
+              width={plotWidth - barGap / 2}
               barWidth={slotWidth - barGap}
               spacing={barGap}
-              initialSpacing={barGap / 2}
+              initialSpacing={0}
               endSpacing={0}
               barBorderTopLeftRadius={barRadius}
               barBorderTopRightRadius={barRadius}
@@ -97,7 +97,7 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
               xAxisColor={colors.border}
               xAxisLabelsHeight={0}
               yAxisThickness={0}
-              yAxisLabelWidth={AXIS_WIDTH}
+              yAxisLabelWidth={AXIS_WIDTH + barGap / 2}
               yAxisTextStyle={styles.axisLabel}
               disablePress
               disableScroll

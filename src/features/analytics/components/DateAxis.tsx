@@ -20,7 +20,7 @@ export default function DateAxis({ dates }: { dates: string[] }) {
       ).filter((date) => date !== undefined);
 
   function formatLabel(date: string): string {
-    if (isWeek) return formatLocalDate(date, 'weekday');
+    if (isWeek) return formatLocalDate(date, 'shortWeekday');
     return date === dates.at(-1) ? t('common.today') : formatLocalDate(date, 'dayMonth');
   }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import PageScrollView from '../../../shared/components/PageScrollView';
 import { formatInstant } from '../../../shared/utils/time';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
+import { useRollCallAction } from '../../rollCall/hooks/useRollCallAction';
 import Screen from '../../shell/components/Screen';
 import AttentionList from '../components/AttentionList';
 import SetupChecklist from '../components/SetupChecklist';
@@ -14,15 +15,21 @@ export default function OverviewScreen() {
   const { timezone } = useWorkspace().organization;
   const now = useCurrentTime();
   const setupSteps = useSetupSteps();
+  const rollCall = useRollCallAction();
 
   return (
-    <Screen title={t('overview.title')} subtitle={formatInstant(now, timezone, 'longDate')}>
+    <Screen
+      title={t('overview.title')}
+      subtitle={formatInstant(now, timezone, 'longDate')}
+      actions={rollCall.action ? [rollCall.action] : []}
+    >
       <PageScrollView>
         {setupSteps && <SetupChecklist steps={setupSteps} />}
         <TodayCounters />
         <AttentionList />
         <WeekCard />
       </PageScrollView>
+      {rollCall.dialog}
     </Screen>
   );
 }
