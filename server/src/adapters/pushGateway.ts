@@ -16,6 +16,11 @@ const responseSchema = z.object({
   logs: z.array(z.object({ type: z.string(), error: z.string() })).nullish(),
 });
 
+/** Logs keep an error's `code` and drop its message. */
+function createGatewayError(reason: string): Error {
+  return Object.assign(new Error(`POST /api/push failed: ${reason}`), { code: `PUSH: ${reason}` });
+}
+
 function buildGorushNotification(
   { token, platform }: PushRecipient,
   { title, body, badge, target }: PushPayload,
@@ -53,15 +58,14 @@ export function createPushGateway(
         signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
       });
       const responseText = await response.text();
-      if (!response.ok) throw new Error(`POST /api/push returned status ${response.status}`);
+      if (!response.ok) throw createGatewayError(`status ${response.status}`);
 
       const { counts, logs } = responseSchema.parse(JSON.parse(responseText));
       const failure = logs?.find(({ type }) => type === 'failed-push');
       if (!failure) return counts > 0 ? 'sent' : 'platform_disabled';
       if (INVALID_TOKEN_PATTERN.test(failure.error)) return 'invalid_token';
       // A network error quotes the APNs URL, which ends in the token.
-      const reason = failure.error.replaceAll(recipient.token, '<token>');
-      throw new Error(`push to platform ${recipient.platform} failed: ${reason}`);
+      throw createGatewayError(failure.error.replaceAll(recipient.token, '<token>'));
     },
   };
 }

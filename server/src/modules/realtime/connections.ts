@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
 import { ApiError } from '../../errors.ts';
+import { reportServerError } from '../../plugins/errors.ts';
 import { idSchema, parseInput } from '../../schemas.ts';
 import { loadMemberContext } from '../auth/memberContext.ts';
 import { verifyAccessToken } from '../auth/tokens.ts';
@@ -18,9 +19,7 @@ export function acceptConnections(
   log: FastifyBaseLogger,
 ): void {
   function convertError(error: unknown): ApiError {
-    if (error instanceof ApiError) return error;
-    log.error({ err: error }, 'socket request failed');
-    return new ApiError('INTERNAL_ERROR', 'socket request failed');
+    return error instanceof ApiError ? error : reportServerError(error, log);
   }
 
   io.use(async (socket, next) => {
