@@ -49,8 +49,15 @@ export default function NotificationRow({ notification, handlers }: Notification
       // The list recycles rows, and an open swipe must not carry over to another notification.
       key={notification.id}
       overshootRight={false}
+      // Laid out from the edge inwards.
       renderRightActions={(_progress, _translation, swipeable) => (
         <>
+          <SwipeAction
+            label={t('notifications.delete')}
+            icon="delete"
+            isDestructive
+            onPress={() => handlers.onDelete(notification)}
+          />
           <SwipeAction
             label={t(read ? 'notifications.markUnread' : 'notifications.markRead')}
             icon={read ? 'email' : 'check'}
@@ -58,12 +65,6 @@ export default function NotificationRow({ notification, handlers }: Notification
               swipeable.close();
               handlers.onToggleRead(notification);
             }}
-          />
-          <SwipeAction
-            label={t('notifications.delete')}
-            icon="delete"
-            isDestructive
-            onPress={() => handlers.onDelete(notification)}
           />
         </>
       )}
