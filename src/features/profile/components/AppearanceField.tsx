@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import Chip from '../../../shared/components/Chip';
-import Field from '../../../shared/components/Field';
-import Stack from '../../../shared/components/Stack';
+import ChoiceField from '../../../shared/components/ChoiceField';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { Preferences } from '../../../store/preferencesSlice';
@@ -17,20 +15,12 @@ export default function AppearanceField() {
     dispatch(changePreferences({ appearance })),
   );
   return (
-    <Field
+    <ChoiceField
       label={t('profile.appearance.title')}
+      options={APPEARANCES.map((value) => ({ value, label: t(`profile.appearance.${value}`) }))}
+      value={selectedAppearance}
+      onChange={save.run}
       error={save.failure ? t('errors.LOCAL_STORAGE_FAILED') : undefined}
-    >
-      <Stack isRow isWrapping gap="sm" role="radiogroup" aria-label={t('profile.appearance.title')}>
-        {APPEARANCES.map((appearance) => (
-          <Chip
-            key={appearance}
-            label={t(`profile.appearance.${appearance}`)}
-            isSelected={appearance === selectedAppearance}
-            onPress={() => save.run(appearance)}
-          />
-        ))}
-      </Stack>
-    </Field>
+    />
   );
 }

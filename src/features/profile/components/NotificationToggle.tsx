@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 import FailureBanner from '../../../shared/components/FailureBanner';
-import IconTile from '../../../shared/components/IconTile';
-import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
+import SwitchRow from '../../../shared/components/SwitchRow';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useAppDispatch } from '../../../store/hooks';
 import { useWorkspace } from '../../../store/workspace';
@@ -19,17 +17,11 @@ export default function NotificationToggle() {
   return (
     <>
       <ListSection>
-        <ListRow
+        <SwitchRow
           title={t('profile.notifications.title')}
           subtitle={t('profile.notifications.description')}
-          leading={<IconTile icon="notifications" />}
-          trailing={
-            <Switch
-              aria-label={t('profile.notifications.title')}
-              value={save.isRunning ? !notificationsOn : notificationsOn}
-              onValueChange={save.run}
-            />
-          }
+          value={save.isRunning ? !notificationsOn : notificationsOn}
+          onChange={save.run}
         />
       </ListSection>
       <FailureBanner failure={save.failure} />
