@@ -41,7 +41,7 @@ export default function RequestForm({ previousVisit }: { previousVisit?: Visit }
         />
       )}
       <FormScrollView>
-        <VisitFormFields form={form}>
+        <VisitFormFields form={form} hasSuggestions>
           <ExpectedTimeField value={expectedAt} onChange={setExpectedAt} />
         </VisitFormFields>
       </FormScrollView>

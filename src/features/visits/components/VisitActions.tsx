@@ -2,12 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  isDeskRole,
-  isOpenStatus,
-  type VisitAction,
-} from '../../../shared/api/generated/visitRules';
-import Button, { type ButtonProps } from '../../../shared/components/Button';
+import { isDeskRole, isOpenStatus } from '../../../shared/api/generated/visitRules';
+import Button from '../../../shared/components/Button';
 import Stack from '../../../shared/components/Stack';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useWorkspace } from '../../../store/workspace';
@@ -19,19 +15,11 @@ import type { ConfirmedAction } from '../hooks/useReportedTransition';
 import { useVisitActions } from '../hooks/useVisitActions';
 import TransitionDialog from './TransitionDialog';
 
-type ButtonAction = Exclude<VisitAction, 'approve' | 'decline'>;
-
 interface VisitActionsProps {
   visit: LocalVisit;
   /** Only a visit that the device holds can be edited. */
   isOnDevice: boolean;
 }
-
-const ACTION_APPEARANCE: Record<ButtonAction, Pick<ButtonProps, 'icon' | 'variant'>> = {
-  check_in: { icon: 'checkIn' },
-  check_out: { icon: 'checkOut' },
-  cancel: { variant: 'danger' },
-};
 
 export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
   const { t } = useTranslation();
@@ -41,7 +29,6 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
   const [pendingAction, setPendingAction] = useState<ConfirmedAction | null>(null);
   const isDesk = isDeskRole(actor.role);
   const isEditable = canEdit && isOnDevice;
-  const buttonActions = actions.filter((action) => action !== 'approve' && action !== 'decline');
   const visitId = visit.id;
 
   return (
@@ -51,19 +38,22 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
           <DecisionButtons visit={visit} />
         </Stack>
       )}
-      {buttonActions.map((action) => (
+      {actions.includes('check_in') && (
         <Button
-          key={action}
-          {...ACTION_APPEARANCE[action]}
-          label={t(`visits.actions.${action}`)}
-          onPress={() =>
-            action === 'check_in'
-              ? navigation.navigate('CheckInVisitor', { visitId })
-              : setPendingAction(action)
-          }
+          icon="checkIn"
+          label={t('visits.actions.check_in')}
+          onPress={() => navigation.navigate('CheckInVisitor', { visitId })}
           style={styles.mainButton}
         />
-      ))}
+      )}
+      {actions.includes('check_out') && (
+        <Button
+          icon="checkOut"
+          label={t('visits.actions.check_out')}
+          onPress={() => setPendingAction('check_out')}
+          style={styles.mainButton}
+        />
+      )}
       {!isOpenStatus(visit.status) && !isReadOnly && (
         <Button
           variant="secondary"
@@ -96,6 +86,14 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
           isIconOnly
           label={t('common.edit')}
           onPress={() => navigation.navigate('EditVisit', { visit })}
+        />
+      )}
+      {actions.includes('cancel') && (
+        <Button
+          variant="danger"
+          label={t('visits.actions.cancel')}
+          onPress={() => setPendingAction('cancel')}
+          style={styles.mainButton}
         />
       )}
       <EraseVisitorButton visit={visit} />
