@@ -1,4 +1,4 @@
-import { createTestOrganization } from '../test/support/apiFixtures';
+import { createTestOrganization, runSql } from '../test/support/apiFixtures';
 import { expect, test, VIEWPORTS } from './support/fixtures';
 import { chooseOption, getButton, signIn } from './support/steps';
 
@@ -50,6 +50,33 @@ test('a message can be sent only within the length limit, and the reply appears 
     page.getByTestId('messages.message').filter({ hasText: 'Anika Shah' }),
   ).toContainText('That is fine.');
   await expect(input).toHaveValue('');
+});
+
+test('a rejected message is marked, and "Try again" sends it', async ({ openDevice }) => {
+  const { orgId, security, createVisit } = await createTestOrganization();
+  const visit = await createVisit();
+  const setTrialEnd = (offset: string) =>
+    runSql('UPDATE subscriptions SET "trialEndsAt" = now() + $2::interval WHERE "orgId" = $1', [
+      orgId,
+      offset,
+    ]);
+  const { page, setOnline } = await openDevice();
+  await signIn(page, security);
+  const message = page.getByTestId('messages.message');
+  await page.getByLabel('Write a message').fill('Parked in bay 4.');
+  await setOnline(false);
+  await getButton(page, 'Send message').click();
+  await expect(message).toContainText('Sends when you’re online');
+  await setTrialEnd('-1 day');
+  await setOnline(true);
+  await expect(message).toContainText('Not sent');
+  await setTrialEnd('1 day');
+
+  await getButton(message, 'Try again').click();
+
+  await expect
+    .poll(async () => (await security.request('GET', `visits/${visit.id}/messages`)).items)
+    .toMatchObject([{ body: 'Parked in bay 4.' }]);
 });
 
 test('profile changes reach the server', async ({ openDevice }) => {

@@ -98,6 +98,7 @@ test('messages, read-only state and an erased visitor', async ({ openDevice, vie
   await getVisitRow(page, 'Tomás Herrera').click();
   await setOnline(false);
   await getButton(page, 'Send up').click();
+  await page.getByText('Sends when you’re online').waitFor();
   await captureScreen(page, 'messages');
   await runSql(
     `UPDATE subscriptions SET "trialEndsAt" = now() - interval '1 day' WHERE "orgId" = $1`,

@@ -21,14 +21,14 @@ import { useSendMessage } from '../hooks/useSendMessage';
 
 interface MessageComposerProps {
   visit: Visit;
-  onFocus(): void;
+  onFocusChange(isFocused: boolean): void;
 }
 
 const { maxLength } = TEXT_RULES.message;
 const COUNTER_MIN_LENGTH = maxLength - 100;
 const INPUT_MAX_HEIGHT = 120;
 
-export default function MessageComposer({ visit, onFocus }: MessageComposerProps) {
+export default function MessageComposer({ visit, onFocusChange }: MessageComposerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -46,6 +46,11 @@ export default function MessageComposer({ visit, onFocus }: MessageComposerProps
     // Text that was typed while the message was being queued stays.
     setDraft((current) => current.replace(draft, ''));
   });
+
+  function changeFocus(hasFocus: boolean) {
+    setIsFocused(hasFocus);
+    onFocusChange(hasFocus);
+  }
 
   function getPlaceholder(): string {
     if (visit.hostUserId === actor.userId) return t('messages.toDesk');
@@ -68,11 +73,8 @@ export default function MessageComposer({ visit, onFocus }: MessageComposerProps
           maxFontSizeMultiplier={2}
           value={draft}
           onChangeText={setDraft}
-          onFocus={() => {
-            setIsFocused(true);
-            onFocus();
-          }}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
           style={[
             inputStyles.text,
             inputStyles.input,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isDeskRole } from '../../../shared/api/generated/visitRules';
 import type { Visit } from '../../../shared/api/types';
-import Chip from '../../../shared/components/Chip';
+import Button from '../../../shared/components/Button';
 import FailureBanner from '../../../shared/components/FailureBanner';
 import Stack from '../../../shared/components/Stack';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
@@ -23,10 +23,13 @@ export default function QuickReplies({ visit }: { visit: Visit }) {
 
   return (
     <>
-      <Stack isRow isWrapping gap="xs" role="group" aria-label={t('messages.quickReplies')}>
+      <Stack isRow isWrapping gap="sm" role="group" aria-label={t('messages.quickReplies')}>
         {(isHost ? HOST_REPLIES : DESK_REPLIES).map((reply) => (
-          <Chip
+          <Button
             key={reply}
+            variant="neutral"
+            size="small"
+            style={{ flexGrow: 1 }}
             label={t(`messages.replies.${reply}.label`)}
             onPress={() => send.run(t(`messages.replies.${reply}.body`))}
           />

@@ -14,7 +14,7 @@ export default function DetailFooter({ children }: { children: ReactNode }) {
   }));
   return (
     <Animated.View
-      style={[{ paddingHorizontal: spacing.lg, paddingTop: spacing.sm }, keyboardStyle]}
+      style={[{ paddingHorizontal: spacing.lg, paddingTop: spacing.md }, keyboardStyle]}
     >
       {children}
     </Animated.View>

@@ -35,6 +35,7 @@ export default function VisitDetailContent({
   const { isReadOnly } = useWorkspace();
   const scrollViewRef = useRef<ScrollView>(null);
   const shownMessageCountRef = useRef(messages.length);
+  const isComposingRef = useRef(false);
   const isThreadOpen = isOnDevice && !visit.anonymizedAt;
 
   function scrollToNewMessage() {
@@ -42,9 +43,15 @@ export default function VisitDetailContent({
     shownMessageCountRef.current = messages.length;
   }
 
-  function handleComposerFocus() {
-    scrollViewRef.current?.scrollToEnd();
-    onCompose?.();
+  /** Also runs on layout, because the keyboard shrinks the scroll view after the focus event. */
+  function scrollToEndWhileComposing() {
+    if (isComposingRef.current) scrollViewRef.current?.scrollToEnd();
+  }
+
+  function handleComposerFocusChange(isFocused: boolean) {
+    isComposingRef.current = isFocused;
+    scrollToEndWhileComposing();
+    if (isFocused) onCompose?.();
   }
 
   return (
@@ -53,6 +60,7 @@ export default function VisitDetailContent({
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        onLayout={scrollToEndWhileComposing}
         onContentSizeChange={scrollToNewMessage}
         contentContainerStyle={styles.content}
       >
@@ -84,12 +92,13 @@ export default function VisitDetailContent({
         <MessageThread messages={messages} />
         {isThreadOpen && <QuickReplies visit={visit} />}
       </ScrollView>
+      {isThreadOpen && <Divider />}
       <DetailFooter>
         {isThreadOpen && isReadOnly && (
           <Banner tone="neutral" icon="locked" message={t('messages.readOnly')} />
         )}
         {isThreadOpen && !isReadOnly && (
-          <MessageComposer visit={visit} onFocus={handleComposerFocus} />
+          <MessageComposer visit={visit} onFocusChange={handleComposerFocusChange} />
         )}
       </DetailFooter>
     </Stack>
