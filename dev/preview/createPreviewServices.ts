@@ -4,6 +4,7 @@ import { createDeviceServices } from '../../src/app/createDeviceServices';
 import type { AppServices } from '../../src/shared/platform/services';
 import { createFakePush } from '../fakePush';
 import PreviewDateTimeInput from './PreviewDateTimeInput';
+import PreviewLayoutDirection from './PreviewLayoutDirection';
 import { createPreviewDocuments } from './previewDocuments';
 import { createPreviewPrinting } from './previewPrinting';
 
@@ -13,6 +14,7 @@ export function createPreviewServices(): AppServices {
   const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:3000`;
   return {
     ...createDeviceServices(apiUrl),
+    LayoutDirection: PreviewLayoutDirection,
     DateTimeInput: PreviewDateTimeInput,
     push: createFakePush(),
     printing: createPreviewPrinting(),

@@ -14,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { restorePreferences } from '../store/preferencesThunks';
 import { restoreSession } from '../store/session/openSession';
 import { databaseOpenFailed } from '../store/session/sessionSlice';
+import LanguageProvider from './LanguageProvider';
 import RootNavigator from './navigation/RootNavigator';
 import WorkspaceProvider from './WorkspaceProvider';
 
@@ -25,10 +26,24 @@ const FONTS = {
   ...Ionicons.font,
 };
 
+function SessionStep() {
+  const { status, profile, orgId } = useAppSelector((state) => state.session);
+  if (status === 'database_unreadable') return <DatabaseRecoveryScreen />;
+  if (!profile) return <SignInScreen />;
+  if (profile.displayName === null) return <DisplayNameScreen />;
+  if (orgId === null) return <ChooseOrganizationScreen />;
+  // The key discards every screen's state when the organization changes.
+  return (
+    <WorkspaceProvider key={orgId} profile={profile}>
+      <RootNavigator />
+    </WorkspaceProvider>
+  );
+}
+
 /** Keeps the splash until the session is restored, then shows the step that the user is at. */
 export default function SessionGate() {
   const dispatch = useAppDispatch();
-  const { status, profile, orgId } = useAppSelector((state) => state.session);
+  const status = useAppSelector((state) => state.session.status);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady = status !== 'restoring' && (areFontsLoaded || fontError !== null);
 
@@ -45,14 +60,9 @@ export default function SessionGate() {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (status === 'database_unreadable') return <DatabaseRecoveryScreen />;
-  if (!profile) return <SignInScreen />;
-  if (profile.displayName === null) return <DisplayNameScreen />;
-  if (orgId === null) return <ChooseOrganizationScreen />;
-  // The key discards every screen's state when the organization changes.
   return (
-    <WorkspaceProvider key={orgId} profile={profile}>
-      <RootNavigator />
-    </WorkspaceProvider>
+    <LanguageProvider>
+      <SessionStep />
+    </LanguageProvider>
   );
 }

@@ -2,6 +2,7 @@ import { getRandomBytes, randomUUID } from 'expo-crypto';
 import { createDeviceConnectivity } from '../shared/platform/connectivity';
 import { deviceDatabaseDriver } from '../shared/platform/databaseDriver';
 import DateTimeInput from '../shared/platform/DateTimeInput';
+import LayoutDirection from '../shared/platform/LayoutDirection';
 import { devicePhotoFiles } from '../shared/platform/photoFiles';
 import { createDevicePush } from '../shared/platform/push';
 import { createBillingServiceFactory } from '../shared/platform/billing';
@@ -21,6 +22,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     billing: createBillingServiceFactory(),
     printing: createDevicePrinting(),
     documents: createDeviceDocuments(),
+    LayoutDirection,
     DateTimeInput,
     createId: randomUUID,
     createDatabaseKey: () =>

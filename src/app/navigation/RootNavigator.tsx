@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import NotificationEffects from '../../features/notifications/components/NotificationEffects';
 import SyncNotices from '../../features/sync/components/SyncNotices';
+import { useIsRightToLeft } from '../../shared/hooks/useIsRightToLeft';
 import { useTheme } from '../../shared/theme/ThemeContext';
 import TabNavigator from './TabNavigator';
 import { useScreens } from './useScreens';
@@ -13,6 +14,7 @@ const Stack = createNativeStackNavigator();
 export default function RootNavigator() {
   const { colors, isDark } = useTheme();
   const { screens } = useScreens();
+  const isRightToLeft = useIsRightToLeft();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = {
     ...baseTheme,
@@ -27,7 +29,11 @@ export default function RootNavigator() {
   };
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      direction={isRightToLeft ? 'rtl' : 'ltr'}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {screens.map(({ name, component, isModal }) => (

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import AppText from '../../shared/components/AppText';
@@ -47,7 +48,7 @@ export default function Sidebar({ state, navigation, insets, screens, unreadCoun
         }
         badge={count > 0 && <CountBadge count={count} />}
         isSelected={isSelected}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => navigation.dispatch(CommonActions.navigate(name))}
       />
     );
   }

@@ -1,4 +1,5 @@
-import { Text, type TextProps } from 'react-native';
+import { I18nManager, StyleSheet, Text, type TextProps } from 'react-native';
+import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeContext';
 import { typography } from '../theme/tokens';
@@ -17,6 +18,7 @@ export default function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const isRightToLeft = useIsRightToLeft();
   return (
     <Text
       maxFontSizeMultiplier={2}
@@ -24,9 +26,19 @@ export default function AppText({
       style={[
         typography[variant],
         { color: colors[color] },
+        isRightToLeft && styles.rightToLeft,
         isCentered && { textAlign: 'center' },
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  rightToLeft: {
+    // A Latin name aligns like the Arabic around it. I18nManager.isRTL swaps left and right.
+    textAlign: I18nManager.isRTL ? 'left' : 'right',
+    // Letter spacing breaks the joins of Arabic script.
+    letterSpacing: 0,
+  },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { getFoldedWords } from '../api/generated/searchRules';
+import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useLayout } from '../hooks/useLayout';
 import { createStyles, useTheme } from '../theme/ThemeContext';
 import { radii, shadows, sizes, spacing } from '../theme/tokens';
@@ -43,9 +44,10 @@ export default function SelectField({
   const { isCompact } = useLayout();
   const inputStyles = useInputStyles();
   const styles = useStyles();
-  const windowHeight = useWindowDimensions().height;
+  const windowSize = useWindowDimensions();
+  const isRightToLeft = useIsRightToLeft();
   const frameRef = useRef<View>(null);
-  const [isInLowerHalf, setIsInLowerHalf] = useState(false);
+  const [anchor, setAnchor] = useState({ isInLowerHalf: false, marginStart: 0 });
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
   // Folded once per option list, so that typing stays fast with thousands of hosts.
@@ -57,6 +59,16 @@ export default function SelectField({
       })),
     [options],
   );
+
+  // On a tablet the list opens at the field, towards the side that has room.
+  function measureAnchor() {
+    frameRef.current?.measureInWindow((x, y, width) =>
+      setAnchor({
+        isInLowerHalf: y > windowSize.height / 2,
+        marginStart: isRightToLeft ? windowSize.width - x - width : x,
+      }),
+    );
+  }
 
   function renderOption(option: SelectOption, isSelected?: boolean) {
     return (
@@ -80,10 +92,8 @@ export default function SelectField({
         <Dropdown
           testID={testID}
           accessibilityLabel={`${label}: ${selectedLabel ?? t('common.choose')}`}
-          onFocus={() =>
-            frameRef.current?.measureInWindow((_x, y) => setIsInLowerHalf(y > windowHeight / 2))
-          }
-          dropdownPosition={isInLowerHalf && !isCompact ? 'top' : 'bottom'}
+          onFocus={measureAnchor}
+          dropdownPosition={anchor.isInLowerHalf && !isCompact ? 'top' : 'bottom'}
           inverted={false}
           itemAccessibilityLabelField="label"
           data={searchableOptions}
@@ -100,7 +110,7 @@ export default function SelectField({
           searchPlaceholder={t('common.search')}
           searchPlaceholderTextColor={colors.textSecondary}
           placeholder={t('common.choose')}
-          mode={isCompact ? 'modal' : 'default'}
+          mode={isCompact ? 'modal' : 'auto'}
           backgroundColor={isCompact ? colors.scrim : undefined}
           autoScroll={false}
           activeColor={colors.primaryContainer}
@@ -115,7 +125,7 @@ export default function SelectField({
           selectedTextStyle={inputStyles.text}
           placeholderStyle={[inputStyles.text, styles.placeholder]}
           inputSearchStyle={[inputStyles.text, styles.search]}
-          containerStyle={styles.list}
+          containerStyle={[styles.list, !isCompact && { left: 0, marginStart: anchor.marginStart }]}
         />
       </View>
     </Field>

@@ -2,6 +2,7 @@ import { createContext, useContext, type ComponentType } from 'react';
 import type { Connectivity } from './connectivity';
 import type { DatabaseDriver } from './databaseDriver';
 import type { DateTimeInputProps } from './DateTimeInput';
+import type { LayoutDirectionProps } from './LayoutDirection';
 import type { PhotoFiles } from './photoFiles';
 import type { PushService } from './push';
 import type { BillingServiceFactory } from './billing';
@@ -20,6 +21,7 @@ export interface AppServices {
   billing: BillingServiceFactory;
   printing: Printing;
   documents: Documents;
+  LayoutDirection: ComponentType<LayoutDirectionProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   createId(): string;
   /** 32 random bytes in hexadecimal. */

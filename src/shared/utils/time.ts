@@ -1,6 +1,7 @@
 // All time zone code of the app. Day.js's timezone plugin parses locale strings, which Hermes
 // cannot, so offsets come from Intl and Day.js only formats.
-import dayjs, { extend, type Dayjs } from 'dayjs';
+import dayjs, { extend, locale as setLocale, type Dayjs } from 'dayjs';
+import 'dayjs/locale/ar';
 import utc from 'dayjs/plugin/utc';
 
 extend(utc);
@@ -58,6 +59,10 @@ function getWallClock(instant: Instant, timezone: string): Dayjs {
       getPart('minute'),
     ),
   );
+}
+
+export function setDateLanguage(language: string): void {
+  setLocale(language);
 }
 
 export function formatInstant(
