@@ -74,3 +74,47 @@ test('each device of a user keeps its own deviceNumber', async () => {
 
   expect(responses.map(({ deviceNumber }) => deviceNumber)).toEqual([1, 2, 1]);
 });
+
+test('with the counter at 7, two desks get badges 8 and 9 and keep them on retry', async () => {
+  const { security, admin, buildWalkIn } = await createTestOrganization(testApp);
+  await security.sync(...Array.from({ length: 7 }, () => buildWalkIn()));
+  const [first, second] = [buildWalkIn(), buildWalkIn()];
+
+  const responses = [
+    await security.sync(first),
+    await admin.sync(second),
+    await admin.sync(second),
+    await security.sync(first),
+  ];
+
+  expect(responses.map(({ badges }) => badges[0].badgeNo)).toEqual([8, 9, 9, 8]);
+});
+
+test('two visits with the same phone stay separate', async () => {
+  const { security, buildWalkIn } = await createTestOrganization(testApp);
+
+  expect((await security.sync(buildWalkIn(), buildWalkIn())).visits).toHaveLength(2);
+});
+
+test('a provisional badge issued after a lost response is added to the visit', async () => {
+  const { security, buildWalkIn, buildMutation } = await createTestOrganization(testApp);
+  const walkIn = buildWalkIn();
+  await security.sync(walkIn);
+
+  const { badges } = await security.sync(
+    walkIn,
+    buildMutation('visit.assign_badge', walkIn.visitId, { provisionalBadge: 'T1-1' }),
+  );
+
+  expect(badges).toMatchObject([{ provisionalBadge: 'T1-1', badgeNo: 1 }]);
+});
+
+test('a mutation of a visit that the member may not see returns no visit', async () => {
+  const { host, createVisit, buildMutation } = await createTestOrganization(testApp);
+  const { id } = await createVisit();
+
+  expect(await host.sync(buildMutation('message.create', id, { body: 'Hello' }))).toMatchObject({
+    results: [{ code: 'NOT_FOUND' }],
+    visits: [],
+  });
+});
