@@ -23,6 +23,7 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  setupFiles: ['<rootDir>/test/support/setUpNativeModules.ts'],
   globalSetup: '<rootDir>/test/support/globalSetup.ts',
   globalTeardown: '<rootDir>/test/support/globalTeardown.ts',
   testTimeout: 60_000,

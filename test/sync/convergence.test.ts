@@ -13,9 +13,11 @@ import {
   assertAppliedOnce,
   assertBadgesConsecutive,
   assertCheckOutFinal,
+  assertDecisionsRecordedOnce,
   assertDevicesEqualServer,
   assertLatestEditWins,
   assertQueuesAccounted,
+  assertRollCallsEqualServer,
 } from './property/invariants';
 import { clockErrorArbitrary, OPERATIONS, stepArbitrary } from './property/operations';
 import {
@@ -28,7 +30,15 @@ const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 20);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 const TIMEOUT_PER_RUN_MS = 15_000;
 /** In foreign key order. */
-const VISIT_TABLES = ['notifications', 'messages', 'visit_events', 'mutation_results', 'visits'];
+const SEQUENCE_TABLES = [
+  'roll_calls',
+  'watchlist_decisions',
+  'notifications',
+  'messages',
+  'visit_events',
+  'mutation_results',
+  'visits',
+];
 
 /** Routes `account.request` through the app's client too, because a long run outlasts a token. */
 async function createUser(account: TestAccount, isDesk: boolean): Promise<SimulatedUser> {
@@ -51,7 +61,7 @@ async function createUser(account: TestAccount, isDesk: boolean): Promise<Simula
 
 async function resetOrganization({ orgId, admin }: TestOrganization): Promise<void> {
   await runSql(
-    VISIT_TABLES.map((table) => `DELETE FROM ${table} WHERE "orgId" = '${orgId}'`).join('; '),
+    SEQUENCE_TABLES.map((table) => `DELETE FROM ${table} WHERE "orgId" = '${orgId}'`).join('; '),
   );
   await admin.request('PATCH', 'settings', { requireHostApproval: false });
 }
@@ -107,6 +117,7 @@ test(
           const outcome = {
             devices,
             sharedVisitId,
+            watchlistDecisions: (await admin.request('GET', 'watchlist-decisions')).items,
             server: await admin.request('GET', '/changes'),
           };
           await assertQueuesAccounted(outcome);
@@ -114,7 +125,9 @@ test(
           assertLatestEditWins(outcome);
           assertCheckOutFinal(outcome);
           assertBadgesConsecutive(outcome);
+          assertDecisionsRecordedOnce(outcome);
           await discardRejectedMutations(devices);
+          await assertRollCallsEqualServer(outcome);
           await assertDevicesEqualServer(outcome);
         } finally {
           for (const device of devices) await device.deleteDatabase();

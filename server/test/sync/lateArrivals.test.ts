@@ -29,7 +29,7 @@ describe("Monday's check-in syncs on Tuesday", () => {
     await security.sync(walkIn);
 
     expect((await host.getChanges()).notifications).toMatchObject([
-      { body: expect.stringContaining('10:00') },
+      { content: { occurredAt: START_TIME } },
     ]);
   });
 });

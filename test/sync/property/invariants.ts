@@ -7,6 +7,7 @@ import type { Delivery, SimulatedDevice } from './simulatedDevice';
 interface Outcome {
   devices: SimulatedDevice[];
   server: Changes;
+  watchlistDecisions: { id: string }[];
   /** The visit that existed before the sequence. */
   sharedVisitId: string;
 }
@@ -129,4 +130,18 @@ export async function assertDevicesEqualServer({ devices, server }: Outcome): Pr
       );
     }
   }
+}
+
+export async function assertRollCallsEqualServer({ devices, server }: Outcome): Promise<void> {
+  for (const { user, listRollCalls } of devices) {
+    expect(sortById(await listRollCalls())).toEqual(user.isDesk ? sortById(server.rollCalls) : []);
+  }
+}
+
+export function assertDecisionsRecordedOnce({ devices, watchlistDecisions }: Outcome): void {
+  expect(watchlistDecisions.map(({ id }) => id).sort()).toEqual(
+    listAppliedOfType(devices, 'watchlist.decide')
+      .map(({ mutation }) => mutation.id)
+      .sort(),
+  );
 }

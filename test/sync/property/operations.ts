@@ -104,6 +104,41 @@ export const OPERATIONS = {
         await input.device.submitMutation({ type: 'message.create', visitId: visit.id, payload });
     },
   },
+  advanceRollCall: {
+    weight: 3,
+    async run(input) {
+      const { device, optionIndex } = input;
+      if (!device.user.isDesk) return;
+      const running = (await device.listRollCalls()).find(({ endedAt }) => endedAt === null);
+      const visitIds = (await device.listVisits())
+        .filter(({ status }) => status === 'checked_in')
+        .map(({ id }) => id);
+      const visitId = pickItem(running?.visitIds ?? [], input.targetIndex);
+      const rollCallId = running?.id ?? randomUUID();
+      await device.submitMutation(
+        visitId && optionIndex % 3 > 0
+          ? {
+              type: 'roll_call.mark',
+              visitId: null,
+              payload: { rollCallId, visitId, isSafe: optionIndex % 2 === 0 },
+            }
+          : {
+              type: running ? 'roll_call.end' : 'roll_call.start',
+              visitId: null,
+              payload: { rollCallId, visitIds },
+            },
+      );
+    },
+  },
+  decideOnWatchlistMatch: {
+    weight: 1,
+    run: ({ device }) =>
+      device.submitMutation({
+        type: 'watchlist.decide',
+        visitId: null,
+        payload: { visitId: randomUUID(), entryIds: [randomUUID()], decision: 'refused' },
+      }),
+  },
   retryRejected: {
     weight: 1,
     async run({ device, targetIndex }) {

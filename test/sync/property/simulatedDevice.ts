@@ -4,6 +4,7 @@ import type { SendRequest } from '../../../src/shared/api/httpClient';
 import type { Mutation, MutationResult, Schemas } from '../../../src/shared/api/types';
 import { deleteLocalDatabase, openLocalDatabase } from '../../../src/store/database/localDatabase';
 import { listMutations } from '../../../src/store/database/mutationTable';
+import { listRollCalls } from '../../../src/store/database/rollCallTable';
 import { listVisits } from '../../../src/store/database/visitQueries';
 import {
   assignProvisionalBadges,
@@ -100,6 +101,7 @@ export async function createSimulatedDevice(
     drafts,
     deliveries,
     listVisits: () => context.database.read((sql) => listVisits(sql, orgId, { limit: 1000 })),
+    listRollCalls: () => context.database.read((sql) => listRollCalls(sql, orgId)),
     listQueue: () => context.database.read((sql) => listMutations(sql, orgId)),
     async submitMutation(draft: MutationDraft): Promise<void> {
       await enqueueMutation(context, orgId, draft, { isOffline: state.isOffline });
