@@ -41,6 +41,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
     printing: {} as AppServices['printing'],
     documents: {} as AppServices['documents'],
     DateTimeInput: () => null,
+    LayoutDirection: ({ children }) => children,
     createId: randomUUID,
     createDatabaseKey: () => randomBytes(32).toString('hex'),
     getDeviceTime: Date.now,
