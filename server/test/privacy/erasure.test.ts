@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
@@ -50,7 +51,12 @@ test("leaves the person's details in no table", async () => {
     buildTransition(admitted.visitId, 'approve'),
     buildTransition(declined.visitId, 'decline'),
   );
-  await security.sync(buildTransition(admitted.visitId, 'check_out'));
+  const rollCall = { rollCallId: randomUUID(), visitIds: [admitted.visitId] };
+  await security.sync(
+    { ...buildMutation('roll_call.start', admitted.visitId, rollCall), visitId: null },
+    buildTransition(admitted.visitId, 'check_out'),
+  );
+  expect(await testApp.database.rollCall.count()).toBe(1);
   await admin.request('GET', 'log-export?search=Quillfeather');
   expect(await findTablesContaining(testApp.database, details)).toEqual([
     'public.messages',

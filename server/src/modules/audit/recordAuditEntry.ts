@@ -16,9 +16,12 @@ export async function recordAuditEntries(
   { transaction, orgId, now }: OrganizationWrite,
   entries: AuditEntryInput[],
 ): Promise<void> {
-  await transaction.auditEntry.createMany({
-    data: entries.map((entry) => ({ before: {}, after: {}, ...entry, orgId, at: now })),
-  });
+  await transaction.$executeRaw`
+    INSERT INTO audit_entries (id, "orgId", "actorId", action, "targetId", before, after, at)
+    SELECT gen_random_uuid(), ${orgId}::uuid, "actorId", action, "targetId",
+      coalesce(before, '{}'), coalesce(after, '{}'), ${now}
+    FROM jsonb_to_recordset(${JSON.stringify(entries)}::jsonb)
+      AS entry("actorId" text, action text, "targetId" uuid, before jsonb, after jsonb)`;
 }
 
 export function recordAuditEntry(write: OrganizationWrite, entry: AuditEntryInput): Promise<void> {

@@ -5,11 +5,11 @@ import { runOrganizationWrite } from '../../database/organizationWrite.ts';
 import { consumeRateLimit, type RateLimitRule } from '../../database/rateLimit.ts';
 import { createValidationError } from '../../schemas.ts';
 import { HOUR_MS } from '../../time.ts';
-import { invitationEmailJob } from '../members/invitationEmailJob.ts';
 import { assertAdminRemains } from '../members/updateMember.ts';
 import { parseMemberFile } from './parseMemberFile.ts';
 import { planImport, type Directory, type ImportPlan } from './planImport.ts';
 import { savePlan } from './savePlan.ts';
+import { scheduleInvitationsJob } from './scheduleInvitationsJob.ts';
 import type { ImportOptions } from './schemas.ts';
 
 const INVITING_IMPORT_LIMIT: RateLimitRule = {
@@ -52,12 +52,9 @@ export async function importMembers(
     await assertAdminRemains(write);
     if (sendInvitations && membershipIds.length > 0) {
       await consumeRateLimit(transaction, INVITING_IMPORT_LIMIT, orgId, now);
-      await enqueueJobs(
-        transaction,
-        membershipIds.map((membershipId) =>
-          invitationEmailJob.createRequest({ orgId, membershipId }),
-        ),
-      );
+      await enqueueJobs(transaction, [
+        scheduleInvitationsJob.createRequest({ orgId, membershipIds }),
+      ]);
     }
     return plan;
   });

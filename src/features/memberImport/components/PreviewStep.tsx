@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../shared/components/AppText';
 import Avatar from '../../../shared/components/Avatar';
-import CounterCard from '../../../shared/components/CounterCard';
+import Chip from '../../../shared/components/Chip';
 import IconTile from '../../../shared/components/IconTile';
 import ListCardRow from '../../../shared/components/ListCardRow';
 import ListRow from '../../../shared/components/ListRow';
@@ -20,17 +20,13 @@ interface PreviewStepProps {
   preview: ImportResult;
 }
 
-const SECTIONS = [
-  { name: 'newMembers', icon: 'register', tone: 'success' },
-  { name: 'changedMembers', icon: 'edit', tone: 'primary' },
-  { name: 'problems', icon: 'warning', tone: 'warning' },
-] as const;
+const SECTIONS: PreviewSection[] = ['newMembers', 'changedMembers', 'problems'];
 
 export default function PreviewStep({ fileName, preview }: PreviewStepProps) {
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
   const [section, setSection] = useState<PreviewSection>(
-    SECTIONS.find(({ name }) => preview[name].length > 0)?.name ?? 'newMembers',
+    SECTIONS.find((name) => preview[name].length > 0) ?? 'newMembers',
   );
   const rows = listPreviewRows(preview, section);
   const { unchangedCount } = preview;
@@ -43,14 +39,17 @@ export default function PreviewStep({ fileName, preview }: PreviewStepProps) {
           unchangedCount > 0 && t('memberImport.unchanged', { count: unchangedCount }),
         )}
       </AppText>
-      <Stack isRow gap="sm" role="radiogroup" aria-label={t('memberImport.previewTitle')}>
-        {SECTIONS.map(({ name, icon, tone }) => (
-          <CounterCard
+      <Stack
+        isRow
+        isWrapping
+        gap="sm"
+        role="radiogroup"
+        aria-label={t('memberImport.previewTitle')}
+      >
+        {SECTIONS.map((name) => (
+          <Chip
             key={name}
-            icon={icon}
-            tone={tone}
-            label={t(`memberImport.sections.${name}`)}
-            value={preview[name].length}
+            label={t(`memberImport.sections.${name}`, { rowCount: preview[name].length })}
             isSelected={name === section}
             onPress={() => setSection(name)}
           />

@@ -39,7 +39,9 @@ export function listPreviewRows(preview: ImportResult, section: PreviewSection):
       return preview.newMembers.map(({ email, after }) => ({
         key: email,
         title: after.name ?? email,
-        subtitle: joinParts(after.name && email, formatValues(after).role, after.departmentName),
+        subtitle: [after.name && email, joinParts(formatValues(after).role, after.departmentName)]
+          .filter(Boolean)
+          .join('\n'),
       }));
     case 'changedMembers':
       return preview.changedMembers.map(({ email, before, after }) => ({

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getVisitAt } from '../../../shared/api/generated/visitRules';
 import type { Schemas } from '../../../shared/api/types';
 import Icon from '../../../shared/components/Icon';
@@ -6,6 +7,8 @@ import ListRow from '../../../shared/components/ListRow';
 import Tag from '../../../shared/components/Tag';
 import Touchable from '../../../shared/components/Touchable';
 import { formatDayAndTime, joinParts } from '../../../shared/i18n/formatting';
+import { createStyles } from '../../../shared/theme/ThemeContext';
+import { radii, spacing } from '../../../shared/theme/tokens';
 import { formatPhone } from '../../../shared/utils/phone';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 
@@ -22,18 +25,16 @@ export default function CandidateRow({
 }: CandidateRowProps) {
   const { t } = useTranslation();
   const { organization, namesById } = useWorkspace();
+  const styles = useStyles();
   const now = useCurrentTime();
   const differenceKey = isSameName ? 'privacy.erasure.otherPhone' : 'privacy.erasure.otherName';
   return (
     <Touchable role="checkbox" aria-checked={isSelected} onPress={onToggle}>
       <ListRow
         leading={
-          <Icon
-            name="onSite"
-            size={28}
-            isFilled={isSelected}
-            color={isSelected ? 'primary' : 'inputBorder'}
-          />
+          <View style={[styles.box, isSelected && styles.checkedBox]}>
+            {isSelected && <Icon name="check" color="onPrimary" size={18} />}
+          </View>
         }
         title={formatDayAndTime(getVisitAt(visit), organization.timezone, now)}
         subtitle={joinParts(
@@ -48,3 +49,16 @@ export default function CandidateRow({
     </Touchable>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  box: {
+    width: spacing.xxl,
+    height: spacing.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tag,
+    borderWidth: 2,
+    borderColor: colors.inputBorder,
+  },
+  checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));
