@@ -30,12 +30,14 @@ export default function ApprovalCard({ visit, onPress }: ApprovalCardProps) {
     <Card gap="md" testID="approvals.card">
       <Touchable onPress={onPress} style={styles.visitor}>
         <VisitorPhoto visit={visit} size={80} />
-        <Stack isFlexible gap="xs" style={styles.text}>
-          <Tag
-            tone="warning"
-            icon="waiting"
-            label={joinParts(t('approvals.atDesk'), formatDuration(waitingMs))}
-          />
+        <Stack isFlexible gap="xs">
+          <Stack isRow>
+            <Tag
+              tone="warning"
+              icon="waiting"
+              label={joinParts(t('approvals.atDesk'), formatDuration(waitingMs))}
+            />
+          </Stack>
           <Stack>
             <AppText variant="heading">{visit.name}</AppText>
             <AppText variant="caption" color="textSecondary">
@@ -53,5 +55,4 @@ export default function ApprovalCard({ visit, onPress }: ApprovalCardProps) {
 
 const styles = StyleSheet.create({
   visitor: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { alignItems: 'flex-start' },
 });

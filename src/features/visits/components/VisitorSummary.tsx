@@ -12,12 +12,14 @@ export default function VisitorSummary({ visit }: { visit: LocalVisit }) {
   return (
     <Stack isRow gap="lg">
       <VisitorPhoto visit={visit} size={80} />
-      <Stack isFlexible gap="xs" style={{ alignItems: 'flex-start' }}>
+      <Stack isFlexible gap="xs">
         <AppText variant="rowTitle">{visit.name}</AppText>
         <AppText variant="caption" color="textSecondary">
           {joinParts(visit.company, namesById[visit.hostUserId ?? visit.departmentId])}
         </AppText>
-        <BadgeTag visit={visit} />
+        <Stack isRow>
+          <BadgeTag visit={visit} />
+        </Stack>
       </Stack>
     </Stack>
   );
