@@ -36,7 +36,7 @@ export const { useGetBillingQuery, useOpenManagePlanMutation } = serverApi.injec
     }),
     openManagePlan: build.mutation<null, void>({
       queryFn: (_argument, api) =>
-        callBilling(api, (billing) => billing.openManagePlan().then(() => null)),
+        callBilling<null>(api, (billing) => billing.openManagePlan().then(() => null)),
     }),
   }),
 });
