@@ -13,7 +13,7 @@ import Icon from '../../shared/components/Icon';
 import { useLayout } from '../../shared/hooks/useLayout';
 import type { IconName } from '../../shared/theme/icons';
 import { useTheme } from '../../shared/theme/ThemeContext';
-import { sizes, typography } from '../../shared/theme/tokens';
+import { sizes, spacing, typography } from '../../shared/theme/tokens';
 import { useGetSyncStateQuery } from '../../store/localQueries';
 import MenuScreen from './MenuScreen';
 import Sidebar from './Sidebar';
@@ -58,7 +58,12 @@ export default function TabNavigator() {
         tabBarPosition: isCompact ? 'bottom' : 'left',
         tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: typography.tabLabel,
+        // Five tabs at 375 wide need the width of the item's padding too.
+        tabBarLabelStyle: {
+          ...typography.tabLabel,
+          maxWidth: sizes.railWidth,
+          marginHorizontal: -spacing.xs,
+        },
         tabBarBadgeStyle: { ...typography.pill, color: colors.onAlert },
         tabBarStyle: { position: 'absolute', height: sizes.mainAction + insets.bottom },
         tabBarBackground: () => (

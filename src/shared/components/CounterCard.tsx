@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import type { Tone } from '../theme/colors';
 import type { IconName } from '../theme/icons';
 import { createStyles } from '../theme/ThemeContext';
@@ -18,6 +19,8 @@ interface CounterCardProps {
   onPress?(): void;
 }
 
+const MAX_COMPACT_VALUE_LENGTH = 4;
+
 export default function CounterCard({
   label,
   value = '–',
@@ -27,10 +30,11 @@ export default function CounterCard({
   onPress,
 }: CounterCardProps) {
   const styles = useStyles();
+  const isLong = useLayout().isCompact && String(value).length > MAX_COMPACT_VALUE_LENGTH;
   const content = (
     <>
       <Stack isRow gap="sm">
-        <AppText variant="counter" style={styles.value}>
+        <AppText variant={isLong ? 'heading' : 'counter'} style={styles.value}>
           {value}
         </AppText>
         <IconTile icon={icon} tone={tone} size={36} />

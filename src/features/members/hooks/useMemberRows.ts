@@ -7,6 +7,9 @@ import { useWorkspace } from '../../../store/workspace';
 
 export type MemberListRow = Member | { id: string; heading: string; memberCount: number };
 
+/** A deleted account keeps its membership, for its visits, under a placeholder address. */
+const DELETED_ACCOUNT_DOMAIN = '@deleted.invalid';
+
 /** The members that match `search`, each department under a heading, and inactive members last. */
 export function useMemberRows(search: string): MemberListRow[] {
   const { t } = useTranslation();
@@ -14,12 +17,14 @@ export function useMemberRows(search: string): MemberListRow[] {
   // Folded once per member list, because folding 5,000 names for each query is too slow on Hermes.
   const entries = useMemo(
     () =>
-      members.map((member) => ({
-        member,
-        searchKey: getFoldedWords(
-          `${member.displayName} ${member.invitedEmail} ${namesById[member.departmentId ?? ''] ?? ''}`,
-        ).join(' '),
-      })),
+      members
+        .filter(({ invitedEmail }) => !invitedEmail.endsWith(DELETED_ACCOUNT_DOMAIN))
+        .map((member) => ({
+          member,
+          searchKey: getFoldedWords(
+            `${member.displayName} ${member.invitedEmail} ${namesById[member.departmentId ?? ''] ?? ''}`,
+          ).join(' '),
+        })),
     [members, namesById],
   );
 

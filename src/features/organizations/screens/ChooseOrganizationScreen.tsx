@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../store/hooks';
 import SignOutButton from '../../auth/components/SignOutButton';
+import DeleteAccountButton from '../../privacy/components/DeleteAccountButton';
 import WelcomeLayout from '../../shell/components/WelcomeLayout';
 import OrganizationList from '../components/OrganizationList';
 
@@ -18,6 +19,7 @@ export default function ChooseOrganizationScreen() {
     >
       <OrganizationList />
       <SignOutButton variant="text" />
+      <DeleteAccountButton />
     </WelcomeLayout>
   );
 }
