@@ -24,7 +24,7 @@ export interface OrganizationContext extends Omit<AppContext, 'database'> {
 
 /** An active member's request. Every field was read from PostgreSQL for this request. */
 export interface MemberContext extends OrganizationContext {
-  actor: Actor & { displayName: string; accessChangeSeq: number };
+  actor: Actor & { displayName: string; locale: string; accessChangeSeq: number };
   organization: Organization;
   subscription: Subscription;
 }

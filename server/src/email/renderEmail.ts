@@ -1,8 +1,11 @@
 import escapeHtml from 'escape-html';
+import type { Texts } from '../i18n/texts.ts';
 import type { Email } from '../services.ts';
 
 /** Plain text only: `renderEmail` escapes every value. */
 export interface EmailContent {
+  /** Gives the language and the direction. */
+  texts: Texts;
   to: string;
   subject: string;
   heading: string;
@@ -59,9 +62,9 @@ function renderText({
 
 export function renderEmail(content: EmailContent): Email {
   const html = `<!doctype html>
-<html><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>
+<html lang="${content.texts.locale}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>
 <body style="margin:0;padding:24px 12px;background:#F3F5F9;color:#0A2240;font:15px/22px ${FONT_FAMILY}">
-<div style="max-width:480px;margin:0 auto;border-radius:16px;overflow:hidden;background:#FFFFFF">
+<div dir="${content.texts.direction}" style="max-width:480px;margin:0 auto;border-radius:16px;overflow:hidden;background:#FFFFFF">
 <div style="padding:20px 24px;background:#07254A;color:#FFFFFF;font-size:20px;font-weight:700">Gatebook</div>
 <div style="padding:24px">${renderBody(content)}</div>
 </div></body></html>`;

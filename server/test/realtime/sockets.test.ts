@@ -53,3 +53,14 @@ test.each([{ active: false }, { role: 'user' }])(
     await expect.poll(() => socket.connected).toBe(false);
   },
 );
+
+test('a batch of more than 20 visits reaches the host as one org:changed', async () => {
+  const { host, security, buildWalkIn } = await createTestOrganization(testApp);
+  const { events } = await connectSocket(apiUrl, host);
+
+  await security.sync(
+    ...Array.from({ length: 21 }, () => buildWalkIn({ hostUserId: host.userId })),
+  );
+
+  await expect.poll(() => events.map(({ name }) => name)).toEqual(['org:changed']);
+});

@@ -7,12 +7,12 @@ import type { SessionIdentity } from './tokens.ts';
 
 type MemberRow = Organization &
   Subscription &
-  Pick<Membership, 'role' | 'active' | 'accessChangeSeq'> & { displayName: string };
+  Pick<Membership, 'role' | 'active' | 'accessChangeSeq'> & { displayName: string; locale: string };
 
 const MEMBER_SQL = `
   SELECT ${ORGANIZATION_COLUMNS}, ${SUBSCRIPTION_COLUMNS},
     memberships.role, memberships.active, memberships."accessChangeSeq",
-    coalesce(users."displayName", users.email) AS "displayName"
+    users.locale, coalesce(users."displayName", users.email) AS "displayName"
   FROM sessions
   JOIN users ON users.id = sessions."userId"
   JOIN memberships ON memberships."userId" = users.id AND memberships.accepted
@@ -52,10 +52,10 @@ export async function loadMemberContext(
       `the membership in organization ${orgId} is deactivated`,
     );
 
-  const { role, displayName, accessChangeSeq } = row;
+  const { role, displayName, locale, accessChangeSeq } = row;
   return {
     ...createOrganizationContext(context, orgId),
-    actor: { userId: identity.userId, role, displayName, accessChangeSeq },
+    actor: { userId: identity.userId, role, displayName, locale, accessChangeSeq },
     organization: row,
     subscription: row,
   };

@@ -1,5 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { getTexts, localeSchema } from '../../i18n/texts.ts';
 import { emailSchema, emptyResponseSchema } from '../../schemas.ts';
 import { createSession, refreshSession, revokeSession } from './sessions.ts';
 import { consumeSignInCode, sendSignInCode } from './signInCodes.ts';
@@ -16,10 +17,14 @@ export const authRoutes: FastifyPluginAsyncZod = async (app) => {
     '/auth/request-code',
     {
       config,
-      schema: { body: z.object({ email: emailSchema }), response: { 204: emptyResponseSchema } },
+      schema: {
+        body: z.object({ email: emailSchema, locale: localeSchema.default('en') }),
+        response: { 204: emptyResponseSchema },
+      },
     },
     async (request, reply) => {
-      await sendSignInCode(app.context, { email: request.body.email, clientAddress: request.ip });
+      const { email, locale } = request.body;
+      await sendSignInCode(app.context, { email, clientAddress: request.ip }, getTexts(locale));
       return reply.code(204).send(null);
     },
   );

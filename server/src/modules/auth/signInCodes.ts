@@ -3,6 +3,7 @@ import type { AppContext } from '../../context.ts';
 import { consumeRateLimit, type RateLimitRule } from '../../database/rateLimit.ts';
 import { renderEmail } from '../../email/renderEmail.ts';
 import { ApiError } from '../../errors.ts';
+import type { Texts } from '../../i18n/texts.ts';
 import { addMilliseconds, MINUTE_MS } from '../../time.ts';
 import { hashSecret } from './tokens.ts';
 
@@ -25,6 +26,7 @@ interface SignInRequest {
 export async function sendSignInCode(
   context: AppContext,
   { email, clientAddress }: SignInRequest,
+  texts: Texts,
 ): Promise<void> {
   const { database, services } = context;
   const now = services.getCurrentTime();
@@ -47,13 +49,12 @@ export async function sendSignInCode(
     await services.mailer.send(
       renderEmail({
         to: email,
-        subject: `${code} is your Gatebook sign-in code`,
-        heading: 'Your sign-in code',
-        paragraphs: [
-          `Enter this code in Gatebook. It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
-        ],
+        texts,
+        subject: texts.signIn.subject(code),
+        heading: texts.signIn.heading,
+        paragraphs: [texts.signIn.instruction(CODE_LIFETIME_MINUTES)],
         highlight: code,
-        footnote: 'If you did not ask for it, you can ignore this email.',
+        footnote: texts.signIn.footnote,
       }),
     );
   } catch {

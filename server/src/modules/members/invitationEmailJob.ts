@@ -1,12 +1,7 @@
 import { z } from 'zod';
 import { defineJob } from '../../database/jobs.ts';
 import { renderEmail } from '../../email/renderEmail.ts';
-
-const ROLE_DESCRIPTIONS = {
-  admin: 'As an admin, you will manage its people, settings and front desk.',
-  security: 'At the front desk, you will register visitors and check them in and out.',
-  user: 'As a host, you can invite visitors and will be told the moment they arrive.',
-};
+import { getTexts } from '../../i18n/texts.ts';
 
 export const invitationEmailJob = defineJob({
   name: 'send_invitation_email',
@@ -14,20 +9,23 @@ export const invitationEmailJob = defineJob({
   async run({ database, services }, { orgId, membershipId }) {
     const membership = await database.membership.findFirst({
       where: { orgId, id: membershipId, active: true, accepted: false },
-      include: { organization: true },
+      include: { organization: true, user: true },
     });
     if (!membership) return;
-    const { organization, invitedEmail, role } = membership;
+    const { organization, invitedEmail, role, user } = membership;
+    const texts = getTexts(user.locale);
+    const { invitation } = texts;
     await services.mailer.send(
       renderEmail({
         to: invitedEmail,
-        subject: `Join ${organization.name} on Gatebook`,
-        heading: `You are invited to ${organization.name}`,
+        texts,
+        subject: invitation.subject(organization.name),
+        heading: invitation.heading(organization.name),
         paragraphs: [
-          `${organization.name} uses Gatebook to welcome its visitors. ${ROLE_DESCRIPTIONS[role]}`,
-          `To accept, open the Gatebook app and sign in as ${invitedEmail}.`,
+          `${invitation.introduction(organization.name)} ${invitation.roles[role]}`,
+          invitation.steps(invitedEmail),
         ],
-        footnote: 'If you were not expecting this, you can ignore this email.',
+        footnote: invitation.footnote,
       }),
     );
   },

@@ -42,7 +42,7 @@ export async function inviteMember(
     // The user row exists before the first sign-in, so that a visit can name it as host.
     const { id: userId } = await transaction.user.upsert({
       where: { email },
-      create: { email },
+      create: { email, locale: context.actor.locale },
       update: { email },
     });
     const existing = await transaction.membership.findFirst({ where: { userId } });

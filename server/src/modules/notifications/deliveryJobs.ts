@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineJob, enqueueJobs } from '../../database/jobs.ts';
 import { createOrganizationContext } from '../../database/organizationWrite.ts';
 import type { Visit } from '../../generated/prisma/client.ts';
+import { getTexts } from '../../i18n/texts.ts';
 import { canViewVisit, isOpenStatus, type Actor } from '../../rules/visitRules.ts';
 import { addMilliseconds, HOUR_MS } from '../../time.ts';
 import { sendPush } from '../push/pushDevices.ts';
@@ -47,18 +48,19 @@ export const deliveryJob = defineJob({
     });
     if (!member) return;
     const notification = formatNotification(row);
+    const texts = getTexts(member.user.locale);
     const visit = visitId ? await database.visit.findFirst({ where: { id: visitId } }) : null;
     if (visit && !isDeliverable(notification, member, visit)) return;
 
     // An invited host cannot open the organization in the app, whatever devices they have.
     if (member.accepted) {
       const unreadCount = await countUnreadNotifications({ database, actor: member });
-      const payload = buildPushPayload(notification, member.organization, unreadCount);
+      const payload = buildPushPayload(notification, member.organization, unreadCount, texts);
       if (await sendPush(appContext, userId, payload)) return;
     }
     if (TEMPLATES[notification.content.template].hasEmail && visit?.hostUserId === userId)
       await services.mailer.send(
-        buildHostEmail(notification, member.organization, member.user.email),
+        buildHostEmail(notification, member.organization, member.user.email, texts),
       );
   },
 });

@@ -1,10 +1,10 @@
+import { en } from '../../i18n/en.ts';
 import type { Notification, NotificationKind } from '../../generated/prisma/client.ts';
 import {
   notificationContentSchema,
   type FormattedNotification,
   type NotificationTemplate,
 } from './schemas.ts';
-import { TEXTS } from './texts.ts';
 
 interface Template {
   kind: NotificationKind;
@@ -29,7 +29,8 @@ export const TEMPLATES: Record<NotificationTemplate, Template> = {
   message: { kind: 'message', deliveryCondition: 'open' },
 };
 
+/** `title` is English. The app and the delivery jobs word `content` in the user's language. */
 export function formatNotification(notification: Notification): FormattedNotification {
   const content = notificationContentSchema.parse(notification.content);
-  return { ...notification, content, title: TEXTS.titles[content.template](content) };
+  return { ...notification, content, title: en.titles[content.template](content) };
 }

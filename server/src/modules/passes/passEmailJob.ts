@@ -7,13 +7,19 @@ import { defineJob } from '../../database/jobs.ts';
 import { createOrganizationContext } from '../../database/organizationWrite.ts';
 import { renderEmail } from '../../email/renderEmail.ts';
 import type { Organization, Visit } from '../../generated/prisma/client.ts';
+import { getTexts, type Texts } from '../../i18n/texts.ts';
 import { formatScanCode } from '../../rules/passRules.ts';
 import { addMilliseconds, HOUR_MS } from '../../time.ts';
 
 const QR_IMAGE_CID = 'pass@gatebook';
 const QR_IMAGE_WIDTH = 660;
 
-function createCalendarAttachment(organization: Organization, visit: Visit, start: Date) {
+function createCalendarAttachment(
+  organization: Organization,
+  visit: Visit,
+  start: Date,
+  texts: Texts,
+) {
   const calendar = createCalendar({ method: ICalCalendarMethod.PUBLISH });
   calendar.createEvent({
     // With the same id and a higher sequence, a second email updates the first one's event.
@@ -21,8 +27,8 @@ function createCalendarAttachment(organization: Organization, visit: Visit, star
     sequence: visit.changeSeq,
     start,
     end: addMilliseconds(start, HOUR_MS),
-    summary: `Visit to ${organization.name}`,
-    description: 'Show the pass from your email at the front desk.',
+    summary: texts.pass.eventSummary(organization.name),
+    description: texts.pass.eventDescription,
   });
   return {
     filename: 'visit.ics',
@@ -31,10 +37,10 @@ function createCalendarAttachment(organization: Organization, visit: Visit, star
   };
 }
 
-function formatExpectedTime(expectedAt: Date, timezone: string): string {
+function formatExpectedTime(expectedAt: Date, timezone: string, texts: Texts): string {
   return DateTime.fromJSDate(expectedAt, { zone: timezone })
-    .setLocale('en-US')
-    .toFormat("cccc d MMMM yyyy 'at' HH:mm ZZZZ");
+    .setLocale(texts.locale)
+    .toFormat(texts.pass.timePattern);
 }
 
 /** Never the member's email address, which the visitor may not know. */
@@ -58,12 +64,18 @@ export const passEmailJob = defineJob({
     const organization = await database.organization.findUniqueOrThrow({ where: { id: orgId } });
     const department = await database.department.findFirst({ where: { id: departmentId } });
     const hostName = hostUserId && (await findMemberName(database, hostUserId));
-    const details = Object.entries({
-      Visitor: visit.name,
-      When: expectedAt && formatExpectedTime(expectedAt, organization.timezone),
-      Host: hostName,
-      Department: department?.name,
-    }).flatMap(([label, value]) => (value ? [{ label, value }] : []));
+    // The visitor's language is unknown, so the pass is in that of whoever invited them.
+    const { locale } = await database.user.findUniqueOrThrow({ where: { id: visit.createdBy } });
+    const texts = getTexts(locale);
+    const details = [
+      { label: texts.labels.visitor, value: visit.name },
+      {
+        label: texts.labels.when,
+        value: expectedAt && formatExpectedTime(expectedAt, organization.timezone, texts),
+      },
+      { label: texts.labels.host, value: hostName },
+      { label: texts.labels.department, value: department?.name },
+    ].flatMap(({ label, value }) => (value ? [{ label, value }] : []));
     const qrImage = await QRCode.toBuffer(
       formatScanCode({ kind: 'pass', orgId, token: visit.passToken }),
       { width: QR_IMAGE_WIDTH },
@@ -72,15 +84,16 @@ export const passEmailJob = defineJob({
     await services.mailer.send(
       renderEmail({
         to: visit.visitorEmail,
-        subject: `Your visitor pass for ${organization.name}`,
-        heading: `You are expected at ${organization.name}`,
-        paragraphs: ['Show this pass at the front desk when you arrive.'],
-        image: { cid: QR_IMAGE_CID, alt: 'QR code of your visitor pass' },
+        texts,
+        subject: texts.pass.subject(organization.name),
+        heading: texts.pass.heading(organization.name),
+        paragraphs: [texts.pass.instruction],
+        image: { cid: QR_IMAGE_CID, alt: texts.pass.imageDescription },
         details,
-        footnote: 'If you cannot show the pass, give your name at the desk.',
+        footnote: texts.pass.footnote,
         attachments: [
           { filename: 'pass.png', contentType: 'image/png', content: qrImage, cid: QR_IMAGE_CID },
-          ...(expectedAt ? [createCalendarAttachment(organization, visit, expectedAt)] : []),
+          ...(expectedAt ? [createCalendarAttachment(organization, visit, expectedAt, texts)] : []),
         ],
       }),
     );

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { localeSchema } from '../../i18n/texts.ts';
 import { TEXT_RULES } from '../../rules/textRules.ts';
 import { createTextSchema, phoneSchema, roleSchema } from '../../schemas.ts';
 
@@ -30,7 +31,7 @@ export const profileChangesSchema = z
     displayName: createTextSchema(TEXT_RULES.personName),
     phone: phoneSchema.nullable(),
     notificationsOn: z.boolean(),
-    locale: z.enum(['en', 'ar']),
+    locale: localeSchema,
   })
   .partial()
   .meta({ id: 'ProfileChanges' });

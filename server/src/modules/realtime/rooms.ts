@@ -15,6 +15,9 @@ export type SocketServer = Server<
 >;
 export type Realtime = ReturnType<typeof createRealtime>;
 
+/** Each event is a round trip to PostgreSQL, so a larger change set is announced by one event. */
+const MAX_ITEMIZED_VISIT_COUNT = 20;
+
 /** Every member joins it, so it carries no visitor data. */
 const getOrganizationRoom = (orgId: string) => `org:${orgId}`;
 const getDeskRoom = (orgId: string) => `org:${orgId}:desk`;
@@ -49,6 +52,17 @@ export function createRealtime(io: SocketServer) {
 
   return {
     publishChangeSet({ visits, messages, notifications }: ChangeSet): void {
+      if (visits.size > MAX_ITEMIZED_VISIT_COUNT) {
+        const rooms = [
+          ...[...visits.values()].flatMap((visit) => [
+            ...getViewerRooms(visit),
+            ...visit.formerHostUserIds.map((userId) => getMemberRoom(visit.orgId, userId)),
+          ]),
+          ...notifications.map(({ orgId, userId }) => getMemberRoom(orgId, userId)),
+        ];
+        io.to(rooms).emit('org:changed');
+        return;
+      }
       for (const visit of visits.values()) {
         const viewerRooms = getViewerRooms(visit);
         io.to(viewerRooms).emit('visit:updated', visitSchema.encode(visit));
