@@ -10,7 +10,8 @@ export const restorePreferences =
 
 export const changePreferences =
   (changes: Partial<Preferences>): AppThunk<Promise<void>> =>
-  (dispatch, getState, { services }) => {
+  async (dispatch, getState, { services }) => {
+    // Stored first, because a change of language can reload the app.
+    await writeStoredItem(services, 'preferences', { ...getState().preferences, ...changes });
     dispatch(preferencesChanged(changes));
-    return writeStoredItem(services, 'preferences', getState().preferences);
   };

@@ -11,7 +11,7 @@ import BadgePrintingSettings from '../../badges/components/BadgePrintingSettings
 import PushPermissionBanner from '../../notifications/components/PushPermissionBanner';
 import DeleteAccountButton from '../../privacy/components/DeleteAccountButton';
 import Screen from '../../shell/components/Screen';
-import AppearanceField from '../components/AppearanceField';
+import DisplayFields from '../components/DisplayFields';
 import ContactForm from '../components/ContactForm';
 import DefaultDepartmentField from '../components/DefaultDepartmentField';
 import NotificationToggle from '../components/NotificationToggle';
@@ -38,9 +38,7 @@ export default function ProfileScreen() {
         </Card>
         <NotificationToggle />
         <PushPermissionBanner />
-        <Card>
-          <AppearanceField />
-        </Card>
+        <DisplayFields />
         <BadgePrintingSettings />
         <SignOutButton />
         <DeleteAccountButton />
