@@ -3,7 +3,7 @@ import { createTestOrganization } from '../test/support/apiFixtures';
 import { expect, test, VIEWPORTS } from './support/fixtures';
 import { getButton, getVisitRow, signIn } from './support/steps';
 
-const MAX_START_TAP_COUNT = 2;
+const START_TAP_COUNT = 2;
 
 function getHeading(page: Page, name: string): Locator {
   return page.getByRole('heading', { name, exact: true }).filter({ visible: true });
@@ -41,7 +41,7 @@ test('a roll call starts in two taps and ends with a report that can be shared',
     return texts;
   });
 
-  expect(await startRollCall(page)).toBe(MAX_START_TAP_COUNT);
+  expect(await startRollCall(page)).toBe(START_TAP_COUNT);
   await getButton(page, 'Safe: Tomás Herrera').click();
   await getButton(page, 'End').click();
   await getButton(page.getByRole('dialog'), 'End roll call').click();
@@ -79,7 +79,7 @@ test('two devices that each start a roll call offline merge their marks', async 
     await signIn(device.page, security);
     await getVisitRow(device.page, name).waitFor();
     await device.setOnline(false);
-    expect(await startRollCall(device.page)).toBe(MAX_START_TAP_COUNT);
+    expect(await startRollCall(device.page)).toBe(START_TAP_COUNT);
     await getButton(device.page, `Safe: ${name}`).click();
     await expect(device.page.getByText('List last updated at')).toBeVisible();
     devices.push(device);

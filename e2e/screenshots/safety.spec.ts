@@ -7,6 +7,7 @@ import { captureScreen, openMenuScreen, signInAsDemo } from './support';
 test('roll call', async ({ openDevice, viewport }) => {
   const { page, setOnline } = await openDevice({ viewport });
   await signInAsDemo(page, 'Security');
+  await page.getByTestId('visits.row').locator('img').last().waitFor();
   await openMenuScreen(page, 'Roll call');
   await getButton(page, /visitors safe/).waitFor();
   await captureScreen(page, 'rollCall-reports');
@@ -26,22 +27,24 @@ test('roll call', async ({ openDevice, viewport }) => {
   await getButton(page, 'End').click();
   await captureScreen(page, 'rollCall-end');
   await getButton(page.getByRole('dialog'), 'End roll call').click();
+  await page.getByRole('heading', { name: /visitors safe/ }).waitFor();
   await captureScreen(page, 'rollCall-report');
 });
 
 test('watchlist', async ({ openDevice, viewport }) => {
   const { admin } = await createTestOrganization();
-  const { page } = await openDevice({ viewport });
-  await signIn(page, admin);
-  await getButton(page, /switch organization/).waitFor();
   await admin.request('POST', 'watchlist', {
     name: 'Gareth Locke',
     phone: '+12025550199',
     reason: 'Former contractor whose access was revoked. Call Dana before admitting.',
   });
+  const { page } = await openDevice({ viewport });
+  await signIn(page, admin);
+  await getButton(page, /switch organization/).waitFor();
   await openMenuScreen(page, 'Front desk');
   await fillRegistration(page, { name: 'Locke Gareth' });
   await getButton(page, 'Check in now').click();
+  await getButton(page, 'Show note').waitFor();
   await captureScreen(page, 'watchlist-warning');
   await getButton(page, 'Show note').click();
   await captureScreen(page, 'watchlist-warningDetails');
@@ -53,6 +56,7 @@ test('watchlist', async ({ openDevice, viewport }) => {
   await captureScreen(page, 'watchlist-entry');
   await getButton(page, 'Close').click();
   await getButton(page, /^Decisions/).click();
+  await getButton(page, /Admitted by/).waitFor();
   await captureScreen(page, 'watchlist-decisions');
 });
 
@@ -64,6 +68,7 @@ test('empty watchlist and roll call', async ({ openDevice, viewport }) => {
   await openMenuScreen(page, 'Front desk');
   await getButton(page, 'Roll call').last().click();
   await getButton(page.getByRole('dialog'), 'Start roll call').click();
+  await getButton(page, 'End').waitFor();
   await captureScreen(page, 'rollCall-empty');
   await getButton(page, 'Back')
     .or(page.getByRole('navigation').getByRole('button', { name: 'Front desk' }))

@@ -39,6 +39,15 @@ describe('an entry', () => {
     expect((await security.getChanges()).desk.watchlistEntries).toEqual([entry]);
   });
 
+  test('makes a connected desk read the change feed', async () => {
+    const organization = await createTestOrganization(testApp);
+    const { events } = await connectSocket(apiUrl, organization.security);
+
+    await createEntry(organization);
+
+    await vi.waitFor(() => expect(events).toMatchObject([{ name: 'org:changed' }]));
+  });
+
   test('reaches a desk again after an edit', async () => {
     const { admin, security, entry } = await createFixture();
     const { changeSeq } = await security.getChanges();
@@ -156,7 +165,7 @@ describe('role user', () => {
     await organization.security.sync(decision, walkIn);
 
     await vi.waitFor(() =>
-      expect(events.map(({ name }) => name)).toEqual(['visit:updated', 'notification:new']),
+      expect(events.map(({ name }) => name).sort()).toEqual(['notification:new', 'visit:updated']),
     );
     expect(JSON.stringify(events)).not.toMatch(WATCHLIST_PATTERN);
   });

@@ -10,7 +10,7 @@ import { formatMoment } from '../../../shared/i18n/formatting';
 import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, sizes, spacing } from '../../../shared/theme/tokens';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
-import type { Roster } from '../services/roster';
+import { formatRosterStatus, type Roster } from '../services/roster';
 
 interface RollCallHeaderProps {
   startedAt: string;
@@ -25,8 +25,7 @@ export default function RollCallHeader({ startedAt, roster, onEnd }: RollCallHea
   const insets = useSafeAreaInsets();
   const time = formatMoment(startedAt, useWorkspace().organization.timezone, useCurrentTime());
   const safeCount = roster.safe.length;
-  const notFoundCount = roster.notFound.length;
-  const count = safeCount + notFoundCount;
+  const count = safeCount + roster.notFound.length;
   const progress = t('rollCall.progress', { count, safeCount });
 
   return (
@@ -58,9 +57,7 @@ export default function RollCallHeader({ startedAt, roster, onEnd }: RollCallHea
           />
         </Stack>
         <AppText variant="counter" color="onAlert" role="heading" aria-live="polite">
-          {notFoundCount > 0
-            ? t('rollCall.notFoundYet', { count: notFoundCount })
-            : t(count === 0 ? 'rollCall.noVisitors' : 'rollCall.allSafe')}
+          {formatRosterStatus(roster)}
         </AppText>
         {count > 0 && (
           <>

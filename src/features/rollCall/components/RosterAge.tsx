@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../shared/components/Banner';
 import { formatDuration, formatMoment } from '../../../shared/i18n/formatting';
+import { MINUTE_MS } from '../../../shared/utils/time';
 import { useAppSelector } from '../../../store/hooks';
 import { useGetSyncStateQuery } from '../../../store/localQueries';
 import { selectIsOffline } from '../../../store/sync/syncSlice';
@@ -21,7 +22,7 @@ export default function RosterAge() {
       title={t('rollCall.offline.title')}
       message={t('rollCall.offline.message', {
         time: formatMoment(lastSyncAt, timezone, now),
-        age: formatDuration(now - Date.parse(lastSyncAt)),
+        age: formatDuration(Math.max(MINUTE_MS, now - Date.parse(lastSyncAt))),
       })}
     />
   );

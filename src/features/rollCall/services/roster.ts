@@ -18,6 +18,11 @@ export function getRoster({ rollCall, visits }: RollCallWithVisits) {
   };
 }
 
+export function formatRosterStatus({ notFound, safe }: Roster): string {
+  if (notFound.length > 0) return t('rollCall.notFoundYet', { count: notFound.length });
+  return t(safe.length > 0 ? 'rollCall.allSafe' : 'rollCall.noVisitors');
+}
+
 export function getMemberName({ namesById }: Workspace, userId: string | null): string {
   return namesById[userId ?? ''] ?? t('common.formerMember');
 }
