@@ -1,6 +1,10 @@
-import { createEmailAddress, readSignInCode } from '../../test/support/apiFixtures';
+import {
+  createEmailAddress,
+  createTestOrganization,
+  readSignInCode,
+} from '../../test/support/apiFixtures';
 import { test } from '../support/fixtures';
-import { fillRegistration, getButton, takePhoto } from '../support/steps';
+import { fillRegistration, getButton, signIn, takePhoto } from '../support/steps';
 import { captureScreen, openMenuScreen, signInAsDemo } from './support';
 
 test('front desk and registration', async ({ openDevice, viewport }) => {
@@ -53,4 +57,18 @@ test('sign-in and a new organization', async ({ openDevice, viewport }) => {
   await captureScreen(page, 'frontDesk-empty');
   await getButton(page, 'Register visitor').first().click();
   await captureScreen(page, 'registration-noDepartments');
+});
+
+test('visitors who wait for their host', async ({ openDevice, viewport }) => {
+  const { security, host, createVisit } = await createTestOrganization({
+    settings: { requireHostApproval: true },
+  });
+  await createVisit({ hostUserId: host.userId, company: 'Brightline Freight' });
+  const { page } = await openDevice({ viewport });
+  await signIn(page, security);
+  await page.getByRole('radio', { name: /Waiting for host/ }).click();
+  await captureScreen(page, 'frontDesk-waiting');
+  await getButton(page, 'Register visitor').first().click();
+  await getButton(page, 'Check in now').click();
+  await captureScreen(page, 'registration-errors');
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { formatScanCode } from '../../../shared/api/generated/passRules';
 import AppText from '../../../shared/components/AppText';
@@ -9,7 +9,6 @@ import Divider from '../../../shared/components/Divider';
 import Stack from '../../../shared/components/Stack';
 import Tag from '../../../shared/components/Tag';
 import { lightColors } from '../../../shared/theme/colors';
-import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
 import type { PassContent } from '../services/renderPassPage';
 
@@ -17,14 +16,13 @@ const QR_CODE_SIZE = 196;
 
 export default function PassCard({ pass }: { pass: PassContent }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <Card gap="lg" style={styles.card}>
       <Stack gap="sm" style={styles.summary}>
         <AppText variant="label" color="textSecondary" isCentered>
           {pass.organizationName}
         </AppText>
-        <AppText variant="title" role="heading" isCentered>
+        <AppText variant="title" role="heading" isCentered style={styles.name}>
           {pass.visitorName}
         </AppText>
         {pass.expectedTime && <Tag tone="primary" icon="calendar" label={pass.expectedTime} />}
@@ -46,9 +44,10 @@ export default function PassCard({ pass }: { pass: PassContent }) {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   card: { padding: spacing.xl, borderRadius: radii.sheet },
   summary: { alignItems: 'center' },
+  name: { maxWidth: '100%' },
   // Scanners need a dark code on a light margin, in the dark theme too.
   code: { padding: spacing.lg, borderRadius: radii.card, backgroundColor: lightColors.surface },
-}));
+});
