@@ -10,7 +10,7 @@ import { captureScreen, openMenuScreen, signInAsDemo } from './support';
 test('front desk and registration', async ({ openDevice, viewport }) => {
   const { page } = await openDevice({ viewport });
   await signInAsDemo(page, 'Security');
-  await page.getByTestId('visits.row').first().waitFor();
+  await page.getByTestId('visits.row').first().locator('img').waitFor();
   await captureScreen(page, 'frontDesk');
   await getButton(page, /^Check out:/)
     .first()

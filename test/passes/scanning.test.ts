@@ -3,62 +3,28 @@ import { getScanOutcome } from '../../src/features/passes/services/getScanOutcom
 import { resolveScan } from '../../src/features/passes/services/resolveScan';
 import { formatScanCode, type ScanCode } from '../../src/shared/api/generated/passRules';
 import type { Visit } from '../../src/shared/api/types';
-import { closeSession } from '../../src/store/session/closeSession';
-import { requestSignInCode, signIn } from '../../src/store/session/openSession';
-import { createStore, type AppStore } from '../../src/store/store';
-import { requestSync } from '../../src/store/sync/syncThunks';
-import {
-  createTestOrganization,
-  readSignInCode,
-  runSql,
-  type TestOrganization,
-} from '../support/apiFixtures';
-import { startNetworkProxy, type NetworkProxy } from '../support/networkProxy';
-import { getServerAddresses } from '../support/temporaryServer';
-import { createTestServices } from '../support/testServices';
-
-let organization: TestOrganization;
-let network: NetworkProxy;
-let store: AppStore;
-
-async function createPass(): Promise<Visit & { passToken: string }> {
-  return organization.createVisit({ initialStatus: 'expected' });
-}
-
-async function setOnline(isOnline: boolean): Promise<void> {
-  network.setMode(isOnline ? 'online' : 'offline');
-  await store.dispatch(requestSync());
-}
-
-function scanCode(code: Partial<ScanCode>) {
-  const text = formatScanCode({
-    kind: 'pass',
-    orgId: organization.orgId,
-    token: randomUUID(),
-    ...code,
-  });
-  return store.dispatch(resolveScan(text));
-}
+import { runSql } from '../support/apiFixtures';
+import { createDeskFixture } from '../support/testDevice';
 
 describe('resolveScan', () => {
-  beforeAll(async () => {
-    organization = await createTestOrganization();
-    network = await startNetworkProxy(getServerAddresses().apiUrl);
-    store = createStore(createTestServices({ apiUrl: network.apiUrl }).services);
-    const { email } = organization.security;
-    await store.dispatch(requestSignInCode(email));
-    await store.dispatch(signIn(email, await readSignInCode(email)));
+  let desk: Awaited<ReturnType<typeof createDeskFixture>>;
+  beforeEach(async () => {
+    desk = await createDeskFixture();
   });
-  beforeEach(() => setOnline(true));
-  afterAll(async () => {
-    await store.dispatch(closeSession());
-    await network.close();
-  });
+
+  function createPass(): Promise<Visit & { passToken: string }> {
+    return desk.createVisit({ initialStatus: 'expected' });
+  }
+
+  function scanCode(code: Partial<ScanCode>) {
+    const text = formatScanCode({ kind: 'pass', orgId: desk.orgId, token: randomUUID(), ...code });
+    return desk.device.store.dispatch(resolveScan(text));
+  }
 
   test('finds a synced pass offline', async () => {
     const { id, passToken } = await createPass();
-    await store.dispatch(requestSync());
-    await setOnline(false);
+    await desk.device.syncQueues();
+    await desk.device.setNetwork('offline');
 
     expect(await scanCode({ token: passToken })).toMatchObject({ visit: { id } });
   });
@@ -80,22 +46,22 @@ describe('resolveScan', () => {
   });
 
   test("recognizes another organization's pass offline", async () => {
-    await setOnline(false);
+    await desk.device.setNetwork('offline');
 
     expect(await scanCode({ orgId: randomUUID() })).toEqual({ refusal: 'otherOrganization' });
   });
 
   test.each([
-    { isOnline: true, refusal: 'unknown' },
-    { isOnline: false, refusal: 'unknownOffline' },
-  ])('answers $refusal for an unknown token', async ({ isOnline, refusal }) => {
-    await setOnline(isOnline);
+    { network: 'online', refusal: 'unknown' },
+    { network: 'offline', refusal: 'unknownOffline' },
+  ] as const)('answers $refusal for an unknown token', async ({ network, refusal }) => {
+    await desk.device.setNetwork(network);
 
     expect(await scanCode({})).toEqual({ refusal });
   });
 
   test('refuses a code that Gatebook did not issue', async () => {
-    expect(await store.dispatch(resolveScan('https://example.com'))).toEqual({
+    expect(await desk.device.store.dispatch(resolveScan('https://example.com'))).toEqual({
       refusal: 'unreadable',
     });
   });

@@ -53,6 +53,9 @@ export default function FrontDeskScreen() {
     size: 'large',
     onPress: () => navigation.navigate('ScanPass'),
   };
+  const rollCallActions: ButtonProps[] = rollCall.action
+    ? [{ ...rollCall.action, size: 'large' }]
+    : [];
   const isDayEmpty = !search && Object.values(counts).every((count) => count === 0);
   const emptyName = search ? 'search' : view;
   const emptyState = isDayEmpty ? (
@@ -82,7 +85,7 @@ export default function FrontDeskScreen() {
               formatInstant(now, timezone, 'time'),
             )
       }
-      actions={[rollCall.action ?? [], isCompact ? [] : [scan, register]].flat()}
+      actions={isCompact ? rollCallActions : [...rollCallActions, scan, register]}
       headerContent={<DeskCounters counts={counts} selectedView={view} onSelect={setView} />}
     >
       {isCompact && (
