@@ -1,87 +1,70 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
+import { Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/ThemeContext';
-import { radii, shadows, sizes, spacing } from '../theme/tokens';
-import AppText from './AppText';
-import Button, { type ButtonProps } from './Button';
-import FailureBanner from './FailureBanner';
-import Stack from './Stack';
+import { spacing } from '../theme/tokens';
+import DialogCard, { type DialogProps } from './DialogCard';
 
-interface DialogProps {
-  title: string;
-  message?: string;
-  confirm?: ButtonProps;
-  cancelLabel?: string;
-  /** Why `confirm` failed. */
-  failure?: unknown;
-  onClose(): void;
-  children?: ReactNode;
-}
+const NestedDialogContext = createContext<((dialog: DialogProps | null) => void) | null>(null);
 
-/** Visible while it is mounted. Render it inside its screen, so that iOS presents it over a modal. */
-export default function Dialog({
-  title,
-  message,
-  confirm,
-  cancelLabel,
-  failure,
-  onClose,
-  children,
-}: DialogProps) {
-  const { t } = useTranslation();
+function DialogModal(dialog: DialogProps) {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
+  const insets = useSafeAreaInsets();
+  const [nestedDialog, setNestedDialog] = useState<DialogProps | null>(null);
+  const { title, onClose } = nestedDialog ?? dialog;
+  // iOS can drop a presentation or a dismissal that starts during another's animation, and
+  // several screens close right after their dialog.
+  const isAnimated = !useReducedMotion() && Platform.OS !== 'ios';
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
+      animationType={isAnimated ? 'fade' : 'none'}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <View style={styles.dialog}>
-            <Stack gap="sm">
-              <AppText variant="heading" role="heading">
-                {title}
-              </AppText>
-              {message && <AppText color="textSecondary">{message}</AppText>}
-            </Stack>
-            {children}
-            <FailureBanner failure={failure} />
-            <Stack isRow isWrapping gap="sm">
-              <Button
-                variant="neutral"
-                label={cancelLabel ?? t('common.cancel')}
-                onPress={onClose}
-                style={styles.button}
-              />
-              {confirm && <Button {...confirm} style={styles.button} />}
-            </Stack>
-          </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          <NestedDialogContext value={setNestedDialog}>
+            <DialogCard {...dialog} isHidden={nestedDialog !== null} />
+          </NestedDialogContext>
+          {nestedDialog && <DialogCard {...nestedDialog} />}
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
+/**
+ * Visible while it is mounted. Render it inside its screen, so that iOS presents it over a modal.
+ * Inside another Dialog it takes over that one's Modal: when nested Modals unmount together, iOS
+ * dismisses only the inner one, and the outer one blocks every touch.
+ */
+export default function Dialog(dialog: DialogProps) {
+  const setNestedDialog = useContext(NestedDialogContext);
+  useLayoutEffect(() => {
+    setNestedDialog?.(dialog);
+    return () => setNestedDialog?.(null);
+  }, [setNestedDialog, dialog]);
+  return setNestedDialog ? null : <DialogModal {...dialog} />;
+}
+
 const useStyles = createStyles((colors) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
-  dialog: {
-    width: '100%',
-    maxWidth: sizes.dialogWidth,
-    gap: spacing.lg,
-    padding: spacing.xxl,
-    borderRadius: radii.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.overlay,
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
   },
-  button: { flexGrow: 1, minWidth: '40%' },
 }));
