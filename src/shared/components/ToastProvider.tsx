@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useState, type ReactNode } from '
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import TopLayer from '../platform/TopLayer';
 import type { Tone } from '../theme/colors';
 import type { IconName } from '../theme/icons';
 import { createStyles } from '../theme/ThemeContext';
@@ -25,7 +26,7 @@ const DEFAULT_DURATION_MS = 5000;
 
 const ToastContext = createContext<(toast: Toast) => void>(() => {});
 
-/** Returns `showToast`. A new toast replaces the current one. iOS draws modal screens above it. */
+/** Returns `showToast`. A new toast replaces the current one. */
 export function useToast() {
   return useContext(ToastContext);
 }
@@ -52,24 +53,26 @@ export default function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={setToast}>
       {children}
-      <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
-        {toast && (
-          <Animated.View key={toast.title} entering={FadeInUp} style={styles.container}>
-            <Touchable onPress={handlePress} style={styles.toast} testID="toast">
-              <IconTile icon={toast.icon ?? 'check'} tone={toast.tone ?? 'success'} />
-              <Stack isFlexible>
-                <AppText variant="bodyStrong">{toast.title}</AppText>
-                {toast.message && (
-                  <AppText variant="caption" color="textSecondary">
-                    {toast.message}
-                  </AppText>
-                )}
-              </Stack>
-              {toast.trailing}
-            </Touchable>
-          </Animated.View>
-        )}
-      </View>
+      {toast && (
+        <TopLayer key={toast.title}>
+          <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+            <Animated.View entering={FadeInUp} style={styles.container}>
+              <Touchable onPress={handlePress} style={styles.toast} testID="toast">
+                <IconTile icon={toast.icon ?? 'check'} tone={toast.tone ?? 'success'} />
+                <Stack isFlexible>
+                  <AppText variant="bodyStrong">{toast.title}</AppText>
+                  {toast.message && (
+                    <AppText variant="caption" color="textSecondary">
+                      {toast.message}
+                    </AppText>
+                  )}
+                </Stack>
+                {toast.trailing}
+              </Touchable>
+            </Animated.View>
+          </View>
+        </TopLayer>
+      )}
     </ToastContext>
   );
 }
