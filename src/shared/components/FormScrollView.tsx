@@ -5,8 +5,8 @@ import { useBottomInset } from '../hooks/useBottomInset';
 import { ScrollIntoViewContext } from '../hooks/useScrollIntoView';
 import { sizes, spacing } from '../theme/tokens';
 
-/** Leaves room under the focused field for its error and the next control. */
-const KEYBOARD_OFFSET = 96;
+/** Leaves room under the focused field for its error and for ModalScreen's footer. */
+const KEYBOARD_OFFSET = 128;
 
 /** A scrolling column of at most `sizes.formWidth` that keeps the focused field above the keyboard. */
 export default function FormScrollView({ children }: { children: ReactNode }) {

@@ -10,6 +10,7 @@ import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { createStyles } from '../../../shared/theme/ThemeContext';
 import { sizes, spacing } from '../../../shared/theme/tokens';
+import PageStatusBar from './PageStatusBar';
 
 interface ModalScreenProps {
   title: string;
@@ -43,6 +44,7 @@ export default function ModalScreen({
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
+      <PageStatusBar />
       <Stack
         isFlexible
         gap="md"

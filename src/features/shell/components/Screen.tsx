@@ -10,7 +10,9 @@ import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { sizes, spacing } from '../../../shared/theme/tokens';
 import OrganizationLink from './OrganizationLink';
+import PageStatusBar from './PageStatusBar';
 import StatusBanners from './StatusBanners';
+import StatusBarBackdrop from './StatusBarBackdrop';
 
 interface ScreenProps {
   title: string;
@@ -88,27 +90,34 @@ export default function Screen({
   }
 
   return (
-    <Stack
-      isFlexible
-      gap="lg"
-      style={[styles.page, isNarrow && styles.narrowPage, { paddingTop: insets.top + spacing.xxl }]}
-    >
-      <Stack isRow gap="md">
-        {backButton}
-        <Stack isFlexible>
-          <AppText variant="title" role="heading">
-            {title}
-          </AppText>
-          {subtitle && <AppText color="textSecondary">{subtitle}</AppText>}
+    <>
+      {isPushed ? <PageStatusBar /> : <StatusBarBackdrop />}
+      <Stack
+        isFlexible
+        gap="lg"
+        style={[
+          styles.page,
+          isNarrow && styles.narrowPage,
+          { paddingTop: insets.top + spacing.xxl },
+        ]}
+      >
+        <Stack isRow gap="md">
+          {backButton}
+          <Stack isFlexible>
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            {subtitle && <AppText color="textSecondary">{subtitle}</AppText>}
+          </Stack>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
         </Stack>
-        {actions.map((action) => (
-          <Button key={action.label} {...action} />
-        ))}
+        <StatusBanners />
+        {headerContent}
+        {children}
       </Stack>
-      <StatusBanners />
-      {headerContent}
-      {children}
-    </Stack>
+    </>
   );
 }
 

@@ -8,6 +8,7 @@ import AppText from '../../../shared/components/AppText';
 import HeaderGradient from '../../../shared/components/HeaderGradient';
 import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
+import { useSideInsets } from '../../../shared/hooks/useSideInsets';
 import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, sizes, spacing } from '../../../shared/theme/tokens';
 
@@ -25,9 +26,10 @@ export default function WelcomeLayout({ title, message, children }: WelcomeLayou
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sideInsets = useSideInsets();
   const { isCompact } = useLayout();
   return (
-    <HeaderGradient style={styles.screen}>
+    <HeaderGradient style={[styles.screen, sideInsets]}>
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         bounces={false}
