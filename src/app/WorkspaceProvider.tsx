@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import FirstSyncScreen from '../features/organizations/screens/FirstSyncScreen';
 import type { Profile } from '../shared/api/types';
 import { useServices } from '../shared/platform/services';
@@ -22,8 +23,14 @@ function useServerTime(): number {
     Math.round((useGetSyncStateQuery().data?.clockOffsetMs ?? 0) / CLOCK_INTERVAL_MS) *
     CLOCK_INTERVAL_MS;
   useEffect(() => {
-    const timer = setInterval(() => setDeviceTime(getDeviceTime()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
+    const updateTime = () => setDeviceTime(getDeviceTime());
+    const timer = setInterval(updateTime, CLOCK_INTERVAL_MS);
+    // Timers do not run in the background.
+    const subscription = AppState.addEventListener('change', updateTime);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
   }, [getDeviceTime]);
   return deviceTime + offsetMs;
 }
