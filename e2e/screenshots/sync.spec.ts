@@ -1,6 +1,6 @@
 import { createTestOrganization } from '../../test/support/apiFixtures';
 import { test } from '../support/fixtures';
-import { fillRegistration, getButton, takePhoto } from '../support/steps';
+import { fillRegistration, getButton, getVisitRow, takePhoto } from '../support/steps';
 import { goOffline, openSyncedDesk, rejectNextRegistration } from '../support/syncSteps';
 import { captureScreen, openMenuScreen } from './support';
 
@@ -24,6 +24,7 @@ test('sync', async ({ openDevice, viewport }) => {
   await goOffline(device);
   await fillRegistration(page, { name: LONG_NAME });
   await getButton(page, 'Check in now').click();
+  await getVisitRow(page, LONG_NAME).waitFor();
   await captureScreen(page, 'sync-banners');
   await getButton(page, 'Review').click();
   await captureScreen(page, 'sync-needsAttention');
@@ -38,5 +39,6 @@ test('sync with empty queues', async ({ openDevice, viewport }) => {
   const { security } = await createTestOrganization();
   const { page } = await openSyncedDesk(() => openDevice({ viewport }), security);
   await openMenuScreen(page, 'Sync');
+  await page.getByText('Nothing is waiting').waitFor();
   await captureScreen(page, 'sync-empty');
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createHttpClient } from '../../src/shared/api/httpClient';
 import { createAuthenticatedClient } from '../../src/store/session/authenticatedClient';
 import { deleteRejectedMutation } from '../../src/store/sync/resolveRejections';

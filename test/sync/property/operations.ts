@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getAllowedActions } from '../../../src/shared/api/generated/visitRules';
 import { DAY_MS } from '../../../src/shared/utils/time';
 import { requeueMutation } from '../../../src/store/sync/resolveRejections';
