@@ -1,22 +1,7 @@
-import type { Page } from '@playwright/test';
 import { createTestOrganization } from '../../test/support/apiFixtures';
 import { test } from '../support/fixtures';
 import { getButton, signIn } from '../support/steps';
-import { captureScreen, openMenuScreen } from './support';
-
-/** Playwright has no touch drag, so this sends the touch events through Chromium's protocol. */
-async function swipeRow(page: Page, rowIndex: number): Promise<void> {
-  const box = await page.getByTestId('notifications.row').nth(rowIndex).boundingBox();
-  if (!box) throw new Error(`row ${rowIndex} is not visible`);
-  const session = await page.context().newCDPSession(page);
-  for (let offset = 0; offset <= 200; offset += 20) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: offset === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: box.x + box.width - 60 - offset, y: box.y + box.height / 2 }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
+import { captureScreen, openMenuScreen, swipeNotification } from './support';
 
 test('notifications', async ({ openDevice, viewport }) => {
   const { admin, security, host, createVisit } = await createTestOrganization();
@@ -49,6 +34,6 @@ test('notifications', async ({ openDevice, viewport }) => {
   await setOnline(true);
   await page.getByText('These are the notifications on this device').waitFor({ state: 'hidden' });
 
-  await swipeRow(page, 3);
+  await swipeNotification(page, 3, -200);
   await captureScreen(page, 'notifications-swipe');
 });

@@ -5,11 +5,12 @@ type DemoAccount = 'Security' | 'Host' | 'Admin' | 'Trial admin' | 'Newcomer';
 
 /** Lets photos load and animations end. */
 const SETTLE_DELAY_MS = 600;
+const SWIPE_STEP_COUNT = 10;
 
 export async function signInAsDemo(page: Page, account: DemoAccount): Promise<void> {
   await getButton(page, new RegExp(`^${account}:`)).click();
   if (account === 'Admin') await getButton(page, /Northwind Labs/).click();
-  if (account !== 'Newcomer') await getButton(page, /switch organization/).waitFor();
+  if (account !== 'Newcomer') await getButton(page, /switch organization|تبديل المؤسسة/).waitFor();
 }
 
 /** Opens a menu screen from the sidebar, a tab or More, whichever the layout has. */
@@ -20,8 +21,9 @@ export async function openMenuScreen(page: Page, label: string): Promise<void> {
     .getByRole('button', { name })
     .or(page.getByRole('tab', { name }));
   if ((await entry.count()) > 0) return entry.first().click();
-  await page.getByRole('tab', { name: /More/ }).click();
-  await getButton(page, name).click();
+  // More is the last tab, in every language.
+  await page.getByRole('tab').last().click();
+  await getButton(page, name).first().click();
 }
 
 /** Writes `screenshots/<name>.<viewport>.<light|dark>.png`. */
@@ -33,4 +35,25 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       path: `screenshots/${name}.${test.info().project.name}.${colorScheme}.png`,
     });
   }
+}
+
+/** Playwright has no touch drag, so this sends the touch events through Chromium's protocol. */
+export async function swipeNotification(
+  page: Page,
+  rowIndex: number,
+  distanceX: number,
+): Promise<void> {
+  const box = await page.getByTestId('notifications.row').nth(rowIndex).boundingBox();
+  if (!box) throw new Error(`row ${rowIndex} is not visible`);
+  const startX = box.x + (box.width - distanceX) / 2;
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= SWIPE_STEP_COUNT; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: startX + (distanceX * step) / SWIPE_STEP_COUNT, y: box.y + box.height / 2 },
+      ],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

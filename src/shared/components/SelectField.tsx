@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { getFoldedWords } from '../api/generated/searchRules';
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
@@ -8,9 +8,11 @@ import { useLayout } from '../hooks/useLayout';
 import { createStyles, useTheme } from '../theme/ThemeContext';
 import { radii, shadows, sizes, spacing } from '../theme/tokens';
 import AppText from './AppText';
+import ChoiceDialog from './ChoiceDialog';
 import Field from './Field';
 import Icon from './Icon';
 import { useInputStyles } from './inputStyles';
+import SearchField from './SearchField';
 import Stack from './Stack';
 
 export interface SelectOption {
@@ -29,7 +31,17 @@ interface SelectFieldProps {
   testID?: string;
 }
 
-/** A searchable picker. */
+const MAX_DIALOG_OPTION_COUNT = 50;
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+
+function isMatch(query: string, searchKey: string): boolean {
+  return getFoldedWords(query).every((word) => searchKey.includes(word));
+}
+
+/**
+ * A searchable picker. Screen readers get a dialog instead of the dropdown, whose list is inside
+ * one accessible element, where VoiceOver cannot reach an option.
+ */
 export default function SelectField({
   label,
   options,
@@ -48,6 +60,7 @@ export default function SelectField({
   const isRightToLeft = useIsRightToLeft();
   const frameRef = useRef<View>(null);
   const [anchor, setAnchor] = useState({ isInLowerHalf: false, marginStart: 0 });
+  const [dialogQuery, setDialogQuery] = useState<string | null>(null);
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
   // Folded once per option list, so that typing stays fast with thousands of hosts.
@@ -88,10 +101,19 @@ export default function SelectField({
 
   return (
     <Field label={label} error={error}>
-      <View ref={frameRef} collapsable={false}>
+      <View
+        ref={frameRef}
+        collapsable={false}
+        accessible
+        role="combobox"
+        aria-label={`${label}: ${selectedLabel ?? t('common.choose')}`}
+        aria-expanded={false}
+        aria-disabled={isDisabled}
+        accessibilityActions={ACTIVATE_ACTIONS}
+        onAccessibilityAction={() => setDialogQuery(isDisabled ? null : '')}
+      >
         <Dropdown
           testID={testID}
-          accessibilityLabel={`${label}: ${selectedLabel ?? t('common.choose')}`}
           onFocus={measureAnchor}
           dropdownPosition={anchor.isInLowerHalf && !isCompact ? 'top' : 'bottom'}
           inverted={false}
@@ -104,11 +126,20 @@ export default function SelectField({
           valueField="value"
           onChange={(option: SelectOption) => onChange(option.value)}
           search
-          searchQuery={(keyword, searchKey) =>
-            getFoldedWords(keyword).every((word) => searchKey.includes(word))
-          }
-          searchPlaceholder={t('common.search')}
-          searchPlaceholderTextColor={colors.textSecondary}
+          searchQuery={isMatch}
+          renderInputSearch={(onSearch) => (
+            <TextInput
+              role="searchbox"
+              aria-label={t('common.search')}
+              placeholder={t('common.search')}
+              placeholderTextColor={colors.textSecondary}
+              autoCorrect={false}
+              maxFontSizeMultiplier={2}
+              onChangeText={onSearch}
+              style={[inputStyles.text, styles.search]}
+            />
+          )}
+          flatListProps={{ accessibilityLabel: label }}
           placeholder={t('common.choose')}
           mode={isCompact ? 'modal' : 'auto'}
           backgroundColor={isCompact ? colors.scrim : undefined}
@@ -116,7 +147,7 @@ export default function SelectField({
           activeColor={colors.primaryContainer}
           renderItem={renderOption}
           renderRightIcon={() => <Icon name="expand" />}
-          selectedTextProps={{ numberOfLines: 1 }}
+          selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: 2 }}
           style={[
             inputStyles.frame,
             error !== undefined && inputStyles.invalid,
@@ -124,10 +155,22 @@ export default function SelectField({
           ]}
           selectedTextStyle={inputStyles.text}
           placeholderStyle={[inputStyles.text, styles.placeholder]}
-          inputSearchStyle={[inputStyles.text, styles.search]}
           containerStyle={[styles.list, !isCompact && { left: 0, marginStart: anchor.marginStart }]}
         />
       </View>
+      {dialogQuery !== null && (
+        <ChoiceDialog
+          title={label}
+          options={searchableOptions
+            .filter(({ searchKey }) => isMatch(dialogQuery, searchKey))
+            .slice(0, MAX_DIALOG_OPTION_COUNT)}
+          value={value}
+          onChange={onChange}
+          onClose={() => setDialogQuery(null)}
+        >
+          <SearchField placeholder={t('common.search')} onSearch={setDialogQuery} isOnCard />
+        </ChoiceDialog>
+      )}
     </Field>
   );
 }
@@ -144,8 +187,9 @@ const useStyles = createStyles((colors) => ({
     boxShadow: shadows.overlay,
   },
   search: {
-    height: sizes.touchTarget,
-    borderWidth: 0,
+    minHeight: sizes.touchTarget,
+    margin: spacing.sm,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.tag,
     backgroundColor: colors.surfaceMuted,
     outlineStyle: 'solid',

@@ -28,6 +28,7 @@ export default function TextField<Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output>) {
   const { colors } = useTheme();
   const styles = useInputStyles();
+  const isPhone = inputProps.inputMode === 'tel';
   const [isFocused, setIsFocused] = useState(false);
   const {
     field: { ref, value, onChange, onBlur },
@@ -58,7 +59,7 @@ export default function TextField<Values extends FieldValues, Output>({
             // Leaving an empty field is not yet a mistake; submitting reports it.
             if (value !== '') onBlur();
           }}
-          style={[styles.text, styles.input]}
+          style={[styles.text, styles.input, isPhone && styles.leftToRight]}
         />
         {trailing}
       </Stack>

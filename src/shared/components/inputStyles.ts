@@ -13,6 +13,7 @@ export const useInputStyles = createStyles((colors) => ({
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   text: { ...typography.input, color: colors.text },
+  leftToRight: { writingDirection: 'ltr' },
   // The frame shows the focus, so the input draws no outline of its own.
   input: {
     flex: 1,

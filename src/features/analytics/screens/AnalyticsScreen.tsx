@@ -13,7 +13,7 @@ import { useWorkspace } from '../../../store/workspace';
 import Screen from '../../shell/components/Screen';
 import AnalyticsReport from '../components/AnalyticsReport';
 import AnalyticsSkeleton from '../components/AnalyticsSkeleton';
-import FilterDialog from '../components/FilterDialog';
+import ChoiceDialog from '../../../shared/components/ChoiceDialog';
 import { useAnalytics } from '../hooks/useAnalytics';
 
 type FilterName = 'department' | 'period';
@@ -83,7 +83,7 @@ export default function AnalyticsScreen() {
         </AsyncContent>
       </PageScrollView>
       {openFilter === 'department' && (
-        <FilterDialog
+        <ChoiceDialog
           title={t('analytics.filters.department')}
           options={[
             { value: undefined, label: allDepartments },
@@ -95,7 +95,7 @@ export default function AnalyticsScreen() {
         />
       )}
       {openFilter === 'period' && (
-        <FilterDialog
+        <ChoiceDialog
           title={t('analytics.filters.period')}
           options={DAY_COUNTS.map((count) => ({
             value: count,

@@ -12,7 +12,7 @@ import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { joinParts } from '../../../shared/i18n/formatting';
 import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
-import { formatPhone } from '../../../shared/utils/phone';
+import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import { useWorkspace } from '../../../store/workspace';
 import { useSendReminderMutation } from '../services/approvalsApi';
 import ReassignDialog from './ReassignDialog';
@@ -37,7 +37,7 @@ export default function HostFollowUpActions({ visit }: { visit: Visit }) {
       <AppText variant="caption" color="textSecondary" selectable>
         {joinParts(
           t('approvals.waitingFor', { name }),
-          host.phone ? formatPhone(host.phone) : t('approvals.noPhone'),
+          host.phone ? formatPhoneLabel(host.phone) : t('approvals.noPhone'),
         )}
       </AppText>
       <Stack isRow isWrapping gap="sm">

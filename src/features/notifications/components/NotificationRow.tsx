@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Notification } from '../../../shared/api/types';
 import AppText from '../../../shared/components/AppText';
 import Icon from '../../../shared/components/Icon';
 import IconTile from '../../../shared/components/IconTile';
 import Stack from '../../../shared/components/Stack';
 import Touchable from '../../../shared/components/Touchable';
+import { useIsRightToLeft } from '../../../shared/hooks/useIsRightToLeft';
 import { formatDayAndTime, joinParts } from '../../../shared/i18n/formatting';
 import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, sizes, spacing } from '../../../shared/theme/tokens';
@@ -39,35 +40,43 @@ export default function NotificationRow({ notification, handlers }: Notification
   const styles = useStyles();
   const { timezone } = useWorkspace().organization;
   const now = useCurrentTime();
+  const isRightToLeft = useIsRightToLeft();
   const { read } = notification;
   const { icon, tone, title, detail } = describeNotification(notification);
   const time = formatOccurrence(notification, timezone, now);
   const description = joinParts(title, detail, time);
+
+  /** Laid out from the edge inwards. */
+  function renderActions(_progress: unknown, _translation: unknown, swipeable: SwipeableMethods) {
+    return (
+      <>
+        <SwipeAction
+          label={t('notifications.delete')}
+          icon="delete"
+          isDestructive
+          onPress={() => handlers.onDelete(notification)}
+        />
+        <SwipeAction
+          label={t(read ? 'notifications.markUnread' : 'notifications.markRead')}
+          icon={read ? 'email' : 'check'}
+          onPress={() => {
+            swipeable.close();
+            handlers.onToggleRead(notification);
+          }}
+        />
+      </>
+    );
+  }
 
   return (
     <Swipeable
       // The list recycles rows, and an open swipe must not carry over to another notification.
       key={notification.id}
       overshootRight={false}
-      // Laid out from the edge inwards.
-      renderRightActions={(_progress, _translation, swipeable) => (
-        <>
-          <SwipeAction
-            label={t('notifications.delete')}
-            icon="delete"
-            isDestructive
-            onPress={() => handlers.onDelete(notification)}
-          />
-          <SwipeAction
-            label={t(read ? 'notifications.markUnread' : 'notifications.markRead')}
-            icon={read ? 'email' : 'check'}
-            onPress={() => {
-              swipeable.close();
-              handlers.onToggleRead(notification);
-            }}
-          />
-        </>
-      )}
+      overshootLeft={false}
+      // Swipeable's sides are physical, and the actions belong at the end of the row.
+      renderLeftActions={isRightToLeft ? renderActions : undefined}
+      renderRightActions={isRightToLeft ? undefined : renderActions}
     >
       <Stack isRow style={styles.row} testID="notifications.row">
         <Touchable

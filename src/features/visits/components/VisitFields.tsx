@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../../shared/api/types';
 import DetailGrid from '../../../shared/components/DetailGrid';
 import { formatDayAndTime } from '../../../shared/i18n/formatting';
-import { formatPhone } from '../../../shared/utils/phone';
+import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 
 export default function VisitFields({ visit }: { visit: Visit }) {
@@ -18,7 +18,7 @@ export default function VisitFields({ visit }: { visit: Visit }) {
         },
         { label: t('visits.fields.departmentId'), value: namesById[visit.departmentId] },
         { label: t('visits.fields.purposeId'), value: namesById[visit.purposeId] },
-        { label: t('visits.fields.phone'), value: formatPhone(visit.phone) },
+        { label: t('visits.fields.phone'), value: formatPhoneLabel(visit.phone) },
         { label: t('visits.fields.typeId'), value: namesById[visit.typeId] },
         {
           label: t('visits.fields.expectedAt'),

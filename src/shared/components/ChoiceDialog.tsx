@@ -1,25 +1,29 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../shared/components/AppText';
-import Dialog from '../../../shared/components/Dialog';
-import Icon from '../../../shared/components/Icon';
-import Touchable from '../../../shared/components/Touchable';
-import { sizes, spacing } from '../../../shared/theme/tokens';
+import AppText from './AppText';
+import Dialog from './Dialog';
+import Icon from './Icon';
+import Touchable from './Touchable';
+import { sizes, spacing } from '../theme/tokens';
 
-interface FilterDialogProps<Value> {
+interface ChoiceDialogProps<Value> {
   title: string;
   options: { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
   onClose(): void;
+  /** Shown above the options. */
+  children?: ReactNode;
 }
 
-export default function FilterDialog<Value>({
+export default function ChoiceDialog<Value>({
   title,
   options,
   value,
   onChange,
   onClose,
-}: FilterDialogProps<Value>) {
+  children,
+}: ChoiceDialogProps<Value>) {
   function selectValue(nextValue: Value): void {
     onChange(nextValue);
     onClose();
@@ -27,10 +31,11 @@ export default function FilterDialog<Value>({
 
   return (
     <Dialog title={title} onClose={onClose}>
+      {children}
       <View role="radiogroup" aria-label={title}>
         {options.map((option) => (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={option.value === value}
             onPress={() => selectValue(option.value)}

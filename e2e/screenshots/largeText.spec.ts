@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+import { test } from '../support/fixtures';
+import { getButton } from '../support/steps';
+import { captureScreen, openMenuScreen, signInAsDemo } from './support';
+
+/** A browser has no system text size, so this doubles each text element as it is rendered. */
+async function doubleTextSize(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const scaledElements = new WeakSet<Element>();
+    function scaleElements() {
+      // Icons, avatars and tab labels keep their size on a device.
+      const selector =
+        ':is([dir=auto], input, textarea):not([aria-hidden=true], [aria-hidden=true] *, [role=tab] *)';
+      for (const element of document.querySelectorAll<HTMLElement>(selector)) {
+        if (scaledElements.has(element)) continue;
+        scaledElements.add(element);
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        element.style.fontSize = `calc(2 * ${fontSize})`;
+        element.style.lineHeight = `calc(2 * ${lineHeight})`;
+      }
+    }
+    new MutationObserver(scaleElements).observe(document.body, { childList: true, subtree: true });
+    scaleElements();
+  });
+}
+
+test('admin with text at 200%', async ({ openDevice, viewport }) => {
+  const { page } = await openDevice({ viewport });
+  await signInAsDemo(page, 'Admin');
+  await doubleTextSize(page);
+  await captureScreen(page, 'largeText-overview');
+  await openMenuScreen(page, 'Front desk');
+  await captureScreen(page, 'largeText-frontDesk');
+  await getButton(page, 'Register visitor').first().click();
+  await captureScreen(page, 'largeText-registration');
+  await getButton(page, 'Close').click();
+  await openMenuScreen(page, 'Visitors');
+  await captureScreen(page, 'largeText-history');
+  await page
+    .getByTestId('visits.row')
+    .filter({ visible: true })
+    .last()
+    .getByRole('button')
+    .first()
+    .click();
+  await captureScreen(page, 'largeText-visitDetail');
+});
+
+test('host with text at 200%', async ({ openDevice, viewport }) => {
+  const { page } = await openDevice({ viewport });
+  await signInAsDemo(page, 'Host');
+  await doubleTextSize(page);
+  await captureScreen(page, 'largeText-home');
+  await openMenuScreen(page, 'Notifications');
+  await captureScreen(page, 'largeText-notifications');
+});
