@@ -2,7 +2,7 @@ import { I18nManager, StyleSheet, Text, type TextProps } from 'react-native';
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeContext';
-import { typography } from '../theme/tokens';
+import { MAX_TITLE_FONT_SCALE, typography } from '../theme/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -21,12 +21,14 @@ export default function AppText({
   const isRightToLeft = useIsRightToLeft();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={
+        variant === 'title' || variant === 'counter' ? MAX_TITLE_FONT_SCALE : 2
+      }
       {...textProps}
       style={[
         typography[variant],
         { color: colors[color] },
-        isRightToLeft && styles.rightToLeft,
+        isRightToLeft && textStyles.rightToLeft,
         isCentered && { textAlign: 'center' },
         style,
       ]}
@@ -34,7 +36,7 @@ export default function AppText({
   );
 }
 
-const styles = StyleSheet.create({
+export const textStyles = StyleSheet.create({
   rightToLeft: {
     // A Latin name aligns like the Arabic around it. I18nManager.isRTL swaps left and right.
     textAlign: I18nManager.isRTL ? 'left' : 'right',

@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     borderRadius: radii.control,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: spacing.xs },
   badge: { position: 'absolute', top: 0, end: 0 },
 });

@@ -40,6 +40,7 @@ const useStyles = createStyles((colors) => ({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,13 +1,13 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { I18nManager, TextInput, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { getFoldedWords } from '../api/generated/searchRules';
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useLayout } from '../hooks/useLayout';
 import { createStyles, useTheme } from '../theme/ThemeContext';
 import { radii, shadows, sizes, spacing } from '../theme/tokens';
-import AppText from './AppText';
+import AppText, { textStyles } from './AppText';
 import ChoiceDialog from './ChoiceDialog';
 import Field from './Field';
 import Icon from './Icon';
@@ -61,6 +61,7 @@ export default function SelectField({
   const frameRef = useRef<View>(null);
   const [anchor, setAnchor] = useState({ isInLowerHalf: false, marginStart: 0 });
   const [dialogQuery, setDialogQuery] = useState<string | null>(null);
+  const valueStyle = [inputStyles.text, isRightToLeft && textStyles.rightToLeft];
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
   // Folded once per option list, so that typing stays fast with thousands of hosts.
@@ -146,15 +147,17 @@ export default function SelectField({
           autoScroll={false}
           activeColor={colors.primaryContainer}
           renderItem={renderOption}
-          renderRightIcon={() => <Icon name="expand" />}
+          // Dropdown's sides are physical, and the icon belongs at the end.
+          renderLeftIcon={() => (I18nManager.isRTL ? <Icon name="expand" /> : null)}
+          renderRightIcon={() => (I18nManager.isRTL ? null : <Icon name="expand" />)}
           selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: 2 }}
           style={[
             inputStyles.frame,
             error !== undefined && inputStyles.invalid,
             isDisabled && styles.disabled,
           ]}
-          selectedTextStyle={inputStyles.text}
-          placeholderStyle={[inputStyles.text, styles.placeholder]}
+          selectedTextStyle={valueStyle}
+          placeholderStyle={[valueStyle, styles.placeholder]}
           containerStyle={[styles.list, !isCompact && { left: 0, marginStart: anchor.marginStart }]}
         />
       </View>

@@ -1,7 +1,8 @@
+import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { createStyles } from '../theme/ThemeContext';
 import { radii, sizes, spacing, typography } from '../theme/tokens';
 
-export const useInputStyles = createStyles((colors) => ({
+const useStyles = createStyles((colors) => ({
   frame: {
     minHeight: sizes.control,
     paddingHorizontal: spacing.md,
@@ -13,6 +14,8 @@ export const useInputStyles = createStyles((colors) => ({
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   text: { ...typography.input, color: colors.text },
+  // Unlike Text, TextInput does not swap left and right.
+  rightAligned: { textAlign: 'right' },
   leftToRight: { writingDirection: 'ltr' },
   // The frame shows the focus, so the input draws no outline of its own.
   input: {
@@ -23,3 +26,9 @@ export const useInputStyles = createStyles((colors) => ({
     outlineWidth: 0,
   },
 }));
+
+export function useInputStyles() {
+  const styles = useStyles();
+  const isRightToLeft = useIsRightToLeft();
+  return { ...styles, text: [styles.text, isRightToLeft && styles.rightAligned] };
+}

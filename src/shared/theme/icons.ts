@@ -11,6 +11,7 @@ export const ICONS = {
   camera: 'camera',
   cancelled: 'ban',
   check: 'checkmark',
+  checkAll: 'checkmark-done',
   checkIn: 'enter',
   checkOut: 'exit',
   clock: 'time',

@@ -23,6 +23,9 @@ export const fonts = {
   bold: 'Inter_700Bold',
 } as const;
 
+/** Titles and counters are large already, and grow less than body text, as the system's do. */
+export const MAX_TITLE_FONT_SCALE = 1.4;
+
 export const typography = {
   counter: {
     fontFamily: fonts.bold,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import AppText from '../../../shared/components/AppText';
 import Stack from '../../../shared/components/Stack';
@@ -38,12 +38,13 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
   );
   const selectedDay = days.find(({ date }) => date === selectedDate) ?? busiestDay;
   const selectedIndex = days.indexOf(selectedDay);
-  const plotWidth = width - AXIS_WIDTH;
+  const plotWidth = Math.max(0, width - AXIS_WIDTH);
   const slotWidth = plotWidth / days.length;
   const barGap = slotWidth * (1 - BAR_WIDTH_RATIO);
   const barRadius = Math.min(radii.tag, barGap / 2);
   const axisStep = getAxisStep(busiestDay.visitorCount, SECTION_COUNT);
   const tooltipCenter = AXIS_WIDTH + (selectedIndex + 0.5) * slotWidth;
+  const tooltipOffset = clampValue(tooltipCenter - tooltipWidth / 2, 0, width - tooltipWidth);
   const tooltipText = joinParts(
     formatLocalDate(selectedDay.date, 'shortDate'),
     t('analytics.visitorCount', { count: selectedDay.visitorCount }),
@@ -65,10 +66,7 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
       <View
         aria-hidden
         onLayout={({ nativeEvent }) => setTooltipWidth(nativeEvent.layout.width)}
-        style={[
-          styles.tooltip,
-          { start: clampValue(tooltipCenter - tooltipWidth / 2, 0, width - tooltipWidth) },
-        ]}
+        style={[styles.tooltip, { transform: [{ translateX: tooltipOffset }] }]}
       >
         <AppText variant="pill" color="surface">
           {tooltipText}
@@ -125,10 +123,10 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
           onStartShouldSetResponder={() => true}
           onResponderGrant={handleTouch}
           onResponderMove={handleTouch}
-          style={styles.touchArea}
+          style={[styles.touchArea, { width: plotWidth }]}
         />
       </View>
-      <View style={styles.dateAxis}>
+      <View style={[styles.dateAxis, { width: plotWidth }]}>
         <DateAxis dates={days.map(({ date }) => date)} />
       </View>
     </Stack>
@@ -147,6 +145,6 @@ const useStyles = createStyles((colors) => ({
   },
   plot: { minHeight: PLOT_HEIGHT + spacing.xl },
   axisLabel: { ...typography.caption, color: colors.textSecondary },
-  touchArea: { ...StyleSheet.absoluteFill, marginStart: AXIS_WIDTH },
-  dateAxis: { marginStart: AXIS_WIDTH },
+  touchArea: { position: 'absolute', top: 0, bottom: 0, alignSelf: 'flex-end' },
+  dateAxis: { alignSelf: 'flex-end' },
 }));

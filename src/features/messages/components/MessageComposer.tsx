@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import {
   findTextViolation,
   normalizeText,
@@ -34,6 +34,7 @@ export default function MessageComposer({ visit, onFocusChange }: MessageCompose
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const { actor, namesById } = useWorkspace();
+  const { fontScale } = useWindowDimensions();
   const sendMessage = useSendMessage(visit.id);
   const [draft, setDraft] = useState('');
   const [isFocused, setIsFocused] = useState(false);
@@ -79,7 +80,7 @@ export default function MessageComposer({ visit, onFocusChange }: MessageCompose
             inputStyles.text,
             inputStyles.input,
             styles.input,
-            draft === '' && styles.emptyInput,
+            draft === '' && { maxHeight: sizes.control * fontScale },
           ]}
           testID="messages.input"
         />
@@ -117,7 +118,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   input: { maxHeight: INPUT_MAX_HEIGHT, alignSelf: 'center' },
-  emptyInput: { maxHeight: sizes.control },
   hints: { paddingHorizontal: spacing.lg },
   error: { flex: 1 },
 }));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Notification } from '../../../shared/api/types';
 import AppText from '../../../shared/components/AppText';
@@ -72,13 +72,18 @@ export default function NotificationRow({ notification, handlers }: Notification
     <Swipeable
       // The list recycles rows, and an open swipe must not carry over to another notification.
       key={notification.id}
+      containerStyle={styles.swipeable}
       overshootRight={false}
       overshootLeft={false}
       // Swipeable's sides are physical, and the actions belong at the end of the row.
       renderLeftActions={isRightToLeft ? renderActions : undefined}
       renderRightActions={isRightToLeft ? undefined : renderActions}
     >
-      <Stack isRow style={styles.row} testID="notifications.row">
+      <Stack
+        isRow
+        style={[styles.row, { direction: isRightToLeft ? 'rtl' : 'ltr' }]}
+        testID="notifications.row"
+      >
         <Touchable
           aria-label={read ? description : t('notifications.unreadRow', { description })}
           onPress={() => handlers.onOpen(notification)}
@@ -123,6 +128,8 @@ export default function NotificationRow({ notification, handlers }: Notification
 }
 
 const useStyles = createStyles((colors) => ({
+  // Swipeable positions its actions by I18nManager, so it must be laid out in that direction.
+  swipeable: { direction: I18nManager.isRTL ? 'rtl' : 'ltr' },
   row: { backgroundColor: colors.surface },
   content: {
     flex: 1,

@@ -41,6 +41,7 @@ export default function NotificationsScreen() {
   };
   const markAllReadAction = {
     label: t('notifications.markAllRead'),
+    icon: 'checkAll',
     variant: 'secondary',
     isDisabled: unreadCount === 0 || isOffline || actions.isMarkingAllRead,
     onPress: actions.markAllRead,

@@ -6,6 +6,7 @@ import AppText from '../../../shared/components/AppText';
 import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { formatDuration, formatMoment, joinParts } from '../../../shared/i18n/formatting';
+import { spacing } from '../../../shared/theme/tokens';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import { getVisitorName } from '../services/getVisitorName';
@@ -43,24 +44,26 @@ function VisitRowContent({ visit, hasStatus }: VisitRowContentProps) {
   return (
     <>
       <VisitorPhoto visit={visit} />
-      <Stack isFlexible>
-        <AppText variant="rowTitle" numberOfLines={2}>
-          {getVisitorName(visit)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-          {caption}
-        </AppText>
-        <SyncMark visit={visit} />
-      </Stack>
-      <Stack gap="xxs" style={styles.summary}>
-        {hasStatus || isOverdue(visit, now) ? (
-          <StatusTag visit={visit} />
-        ) : (
-          <BadgeTag visit={visit} />
-        )}
-        <AppText variant="caption" color="textSecondary">
-          {formatTime()}
-        </AppText>
+      <Stack isRow isWrapping isFlexible style={styles.columns}>
+        <Stack style={styles.identity}>
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {getVisitorName(visit)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {caption}
+          </AppText>
+          <SyncMark visit={visit} />
+        </Stack>
+        <Stack gap="xxs" style={styles.summary}>
+          {hasStatus || isOverdue(visit, now) ? (
+            <StatusTag visit={visit} />
+          ) : (
+            <BadgeTag visit={visit} />
+          )}
+          <AppText variant="caption" color="textSecondary">
+            {formatTime()}
+          </AppText>
+        </Stack>
       </Stack>
     </>
   );
@@ -72,4 +75,9 @@ export default memo(
   (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
 );
 
-const styles = StyleSheet.create({ summary: { maxWidth: '45%', alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  columns: { columnGap: spacing.md, rowGap: spacing.xs },
+  // With large text, the summary wraps under the name instead of squeezing it.
+  identity: { flex: 1, minWidth: '45%' },
+  summary: { maxWidth: '100%', alignItems: 'flex-end' },
+});
