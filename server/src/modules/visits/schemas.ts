@@ -138,5 +138,4 @@ export const visitListQuerySchema = visitFilterSchema.extend({
 
 export type ApiVisit = z.output<typeof visitSchema>;
 export type VisitChanges = z.output<typeof visitChangesSchema>;
-export type Transition = z.output<typeof transitionSchema>;
 export type VisitFilter = z.output<typeof visitFilterSchema>;
