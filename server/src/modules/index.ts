@@ -11,6 +11,7 @@ import { healthRoutes } from './health/routes.ts';
 import { logExportRoutes } from './logExport/routes.ts';
 import { maintenanceJobs } from './maintenance/jobs.ts';
 import { memberImportRoutes } from './memberImport/routes.ts';
+import { scheduleInvitationsJob } from './memberImport/scheduleInvitationsJob.ts';
 import { invitationEmailJob } from './members/invitationEmailJob.ts';
 import { memberRoutes } from './members/routes.ts';
 import { notificationJobs } from './notifications/jobs.ts';
@@ -58,6 +59,7 @@ export const ROUTE_PLUGINS = [
 
 export const JOBS: Job[] = [
   invitationEmailJob,
+  scheduleInvitationsJob,
   refreshSubscriptionJob,
   ...autoCheckoutJobs,
   ...maintenanceJobs,

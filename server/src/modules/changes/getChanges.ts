@@ -1,5 +1,5 @@
 import type { MemberContext } from '../../context.ts';
-import type { Prisma, Visit } from '../../generated/prisma/client.ts';
+import { Prisma } from '../../generated/prisma/client.ts';
 import {
   canViewVisit,
   DEVICE_HISTORY_DAYS,
@@ -11,18 +11,15 @@ import { formatSubscription } from '../billing/subscriptionRules.ts';
 import { listMembers } from '../members/listMembers.ts';
 import { countUnreadNotifications, listNotifications } from '../notifications/inbox.ts';
 import { formatNotification } from '../notifications/templates.ts';
-import {
-  findVisitPage,
-  getVisibilityFilter,
-  listEvents,
-  listMessages,
-} from '../visits/visitQueries.ts';
+import type { ApiVisit } from '../visits/schemas.ts';
+import { findVisitPage } from '../visits/visitPages.ts';
+import { getVisibilityFilter, listEvents, listMessages } from '../visits/visitQueries.ts';
 import { getDeskIncrement, getDeskSnapshot } from './getDeskChanges.ts';
 import type { Changes, HistoryPage } from './schemas.ts';
 
 const FEED_PAGE_SIZE = 500;
 
-async function loadVisitRecords(context: MemberContext, visits: Visit[]) {
+async function loadVisitRecords(context: MemberContext, visits: ApiVisit[]) {
   const [events, messages] = await Promise.all([
     listEvents(context, visits),
     listMessages(context, visits),
@@ -46,12 +43,8 @@ function getHistoryStart({ services }: MemberContext): Date {
 }
 
 function findFinishedVisits(context: MemberContext, cursor: string | undefined) {
-  return findVisitPage(
-    context,
-    { status: { notIn: [...OPEN_STATUSES] }, visitAt: { gte: getHistoryStart(context) } },
-    cursor,
-    FEED_PAGE_SIZE,
-  );
+  const condition = Prisma.sql`status <> ALL(${[...OPEN_STATUSES]}) AND "visitAt" >= ${getHistoryStart(context)}`;
+  return findVisitPage(context, { condition, cursor, limit: FEED_PAGE_SIZE });
 }
 
 export async function getHistoryPage(context: MemberContext, cursor: string): Promise<HistoryPage> {

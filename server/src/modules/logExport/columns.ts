@@ -1,10 +1,10 @@
 import type { MemberContext } from '../../context.ts';
-import type { Visit } from '../../generated/prisma/client.ts';
+import type { ApiVisit } from '../visits/schemas.ts';
 import type { VisitStatus } from '../../rules/visitRules.ts';
 import { MINUTE_MS } from '../../time.ts';
 import { listMembers } from '../members/listMembers.ts';
 
-export type Column = [heading: string, getValue: (visit: Visit) => string | number | null];
+export type Column = [heading: string, getValue: (visit: ApiVisit) => string | number | null];
 
 const STATUS_LABELS: Record<VisitStatus, string> = {
   expected: 'Expected',
@@ -29,7 +29,7 @@ async function loadNamesById(context: MemberContext): Promise<Map<string | null,
   ]);
 }
 
-function getDurationMinutes({ checkedInAt, checkedOutAt }: Visit): number | null {
+function getDurationMinutes({ checkedInAt, checkedOutAt }: ApiVisit): number | null {
   if (!checkedInAt || !checkedOutAt) return null;
   return Math.round((checkedOutAt.getTime() - checkedInAt.getTime()) / MINUTE_MS);
 }

@@ -2,11 +2,10 @@ import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify/sync';
 import type { MemberContext } from '../../context.ts';
 import { runLockedWrite } from '../../database/organizationWrite.ts';
-import type { Visit } from '../../generated/prisma/client.ts';
 import { getLocalDate } from '../../time.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
-import type { VisitFilter } from '../visits/schemas.ts';
-import { buildVisitFilter, findVisitPage } from '../visits/visitQueries.ts';
+import type { ApiVisit, VisitFilter } from '../visits/schemas.ts';
+import { countVisits, findVisitPage } from '../visits/visitPages.ts';
 import { loadColumns, type Column } from './columns.ts';
 
 const EXPORT_PAGE_SIZE = 500;
@@ -19,13 +18,9 @@ const CSV_OPTIONS = {
   escape_formulas: true,
 } as const;
 
-function formatVisits(columns: Column[], visits: Visit[]): string {
+function formatVisits(columns: Column[], visits: ApiVisit[]): string {
   const rows = visits.map((visit) => columns.map(([, getValue]) => getValue(visit)));
   return stringify(rows, CSV_OPTIONS);
-}
-
-function countVisits(context: MemberContext, filter: VisitFilter): Promise<number> {
-  return context.database.visit.count({ where: buildVisitFilter(context, filter) });
 }
 
 export function getExportFileName({ services, organization }: MemberContext): string {
@@ -37,7 +32,7 @@ export async function summarizeExport(context: MemberContext, filter: VisitFilte
   const [visitCount, columns, { items: sample }] = await Promise.all([
     countVisits(context, filter),
     loadColumns(context),
-    findVisitPage(context, buildVisitFilter(context, filter), undefined, EXPORT_PAGE_SIZE),
+    findVisitPage(context, { ...filter, limit: EXPORT_PAGE_SIZE }),
   ]);
   const bytesPerVisit = Buffer.byteLength(formatVisits(columns, sample)) / (sample.length || 1);
   return {
@@ -50,10 +45,9 @@ export async function summarizeExport(context: MemberContext, filter: VisitFilte
 async function* generateChunks(context: MemberContext, filter: VisitFilter, columns: Column[]) {
   // Without the byte order mark, Excel reads UTF-8 in the system's legacy encoding.
   yield stringify([columns.map(([heading]) => heading)], { ...CSV_OPTIONS, bom: true });
-  const where = buildVisitFilter(context, filter);
   let cursor: string | undefined;
   do {
-    const page = await findVisitPage(context, where, cursor, EXPORT_PAGE_SIZE);
+    const page = await findVisitPage(context, { ...filter, cursor, limit: EXPORT_PAGE_SIZE });
     yield formatVisits(columns, page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);

@@ -1,16 +1,17 @@
 import type { MemberContext } from '../../context.ts';
 import { runOrganizationWrite } from '../../database/organizationWrite.ts';
 import { ApiError } from '../../errors.ts';
-import type { Visit } from '../../generated/prisma/client.ts';
+import { Prisma } from '../../generated/prisma/client.ts';
 import { getFoldedWords } from '../../rules/searchRules.ts';
 import { isOpenStatus } from '../../rules/visitRules.ts';
 import { createValidationError } from '../../schemas.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
-import { findVisitPage, getVisit } from '../visits/visitQueries.ts';
+import { findVisitPage } from '../visits/visitPages.ts';
+import { getVisit } from '../visits/visitQueries.ts';
 import { anonymizeVisits } from './anonymizeVisits.ts';
 import { MAX_ERASURE_VISIT_COUNT, type ErasureCandidates } from './schemas.ts';
 
-const getFoldedName = (visit: Visit) => getFoldedWords(visit.name).join(' ');
+const getFoldedName = (visit: { name: string }) => getFoldedWords(visit.name).join(' ');
 
 /** The visits that share the phone or the name of `visitId`. Neither alone identifies a person. */
 export async function findErasureCandidates(
@@ -22,17 +23,12 @@ export async function findErasureCandidates(
   const foldedName = getFoldedName(source);
 
   // searchKey starts with the folded name and holds the phone's digits, and it is indexed.
-  const { items, nextCursor } = await findVisitPage(
-    context,
-    {
-      OR: [
-        { searchKey: { contains: source.phone.replace('+', '') } },
-        { searchKey: { startsWith: ` ${foldedName} ` } },
-      ],
-    },
-    undefined,
-    MAX_ERASURE_VISIT_COUNT,
-  );
+  const condition = Prisma.sql`
+    "searchKey" LIKE ${`%${source.phone.replace('+', '')}%`} OR "searchKey" LIKE ${` ${foldedName} %`}`;
+  const { items, nextCursor } = await findVisitPage(context, {
+    condition,
+    limit: MAX_ERASURE_VISIT_COUNT,
+  });
   const matches = items
     .map((visit) => ({
       visit,

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { defineJob, type Job } from '../../database/jobs.ts';
-import { scheduleInvitationsJob } from '../memberImport/scheduleInvitationsJob.ts';
 import { deletePhotosJob } from '../photos/deletePhotosJob.ts';
 import { applyRetention } from './retention.ts';
 
@@ -11,4 +10,4 @@ const retentionJob = defineJob({
   run: applyRetention,
 });
 
-export const privacyJobs: Job[] = [retentionJob, deletePhotosJob, scheduleInvitationsJob];
+export const privacyJobs: Job[] = [retentionJob, deletePhotosJob];
