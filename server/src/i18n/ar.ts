@@ -2,7 +2,7 @@ import type { en } from './en.ts';
 
 /** Machine-translated. */
 export const ar: typeof en = {
-  locale: 'ar-u-nu-latn',
+  locale: 'ar-u-hc-h23-nu-latn',
   direction: 'rtl',
   titles: {
     visitor_arrived: ({ visitorName }) => `وصل ${visitorName}`,

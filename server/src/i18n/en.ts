@@ -23,7 +23,8 @@ const titles: Titles = {
 };
 
 export const en = {
-  locale: 'en-US',
+  /** Formats times with the 24-hour clock, as the app does. */
+  locale: 'en-GB',
   direction: 'ltr',
   titles,
   labels: {

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Logger, runOnce } from 'graphile-worker';
-import { afterAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
 import { createDevConfig } from '../../dev/devConfig.ts';
 import { createFakePush } from '../../dev/fakePush.ts';
@@ -16,6 +16,8 @@ import type { Email, Services } from '../../src/services.ts';
  * the job runner, which reads PostgreSQL's clock, never starts a delayed job by itself.
  */
 export const START_TIME = '2077-01-11T15:00:00.000Z';
+
+const JOB_RESULT_TIMEOUT_MS = 10_000;
 
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 
@@ -67,6 +69,7 @@ export async function createTestApp(
     database: app.context.database,
     /** Runs the queued jobs that are due by the injected clock. */
     async runJobs() {
+      const startedAt = new Date();
       await app.context.database.$executeRaw`
         SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now())
         FROM graphile_worker.jobs WHERE run_at <= ${clock.getTime()}`;
@@ -76,6 +79,12 @@ export async function createTestApp(
         noHandleSignals: true,
         logger: new Logger(() => () => {}),
       });
+      // runOnce resolves before it has recorded the last job's result.
+      await vi.waitUntil(async () => {
+        const lockedJobs = await app.context.database.$queryRaw<unknown[]>`
+          SELECT id FROM graphile_worker.jobs WHERE locked_at >= ${startedAt}`;
+        return lockedJobs.length === 0;
+      }, JOB_RESULT_TIMEOUT_MS);
     },
   };
 }
