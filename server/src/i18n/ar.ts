@@ -61,6 +61,7 @@ export const ar: typeof en = {
     instruction: 'أبرِز هذا التصريح عند مكتب الاستقبال لدى وصولك.',
     imageDescription: 'رمز QR لتصريح زيارتك',
     footnote: 'إن تعذّر إبراز التصريح فاذكر اسمك عند المكتب.',
+    timeLocale: 'ar-u-nu-latn',
     timePattern: "cccc d MMMM yyyy 'الساعة' HH:mm ZZZZ",
     eventSummary: (organizationName) => `زيارة ${organizationName}`,
     eventDescription: 'أبرِز التصريح الوارد في بريدك عند مكتب الاستقبال.',

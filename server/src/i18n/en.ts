@@ -71,6 +71,8 @@ export const en = {
     instruction: 'Show this pass at the front desk when you arrive.',
     imageDescription: 'QR code of your visitor pass',
     footnote: 'If you cannot show the pass, give your name at the desk.',
+    /** en-US names American time zones, where en-GB gives only their offsets. */
+    timeLocale: 'en-US',
     /** A Luxon format string. */
     timePattern: "cccc d MMMM yyyy 'at' HH:mm ZZZZ",
     eventSummary: (organizationName: string) => `Visit to ${organizationName}`,

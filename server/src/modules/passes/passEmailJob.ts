@@ -39,7 +39,7 @@ function createCalendarAttachment(
 
 function formatExpectedTime(expectedAt: Date, timezone: string, texts: Texts): string {
   return DateTime.fromJSDate(expectedAt, { zone: timezone })
-    .setLocale(texts.locale)
+    .setLocale(texts.pass.timeLocale)
     .toFormat(texts.pass.timePattern);
 }
 
