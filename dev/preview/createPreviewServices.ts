@@ -16,6 +16,7 @@ export function createPreviewServices(): AppServices {
     ...createDeviceServices(apiUrl),
     LayoutDirection: PreviewLayoutDirection,
     DateTimeInput: PreviewDateTimeInput,
+    applyNativeTheme() {},
     push: createFakePush(),
     printing: createPreviewPrinting(),
     documents: createPreviewDocuments(),

@@ -3,6 +3,7 @@ import { createDeviceConnectivity } from '../shared/platform/connectivity';
 import { deviceDatabaseDriver } from '../shared/platform/databaseDriver';
 import DateTimeInput from '../shared/platform/DateTimeInput';
 import LayoutDirection from '../shared/platform/LayoutDirection';
+import { applyNativeTheme } from '../shared/platform/nativeTheme';
 import { devicePhotoFiles } from '../shared/platform/photoFiles';
 import { createDevicePush } from '../shared/platform/push';
 import { createBillingServiceFactory } from '../shared/platform/billing';
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     documents: createDeviceDocuments(),
     LayoutDirection,
     DateTimeInput,
+    applyNativeTheme,
     createId: randomUUID,
     createDatabaseKey: () =>
       Array.from(getRandomBytes(32), (byte) => byte.toString(16).padStart(2, '0')).join(''),

@@ -42,6 +42,7 @@ export function createTestServices(overrides: Partial<AppServices> = {}) {
     documents: {} as AppServices['documents'],
     DateTimeInput: () => null,
     LayoutDirection: ({ children }) => children,
+    applyNativeTheme() {},
     createId: randomUUID,
     createDatabaseKey: () => randomBytes(32).toString('hex'),
     getDeviceTime: Date.now,

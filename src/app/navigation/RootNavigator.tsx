@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import NotificationEffects from '../../features/notifications/components/NotificationEffects';
 import SyncNotices from '../../features/sync/components/SyncNotices';
 import { useIsRightToLeft } from '../../shared/hooks/useIsRightToLeft';
+import { useSideInsets } from '../../shared/hooks/useSideInsets';
 import { useTheme } from '../../shared/theme/ThemeContext';
 import TabNavigator from './TabNavigator';
 import { useScreens } from './useScreens';
@@ -15,6 +16,7 @@ export default function RootNavigator() {
   const { colors, isDark } = useTheme();
   const { screens } = useScreens();
   const isRightToLeft = useIsRightToLeft();
+  const sideInsets = useSideInsets();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = {
     ...baseTheme,
@@ -34,14 +36,15 @@ export default function RootNavigator() {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, contentStyle: sideInsets }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {screens.map(({ name, component, isModal }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component as ComponentType}
-            options={{ presentation: isModal ? 'fullScreenModal' : 'card' }}
+            // With an explicit 'card', iOS would push the screen behind an open modal.
+            options={isModal ? { presentation: 'fullScreenModal' } : {}}
           />
         ))}
       </Stack.Navigator>

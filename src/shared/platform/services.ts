@@ -3,6 +3,7 @@ import type { Connectivity } from './connectivity';
 import type { DatabaseDriver } from './databaseDriver';
 import type { DateTimeInputProps } from './DateTimeInput';
 import type { LayoutDirectionProps } from './LayoutDirection';
+import type { applyNativeTheme } from './nativeTheme';
 import type { PhotoFiles } from './photoFiles';
 import type { PushService } from './push';
 import type { BillingServiceFactory } from './billing';
@@ -23,6 +24,7 @@ export interface AppServices {
   documents: Documents;
   LayoutDirection: ComponentType<LayoutDirectionProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  applyNativeTheme: typeof applyNativeTheme;
   createId(): string;
   /** 32 random bytes in hexadecimal. */
   createDatabaseKey(): string;
