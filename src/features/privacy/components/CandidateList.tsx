@@ -10,7 +10,7 @@ import ListRow from '../../../shared/components/ListRow';
 import Stack from '../../../shared/components/Stack';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import { spacing } from '../../../shared/theme/tokens';
-import { formatPhone } from '../../../shared/utils/phone';
+import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import CandidateRow from './CandidateRow';
 
 interface CandidateListProps {
@@ -35,7 +35,7 @@ export default function CandidateList({ person, selectedIds, onChange }: Candida
   const header = (
     <Stack gap="md" style={{ paddingBottom: spacing.md }}>
       <Card isFlush>
-        <ListRow leading={<Avatar name={name} />} title={name} subtitle={formatPhone(phone)} />
+        <ListRow leading={<Avatar name={name} />} title={name} subtitle={formatPhoneLabel(phone)} />
       </Card>
       {openVisitCount > 0 && (
         <Banner

@@ -9,7 +9,7 @@ import Touchable from '../../../shared/components/Touchable';
 import { formatDayAndTime, joinParts } from '../../../shared/i18n/formatting';
 import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
-import { formatPhone } from '../../../shared/utils/phone';
+import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 
 interface CandidateRowProps {
@@ -39,7 +39,7 @@ export default function CandidateRow({
         title={formatDayAndTime(getVisitAt(visit), organization.timezone, now)}
         subtitle={joinParts(
           visit.name,
-          !isSamePhone && formatPhone(visit.phone),
+          !isSamePhone && formatPhoneLabel(visit.phone),
           visit.company,
           namesById[visit.hostUserId ?? visit.departmentId],
           t(`visits.status.${visit.status}`),

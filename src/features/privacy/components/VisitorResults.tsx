@@ -9,7 +9,7 @@ import ListRow from '../../../shared/components/ListRow';
 import type { Visit } from '../../../shared/api/types';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import { joinParts } from '../../../shared/i18n/formatting';
-import { formatPhone } from '../../../shared/utils/phone';
+import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import { useListServerVisitsInfiniteQuery } from '../../history/services/historyApi';
 
 /** One visit for each pair of name and phone. */
@@ -38,7 +38,7 @@ export default function VisitorResults({ search }: { search: string }) {
               <ListRow
                 leading={<Avatar name={item.name} size={40} />}
                 title={item.name}
-                subtitle={joinParts(formatPhone(item.phone), item.company)}
+                subtitle={joinParts(formatPhoneLabel(item.phone), item.company)}
                 onPress={() => navigation.navigate('EraseVisitor', { visitId: item.id })}
               />
             </ListCardRow>

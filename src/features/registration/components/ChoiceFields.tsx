@@ -69,5 +69,5 @@ export default function ChoiceFields({ form }: { form: VisitForm }) {
 
 const styles = StyleSheet.create({
   categoryRow: { alignItems: 'flex-start' },
-  category: { width: 72, paddingTop: spacing.md },
+  category: { minWidth: 72, maxWidth: '30%', paddingTop: spacing.md },
 });

@@ -47,6 +47,7 @@ export default function DeskRegistration({ previousVisit }: { previousVisit?: Vi
   return (
     <ModalScreen
       title={t('registration.title')}
+      isNarrow={!isExpanded}
       failure={failure}
       actions={[
         {

@@ -8,7 +8,7 @@ import Stack from '../../../shared/components/Stack';
 import { formatDay, formatMoment, joinParts } from '../../../shared/i18n/formatting';
 import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
-import { formatPhone } from '../../../shared/utils/phone';
+import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import VisitorPhoto from '../../visits/components/VisitorPhoto';
 import type { Suggestion } from '../services/buildSuggestions';
@@ -70,7 +70,7 @@ export default function SuggestionCard({ suggestion, action, isDense }: Suggesti
       {text}
     </AppText>
   );
-  const identity = renderCaption(joinParts(formatPhone(phone), company));
+  const identity = renderCaption(joinParts(formatPhoneLabel(phone), company));
 
   if (isDense) {
     return (

@@ -9,7 +9,7 @@ import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
 import Stack from '../../../shared/components/Stack';
 import { joinParts } from '../../../shared/i18n/formatting';
-import { formatPhone } from '../../../shared/utils/phone';
+import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import { useWorkspace } from '../../../store/workspace';
 import VisitorPhoto from '../../visits/components/VisitorPhoto';
 import { getVisitorName } from '../../visits/services/getVisitorName';
@@ -33,7 +33,7 @@ export default function RollCallReport({ report }: { report: RollCallWithVisits 
         describeMark(report, visit, workspace) ??
         joinParts(
           workspace.namesById[visit.hostUserId ?? visit.departmentId],
-          formatPhone(visit.phone),
+          formatPhoneLabel(visit.phone),
         )
       }
       leading={<VisitorPhoto visit={visit} size={40} />}

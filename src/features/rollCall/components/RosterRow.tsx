@@ -6,7 +6,7 @@ import Button from '../../../shared/components/Button';
 import Stack from '../../../shared/components/Stack';
 import { useToast } from '../../../shared/components/ToastProvider';
 import { spacing } from '../../../shared/theme/tokens';
-import { formatPhone } from '../../../shared/utils/phone';
+import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import VisitorPhoto from '../../visits/components/VisitorPhoto';
 import { getVisitorName } from '../../visits/services/getVisitorName';
 
@@ -28,7 +28,7 @@ export default function RosterRow({ visit, caption, isSafe, onMark }: RosterRowP
       showToast({
         icon: 'call',
         tone: 'warning',
-        title: formatPhone(visit.phone),
+        title: formatPhoneLabel(visit.phone),
         message: t('rollCall.cannotCall'),
       }),
     );

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { countSafeVisitors, type RollCallState } from '../../../shared/api/generated/rollCallRules';
 import type { Visit } from '../../../shared/api/types';
 import { joinParts } from '../../../shared/i18n/formatting';
-import { formatPhone } from '../../../shared/utils/phone';
+import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import { formatInstant } from '../../../shared/utils/time';
 import type { Workspace } from '../../../store/workspace';
 import { getVisitorName } from '../../visits/services/getVisitorName';
@@ -46,7 +46,7 @@ export function formatReport(report: RollCallWithVisits, workspace: Workspace): 
         getVisitorName(visit),
         visit.company,
         workspace.namesById[visit.hostUserId ?? visit.departmentId],
-        describeMark(report, visit, workspace) ?? formatPhone(visit.phone),
+        describeMark(report, visit, workspace) ?? formatPhoneLabel(visit.phone),
       ),
     );
     return lines.length === 0 ? [] : ['', title, ...lines.map((line) => `- ${line}`)];

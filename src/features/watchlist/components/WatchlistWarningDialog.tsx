@@ -8,7 +8,7 @@ import Stack from '../../../shared/components/Stack';
 import { joinParts } from '../../../shared/i18n/formatting';
 import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
-import { formatPhone } from '../../../shared/utils/phone';
+import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import type { WatchlistDecision, WatchlistEntry } from '../services/watchlistApi';
 
 export type Decision = WatchlistDecision['decision'];
@@ -49,7 +49,7 @@ export default function WatchlistWarningDialog({ matches, onDecide }: WatchlistW
             {t(getMatchKey(match))}
           </AppText>
           <AppText variant="rowTitle">
-            {joinParts(match.entry.name, match.entry.phone && formatPhone(match.entry.phone))}
+            {joinParts(match.entry.name, match.entry.phone && formatPhoneLabel(match.entry.phone))}
           </AppText>
           <AppText>{match.entry.reason}</AppText>
         </Stack>

@@ -8,7 +8,7 @@ import PageScrollView from '../../../shared/components/PageScrollView';
 import IconTile from '../../../shared/components/IconTile';
 import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
-import { formatPhone } from '../../../shared/utils/phone';
+import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import { useWorkspace } from '../../../store/workspace';
 import Screen from '../../shell/components/Screen';
 import { useListWatchlistEntriesQuery } from '../services/watchlistApi';
@@ -49,7 +49,7 @@ export default function WatchlistScreen() {
                   key={entry.id}
                   title={entry.name}
                   subtitle={
-                    entry.phone ? `${formatPhone(entry.phone)}\n${entry.reason}` : entry.reason
+                    entry.phone ? `${formatPhoneLabel(entry.phone)}\n${entry.reason}` : entry.reason
                   }
                   leading={
                     <Avatar name={entry.name} size={40} fill="warningContainer" color="warning" />
