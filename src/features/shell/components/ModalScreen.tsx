@@ -53,7 +53,7 @@ export default function ModalScreen({
           isNarrow && styles.narrow,
         ]}
       >
-        <Stack isRow gap="md">
+        <Stack isRow isWrapping gap="md">
           <Button
             variant="neutral"
             size="small"
@@ -95,7 +95,7 @@ export default function ModalScreen({
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   narrow: { width: '100%', maxWidth: sizes.formWidth + 2 * spacing.xxl, alignSelf: 'center' },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: '35%' },
   footer: {
     alignItems: 'stretch',
     paddingHorizontal: spacing.lg,

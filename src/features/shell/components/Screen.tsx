@@ -101,17 +101,19 @@ export default function Screen({
           { paddingTop: insets.top + spacing.xxl },
         ]}
       >
-        <Stack isRow gap="md">
+        <Stack isRow isWrapping gap="md">
           {backButton}
-          <Stack isFlexible>
+          <Stack style={styles.titles}>
             <AppText variant="title" role="heading">
               {title}
             </AppText>
             {subtitle && <AppText color="textSecondary">{subtitle}</AppText>}
           </Stack>
-          {actions.map((action) => (
-            <Button key={action.label} {...action} />
-          ))}
+          <Stack isRow isWrapping gap="md" style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+          </Stack>
         </Stack>
         <StatusBanners />
         {headerContent}
@@ -126,5 +128,8 @@ const styles = StyleSheet.create({
   compactBackButton: { marginStart: -spacing.md },
   compactBody: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   page: { paddingHorizontal: spacing.xxl },
+  // Actions that do not fit beside the title wrap under it.
+  titles: { flex: 1, minWidth: '25%' },
+  actions: { maxWidth: '100%' },
   narrowPage: { width: '100%', maxWidth: sizes.formWidth + 2 * spacing.xxl, alignSelf: 'center' },
 });

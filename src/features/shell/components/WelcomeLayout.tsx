@@ -41,7 +41,7 @@ export default function WelcomeLayout({ title, message, children }: WelcomeLayou
             gap="xs"
             style={[styles.brand, isCompact && { paddingTop: insets.top + sizes.mainAction }]}
           >
-            <Image source={logo} alt="" style={styles.logo} />
+            <Image source={logo} accessibilityLabel="" style={styles.logo} />
             <AppText variant="counter" color="onHeader">
               {t('common.appName')}
             </AppText>
