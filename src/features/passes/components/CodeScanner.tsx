@@ -24,7 +24,7 @@ export default function CodeScanner({ isBusy, onScan }: CodeScannerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { permission, requestPermission } = useCameraAccess();
+  const { permission, requestPermission, isCameraActive } = useCameraAccess();
   const [facing, setFacing] = useState<CameraType>('back');
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
@@ -42,7 +42,7 @@ export default function CodeScanner({ isBusy, onScan }: CodeScannerProps) {
 
   return (
     <View style={styles.frame}>
-      {permission && (
+      {isCameraActive && (
         <CameraView
           facing={facing}
           barcodeScannerSettings={{ barcodeTypes: ['qr'] }}

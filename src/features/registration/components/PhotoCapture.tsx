@@ -27,7 +27,7 @@ export default function PhotoCapture({ photoBase64, onChange, style }: PhotoCapt
   const styles = useStyles();
   const { photoFiles } = useServices();
   const { photoRequired } = useWorkspace().organization;
-  const { permission, requestPermission } = useCameraAccess();
+  const { permission, requestPermission, isCameraActive } = useCameraAccess();
   const cameraRef = useRef<CameraView>(null);
   const [facing, setFacing] = useState<CameraType>('back');
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
@@ -53,7 +53,7 @@ export default function PhotoCapture({ photoBase64, onChange, style }: PhotoCapt
   return (
     <View style={[styles.frame, style]}>
       {/* The camera keeps running under the photo, so that a retake is immediate. */}
-      {permission && (
+      {isCameraActive && (
         <CameraView
           ref={cameraRef}
           facing={facing}

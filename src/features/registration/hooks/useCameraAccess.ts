@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -14,5 +15,7 @@ export function useCameraAccess() {
     );
     return () => subscription.remove();
   }, [refreshPermission]);
-  return { permission, requestPermission };
+  // One CameraView at a time: on Android, each unbinds every other when it mounts or unmounts.
+  const isCameraActive = useIsFocused() && permission?.granted === true;
+  return { permission, requestPermission, isCameraActive };
 }
