@@ -4,8 +4,6 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 /** `silent` accepts connections and passes nothing. `captive_portal` answers 200 with HTML. */
 type NetworkMode = 'online' | 'offline' | 'silent' | 'captive_portal';
 
-export type NetworkProxy = Awaited<ReturnType<typeof startNetworkProxy>>;
-
 const PORTAL_RESPONSE =
   'HTTP/1.1 200 OK\r\nContent-Type: text/html\r\nContent-Length: 15\r\nConnection: close\r\n\r\n<h1>Log in</h1>';
 

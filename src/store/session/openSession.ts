@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import type { Failure } from '../../shared/api/failures';
 import type { Profile, TokenPair } from '../../shared/api/types';
 import {
@@ -125,7 +126,11 @@ export const restoreSession =
 export const requestSignInCode =
   (email: string): AppThunk<Promise<void>> =>
   (_dispatch, _getState, { sendPublicRequest }) =>
-    sendPublicRequest({ method: 'POST', url: '/auth/request-code', data: { email } });
+    sendPublicRequest({
+      method: 'POST',
+      url: '/auth/request-code',
+      data: { email, locale: i18next.language },
+    });
 
 export const signIn =
   (email: string, code: string): AppThunk<Promise<void>> =>

@@ -134,7 +134,9 @@ export async function assertDevicesEqualServer({ devices, server }: Outcome): Pr
 
 export async function assertRollCallsEqualServer({ devices, server }: Outcome): Promise<void> {
   for (const { user, listRollCalls } of devices) {
-    expect(sortById(await listRollCalls())).toEqual(user.isDesk ? sortById(server.desk?.rollCalls ?? []) : []);
+    expect(sortById(await listRollCalls())).toEqual(
+      user.isDesk ? sortById(server.desk?.rollCalls ?? []) : [],
+    );
   }
 }
 
