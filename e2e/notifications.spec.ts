@@ -21,7 +21,7 @@ async function getLatestPushTarget(account: TestAccount): Promise<PushTarget> {
   return { notificationId: id, orgId, userId, visitId };
 }
 
-test('acceptance check 10: mark all read clears the badge and the unread filter', async ({
+test('marking all read clears the badge and the unread filter', async ({
   openDevice,
 }) => {
   const host = await createHostWithArrivals();
