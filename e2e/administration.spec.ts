@@ -15,7 +15,7 @@ test('inviting a user lists them as invited and emails them', async ({ openDevic
   await openScreen(page, 'Users');
 
   await getButton(page, 'Invite user').click();
-  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByRole('radio', { name: 'Security' }).click();
   await chooseOption(page, 'members.department', 'Facilities');
   await getButton(page, 'Send invitation').click();

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +19,8 @@ export interface Toast {
   icon?: IconName;
   trailing?: ReactNode;
   durationMs?: number;
+  /** Stays for its whole duration; a newer toast waits behind it. */
+  isPinned?: boolean;
   onPress?(): void;
 }
 
@@ -34,24 +36,32 @@ export function useToast() {
 export default function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<Toast | null>(null);
+  const [toasts, setToasts] = useState<Toast[]>([]);
+  const [toast] = toasts;
+  const showToast = useCallback(
+    (next: Toast) => setToasts(([current]) => (current?.isPinned ? [current, next] : [next])),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(
       [toast.title, toast.message].filter(Boolean).join('. '),
     );
-    const timer = setTimeout(() => setToast(null), toast.durationMs ?? DEFAULT_DURATION_MS);
+    const timer = setTimeout(
+      () => setToasts((queue) => queue.slice(1)),
+      toast.durationMs ?? DEFAULT_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
   function handlePress() {
     toast?.onPress?.();
-    setToast(null);
+    setToasts((queue) => queue.slice(1));
   }
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={showToast}>
       {children}
       {toast && (
         <TopLayer key={toast.title}>

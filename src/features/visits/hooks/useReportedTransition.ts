@@ -35,6 +35,8 @@ export function useReportedTransition() {
       showToast({
         tone: 'warning',
         icon: 'info',
+        // The winning decision's notification arrives at the same moment.
+        isPinned: true,
         title: t('visits.lostRace.title', { name: actorName }),
         message: t('visits.lostRace.message', { name: visit.name }),
       });
