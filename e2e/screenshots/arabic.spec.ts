@@ -1,6 +1,6 @@
 import { ar } from '../../src/shared/i18n/ar';
 import { test } from '../support/fixtures';
-import { getButton } from '../support/steps';
+import { chooseOption, getButton, getVisitRow } from '../support/steps';
 import { captureScreen, openMenuScreen, signInAsDemo, swipeNotification } from './support';
 
 const locale = 'ar-AE';
@@ -13,13 +13,20 @@ test('front desk in Arabic', async ({ openDevice, viewport }) => {
   await setOnline(false);
   await captureScreen(page, 'arabic-frontDesk');
   await getButton(page, ar.registration.title).first().click();
-  await page.getByLabel(ar.visits.fields.phone, { exact: true }).fill('+1 202 555 0177');
+  await page.getByLabel(ar.visits.fields.phone, { exact: true }).fill('+1 415 555 0186');
   await captureScreen(page, 'arabic-registration');
   await page.getByTestId('registration.host').click();
   await captureScreen(page, 'arabic-hostPicker');
+  await page.getByLabel(ar.registration.noHost, { exact: true }).click();
+  await chooseOption(page, 'registration.department', 'Finance');
+  await page.getByLabel(ar.visits.fields.name).fill('ليلى منصور');
+  await page.getByRole('radio', { name: 'Delivery' }).click();
+  await getButton(page, ar.registration.checkInNow).click();
+  await page.getByTestId('toast').click();
   await setOnline(true);
-  await page.reload();
-  await page.getByTestId('visits.row').nth(2).getByRole('button').first().click();
+  await getVisitRow(page, '→').first().waitFor();
+  await captureScreen(page, 'arabic-renumberedBadge');
+  await getVisitRow(page, '→').first().getByRole('button').first().click();
   await captureScreen(page, 'arabic-visitDetail');
 });
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import AppText from '../../../shared/components/AppText';
 import Stack from '../../../shared/components/Stack';
@@ -102,29 +102,31 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
             />
           </View>
         )}
-        <View
-          accessible
-          role="slider"
-          testID="analytics.dailyChart"
-          aria-label={t('analytics.daily.summary', {
-            count: analytics.visitorCount,
-            dayCount: days.length,
-            busiestDate: formatLocalDate(busiestDay.date, 'longDate'),
-            busiestCount: busiestDay.visitorCount,
-          })}
-          aria-valuemin={0}
-          aria-valuemax={days.length - 1}
-          aria-valuenow={selectedIndex}
-          aria-valuetext={tooltipText}
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-          }
-          onStartShouldSetResponder={() => true}
-          onResponderGrant={handleTouch}
-          onResponderMove={handleTouch}
-          style={[styles.touchArea, { width: plotWidth }]}
-        />
+        <View style={styles.overlay}>
+          <View
+            accessible
+            role="slider"
+            testID="analytics.dailyChart"
+            aria-label={t('analytics.daily.summary', {
+              count: analytics.visitorCount,
+              dayCount: days.length,
+              busiestDate: formatLocalDate(busiestDay.date, 'longDate'),
+              busiestCount: busiestDay.visitorCount,
+            })}
+            aria-valuemin={0}
+            aria-valuemax={days.length - 1}
+            aria-valuenow={selectedIndex}
+            aria-valuetext={tooltipText}
+            accessibilityActions={ADJUST_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              selectIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+            }
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={handleTouch}
+            onResponderMove={handleTouch}
+            style={[styles.touchArea, { width: plotWidth }]}
+          />
+        </View>
       </View>
       <View style={[styles.dateAxis, { width: plotWidth }]}>
         <DateAxis dates={days.map(({ date }) => date)} />
@@ -145,6 +147,7 @@ const useStyles = createStyles((colors) => ({
   },
   plot: { minHeight: PLOT_HEIGHT + spacing.xl },
   axisLabel: { ...typography.caption, color: colors.textSecondary },
-  touchArea: { position: 'absolute', top: 0, bottom: 0, alignSelf: 'flex-end' },
+  overlay: { ...StyleSheet.absoluteFill, alignItems: 'flex-end' },
+  touchArea: { flex: 1 },
   dateAxis: { alignSelf: 'flex-end' },
 }));

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { isDeskRole, isOpenStatus } from '../../../shared/api/generated/visitRules';
 import Button from '../../../shared/components/Button';
 import Stack from '../../../shared/components/Stack';
+import { spacing } from '../../../shared/theme/tokens';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useWorkspace } from '../../../store/workspace';
 import DecisionButtons from '../../approvals/components/DecisionButtons';
@@ -51,7 +52,7 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
           icon="checkOut"
           label={t('visits.actions.check_out')}
           onPress={() => setPendingAction('check_out')}
-          style={styles.mainButton}
+          style={styles.checkOutButton}
         />
       )}
       {!isOpenStatus(visit.status) && !isReadOnly && (
@@ -108,4 +109,9 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
   );
 }
 
-const styles = StyleSheet.create({ mainButton: { flexGrow: 1 }, fullRow: { width: '100%' } });
+const styles = StyleSheet.create({
+  mainButton: { flexGrow: 1 },
+  // Narrow enough to share a phone's row with three icon buttons.
+  checkOutButton: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  fullRow: { width: '100%' },
+});
