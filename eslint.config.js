@@ -21,6 +21,7 @@ module.exports = defineConfig(
       'import/no-unresolved': 'off',
     },
   },
+  { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],
     languageOptions: { parser: typescript.parser },

@@ -1,6 +1,7 @@
 import { toByteArray } from 'base64-js';
+import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { createDeviceServices } from '../../src/app/createDeviceServices';
+import { createBillingServiceFactory } from '../../src/shared/platform/billing';
 import type { AppServices } from '../../src/shared/platform/services';
 import { createFakePush } from '../fakePush';
 import PreviewDateTimeInput from './PreviewDateTimeInput';
@@ -8,12 +9,16 @@ import PreviewLayoutDirection from './PreviewLayoutDirection';
 import { createPreviewDocuments } from './previewDocuments';
 import { createPreviewPrinting } from './previewPrinting';
 
-/** The device services, with a browser stand-in for each that needs native code. */
+/** A browser stand-in for each service that needs native code. */
 export function createPreviewServices(): AppServices {
   // End-to-end tests store the address of their own server under this key.
   const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:3000`;
   return {
-    ...createDeviceServices(apiUrl),
+    apiUrl,
+    billing: createBillingServiceFactory(),
+    createId: randomUUID,
+    getDeviceTime: () => Date.now(),
+    createDatabaseKey: () => 'unused',
     LayoutDirection: PreviewLayoutDirection,
     DateTimeInput: PreviewDateTimeInput,
     applyNativeTheme() {},

@@ -26,6 +26,18 @@ export const ar: typeof en = {
     host: 'المضيف',
     department: 'القسم',
   },
+  starterTypes: ['ضيف', 'عميل', 'مورّد', 'مقاول', 'مرشح'],
+  starterPurposes: [
+    { category: 'عمل', name: 'اجتماع' },
+    { category: 'عمل', name: 'مقابلة' },
+    { category: 'عمل', name: 'مراجعة عقد' },
+    { category: 'عمل', name: 'تدريب' },
+    { category: 'خدمة', name: 'توصيل' },
+    { category: 'خدمة', name: 'صيانة' },
+    { category: 'خدمة', name: 'تفتيش' },
+    { category: 'شخصي', name: 'عائلة أو صديق' },
+    { category: 'شخصي', name: 'فعالية' },
+  ],
   signIn: {
     subject: (code) => `رمز الدخول إلى Gatebook هو ${code}`,
     heading: 'رمز الدخول',

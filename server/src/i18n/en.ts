@@ -35,6 +35,18 @@ export const en = {
     host: 'Host',
     department: 'Department',
   },
+  starterTypes: ['Guest', 'Customer', 'Vendor', 'Contractor', 'Candidate'],
+  starterPurposes: [
+    { category: 'Business', name: 'Meeting' },
+    { category: 'Business', name: 'Interview' },
+    { category: 'Business', name: 'Contract review' },
+    { category: 'Business', name: 'Training' },
+    { category: 'Service', name: 'Delivery' },
+    { category: 'Service', name: 'Maintenance' },
+    { category: 'Service', name: 'Inspection' },
+    { category: 'Personal', name: 'Family or friend' },
+    { category: 'Personal', name: 'Event' },
+  ],
   signIn: {
     subject: (code: string) => `${code} is your Gatebook sign-in code`,
     heading: 'Your sign-in code',

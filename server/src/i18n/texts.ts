@@ -6,7 +6,7 @@ export type Texts = typeof en;
 
 export const localeSchema = z.enum(['en', 'ar']);
 
-/** The wording of emails and pushes for a user's `locale`. */
+/** The wording of emails, pushes and starter data for a user's `locale`. */
 export function getTexts(locale: string): Texts {
   return locale === 'ar' ? ar : en;
 }

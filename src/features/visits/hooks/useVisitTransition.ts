@@ -7,6 +7,9 @@ import { submitMutation } from '../../../store/sync/syncThunks';
 import { useWorkspace } from '../../../store/workspace';
 import { useSendTransitionMutation } from '../services/visitsApi';
 
+/** How long the desk waits for a direct decision before it queues it. */
+const QUEUEABLE_TIMEOUT_MS = 2000;
+
 interface TransitionOptions {
   reason?: string;
   photoBase64?: string | null;
@@ -40,7 +43,8 @@ export function useVisitTransition() {
       visit.status === 'pending_approval' && visit.syncState === 'synced' && !isOffline;
     if (!isQueueable || isRacingDecision) {
       try {
-        await sendTransition({ visitId: visit.id, action, reason }).unwrap();
+        const timeout = isQueueable ? QUEUEABLE_TIMEOUT_MS : undefined;
+        await sendTransition({ visitId: visit.id, action, reason, timeout }).unwrap();
         return;
       } catch (error) {
         if (!isQueueable || getFailure(error).code !== 'NETWORK_UNAVAILABLE') throw error;

@@ -123,11 +123,15 @@ export const { useDownloadPhotoQuery, useGetServerVisitQuery, useSendTransitionM
         },
         keepUnusedDataFor: 0,
       }),
-      sendTransition: build.mutation<Visit, { visitId: string } & Schemas['TransitionInput']>({
-        query: ({ visitId, ...data }) => ({
+      sendTransition: build.mutation<
+        Visit,
+        { visitId: string; timeout?: number } & Schemas['TransitionInput']
+      >({
+        query: ({ visitId, timeout, ...data }) => ({
           method: 'POST',
           url: `visits/${visitId}/transitions`,
           data,
+          timeout,
         }),
       }),
     }),
