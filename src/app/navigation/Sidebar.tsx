@@ -71,7 +71,7 @@ export default function Sidebar({ state, navigation, insets, screens, unreadCoun
         isRaised
         onPress={() => navigation.navigate('OrganizationPicker')}
       />
-      <ScrollView contentContainerStyle={styles.items}>
+      <ScrollView style={styles.items}>
         {screens.filter(({ menu }) => menu.section === 'main').map(renderItem)}
         {manageScreens.length > 0 && (
           <View style={styles.sectionTitle}>
@@ -100,7 +100,8 @@ export default function Sidebar({ state, navigation, insets, screens, unreadCoun
 
 const useStyles = createStyles((colors) => ({
   sidebar: { gap: spacing.md, paddingHorizontal: spacing.md, backgroundColor: colors.headerEnd },
-  items: { gap: spacing.xxs },
+  // The border marks where a menu that is taller than the window scrolls.
+  items: { borderBottomWidth: 1, borderColor: colors.headerTileSelected },
   sectionTitle: {
     paddingHorizontal: spacing.md,
     paddingTop: spacing.lg,

@@ -16,6 +16,9 @@ export const shadows = {
   overlay: '0 8px 24px rgba(10, 34, 64, 0.22)',
 } as const;
 
+/** Use these inline: react-native-web rejects `direction` in `StyleSheet.create`. */
+export const directions = { ltr: { direction: 'ltr' }, rtl: { direction: 'rtl' } } as const;
+
 export const fonts = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

@@ -6,7 +6,7 @@ import AppText from '../../../shared/components/AppText';
 import Stack from '../../../shared/components/Stack';
 import { joinParts } from '../../../shared/i18n/formatting';
 import { createStyles, useTheme } from '../../../shared/theme/ThemeContext';
-import { radii, spacing, typography } from '../../../shared/theme/tokens';
+import { directions, radii, spacing, typography } from '../../../shared/theme/tokens';
 import { playSelectionHaptic } from '../../../shared/utils/haptics';
 import { formatLocalDate } from '../../../shared/utils/time';
 import type { Analytics } from '../services/analyticsApi';
@@ -62,7 +62,11 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
   }
 
   return (
-    <Stack style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    // The chart library draws in one direction only.
+    <Stack
+      style={directions.ltr}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <View
         aria-hidden
         onLayout={({ nativeEvent }) => setTooltipWidth(nativeEvent.layout.width)}
@@ -90,6 +94,7 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
               barBorderTopRightRadius={barRadius}
               maxValue={axisStep * SECTION_COUNT}
               noOfSections={SECTION_COUNT}
+              showFractionalValues={false}
               rulesType="solid"
               rulesColor={colors.border}
               xAxisColor={colors.border}
@@ -136,8 +141,6 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  // The chart library draws in one direction only.
-  chart: { direction: 'ltr' },
   tooltip: {
     alignSelf: 'flex-start',
     paddingHorizontal: spacing.sm,

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import AppText from '../../../shared/components/AppText';
 import { useInputStyles } from '../../../shared/components/inputStyles';
 import Stack from '../../../shared/components/Stack';
-import { sizes } from '../../../shared/theme/tokens';
+import { directions, sizes } from '../../../shared/theme/tokens';
 
 export const CODE_LENGTH = 6;
 
@@ -18,7 +18,7 @@ export default function CodeInput({ code, onChange }: CodeInputProps) {
   const inputStyles = useInputStyles();
   return (
     <View>
-      <Stack isRow gap="sm" aria-hidden style={styles.boxes}>
+      <Stack isRow gap="sm" aria-hidden style={directions.ltr}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
             key={index}
@@ -43,7 +43,6 @@ export default function CodeInput({ code, onChange }: CodeInputProps) {
 }
 
 const styles = StyleSheet.create({
-  boxes: { direction: 'ltr' },
   box: {
     flex: 1,
     minHeight: sizes.mainAction,

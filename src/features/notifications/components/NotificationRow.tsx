@@ -10,7 +10,7 @@ import Touchable from '../../../shared/components/Touchable';
 import { useIsRightToLeft } from '../../../shared/hooks/useIsRightToLeft';
 import { formatDayAndTime, joinParts } from '../../../shared/i18n/formatting';
 import { createStyles } from '../../../shared/theme/ThemeContext';
-import { radii, sizes, spacing } from '../../../shared/theme/tokens';
+import { directions, radii, sizes, spacing } from '../../../shared/theme/tokens';
 import { formatInstant, getLocalDate } from '../../../shared/utils/time';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import { describeNotification } from '../services/describeNotification';
@@ -72,7 +72,8 @@ export default function NotificationRow({ notification, handlers }: Notification
     <Swipeable
       // The list recycles rows, and an open swipe must not carry over to another notification.
       key={notification.id}
-      containerStyle={styles.swipeable}
+      // Swipeable positions its actions by I18nManager, so it must be laid out in that direction.
+      containerStyle={I18nManager.isRTL ? directions.rtl : directions.ltr}
       overshootRight={false}
       overshootLeft={false}
       // Swipeable's sides are physical, and the actions belong at the end of the row.
@@ -81,7 +82,7 @@ export default function NotificationRow({ notification, handlers }: Notification
     >
       <Stack
         isRow
-        style={[styles.row, { direction: isRightToLeft ? 'rtl' : 'ltr' }]}
+        style={[styles.row, isRightToLeft ? directions.rtl : directions.ltr]}
         testID="notifications.row"
       >
         <Touchable
@@ -128,8 +129,6 @@ export default function NotificationRow({ notification, handlers }: Notification
 }
 
 const useStyles = createStyles((colors) => ({
-  // Swipeable positions its actions by I18nManager, so it must be laid out in that direction.
-  swipeable: { direction: I18nManager.isRTL ? 'rtl' : 'ltr' },
   row: { backgroundColor: colors.surface },
   content: {
     flex: 1,
