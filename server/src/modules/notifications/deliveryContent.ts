@@ -22,7 +22,7 @@ function formatOccurrence(
 
 export function buildPushPayload(
   notification: FormattedNotification,
-  organization: Organization,
+  organization: Pick<Organization, 'name' | 'timezone'>,
   unreadCount: number,
   texts: Texts,
 ): PushPayload {
@@ -42,7 +42,7 @@ export function buildPushPayload(
 
 export function buildHostEmail(
   notification: FormattedNotification,
-  organization: Organization,
+  organization: Pick<Organization, 'name' | 'timezone'>,
   emailAddress: string,
   texts: Texts,
 ): Email {
