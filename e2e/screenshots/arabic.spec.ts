@@ -1,6 +1,8 @@
 import { ar } from '../../src/shared/i18n/ar';
+import { createTestOrganization } from '../../test/support/apiFixtures';
 import { test } from '../support/fixtures';
-import { chooseOption, getButton, getVisitRow } from '../support/steps';
+import { fillRegistration, getButton, getVisitRow } from '../support/steps';
+import { goOffline, openSyncedDesk } from '../support/syncSteps';
 import { captureScreen, openMenuScreen, signInAsDemo, swipeNotification } from './support';
 
 const locale = 'ar-AE';
@@ -17,16 +19,27 @@ test('front desk in Arabic', async ({ openDevice, viewport }) => {
   await captureScreen(page, 'arabic-registration');
   await page.getByTestId('registration.host').click();
   await captureScreen(page, 'arabic-hostPicker');
-  await page.getByLabel(ar.registration.noHost, { exact: true }).click();
-  await chooseOption(page, 'registration.department', 'Finance');
-  await page.getByLabel(ar.visits.fields.name).fill('ليلى منصور');
-  await page.getByRole('radio', { name: 'Delivery' }).click();
-  await getButton(page, ar.registration.checkInNow).click();
+});
+
+test('a renumbered badge in Arabic', async ({ openDevice, viewport }) => {
+  const { security } = await createTestOrganization();
+  const device = await openSyncedDesk(() => openDevice({ viewport }), security);
+  const { page } = device;
+  await goOffline(device);
+  await fillRegistration(page, { name: 'ليلى منصور' });
+  await getButton(page, 'Check in now').click();
   await page.getByTestId('toast').click();
-  await setOnline(true);
-  await getVisitRow(page, '→').first().waitFor();
+  await device.setOnline(true);
+  await getVisitRow(page, '→').waitFor();
+  await openMenuScreen(page, 'Profile');
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await getButton(page, /تبديل المؤسسة/)
+    .first()
+    .waitFor();
+  await page.reload();
+  await getVisitRow(page, '→').waitFor();
   await captureScreen(page, 'arabic-renumberedBadge');
-  await getVisitRow(page, '→').first().getByRole('button').first().click();
+  await getVisitRow(page, '→').getByRole('button').first().click();
   await captureScreen(page, 'arabic-visitDetail');
 });
 

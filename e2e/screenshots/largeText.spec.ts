@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
-import { MAX_TITLE_FONT_SCALE, typography } from '../../src/shared/theme/tokens';
+import {
+  MAX_SIDEBAR_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
+  typography,
+} from '../../src/shared/theme/tokens';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/steps';
 import { captureScreen, openMenuScreen, signInAsDemo } from './support';
@@ -7,7 +11,7 @@ import { captureScreen, openMenuScreen, signInAsDemo } from './support';
 /** A browser has no system text size, so this scales each text element as it is rendered. */
 async function doubleTextSize(page: Page): Promise<void> {
   await page.evaluate(
-    ({ titleFontSize, titleScale }) => {
+    ({ titleFontSize, titleScale, sidebarScale }) => {
       const scaledElements = new WeakSet<Element>();
       function scaleElements() {
         // Icons, avatars and tab labels keep their size on a device.
@@ -17,7 +21,8 @@ async function doubleTextSize(page: Page): Promise<void> {
           if (scaledElements.has(element)) continue;
           scaledElements.add(element);
           const { fontSize, lineHeight } = getComputedStyle(element);
-          const scale = parseFloat(fontSize) >= titleFontSize ? titleScale : 2;
+          const contentScale = parseFloat(fontSize) >= titleFontSize ? titleScale : 2;
+          const scale = element.closest('[role=navigation]') ? sidebarScale : contentScale;
           element.style.fontSize = `calc(${scale} * ${fontSize})`;
           element.style.lineHeight = `calc(${scale} * ${lineHeight})`;
         }
@@ -28,7 +33,11 @@ async function doubleTextSize(page: Page): Promise<void> {
       });
       scaleElements();
     },
-    { titleFontSize: typography.title.fontSize, titleScale: MAX_TITLE_FONT_SCALE },
+    {
+      titleFontSize: typography.title.fontSize,
+      titleScale: MAX_TITLE_FONT_SCALE,
+      sidebarScale: MAX_SIDEBAR_FONT_SCALE,
+    },
   );
 }
 

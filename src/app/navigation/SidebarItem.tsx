@@ -5,7 +5,7 @@ import Stack from '../../shared/components/Stack';
 import Touchable from '../../shared/components/Touchable';
 import { useLayout } from '../../shared/hooks/useLayout';
 import { createStyles } from '../../shared/theme/ThemeContext';
-import { radii, sizes, spacing } from '../../shared/theme/tokens';
+import { MAX_SIDEBAR_FONT_SCALE, radii, sizes, spacing } from '../../shared/theme/tokens';
 
 interface SidebarItemProps {
   label: string;
@@ -53,11 +53,16 @@ export default function SidebarItem({
             variant={isEmphasized ? 'bodyStrong' : 'bodyMedium'}
             color={isEmphasized ? 'onHeader' : 'onHeaderSecondary'}
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_SIDEBAR_FONT_SCALE}
           >
             {label}
           </AppText>
           {caption && (
-            <AppText variant="caption" color="onHeaderSecondary">
+            <AppText
+              variant="caption"
+              color="onHeaderSecondary"
+              maxFontSizeMultiplier={MAX_SIDEBAR_FONT_SCALE}
+            >
               {caption}
             </AppText>
           )}

@@ -28,6 +28,8 @@ export const fonts = {
 
 /** Titles and counters are large already, and grow less than body text, as the system's do. */
 export const MAX_TITLE_FONT_SCALE = 1.4;
+/** The sidebar has a fixed width, in which larger labels would break inside words. */
+export const MAX_SIDEBAR_FONT_SCALE = 1.3;
 
 export const typography = {
   counter: {
