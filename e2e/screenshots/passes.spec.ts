@@ -74,9 +74,9 @@ test('returning visitors', async ({ openDevice, viewport }) => {
   await getButton(page.getByRole('dialog'), 'Check out').click();
   await getButton(page, 'Register visitor').first().click();
   await page.getByLabel('Full name').fill('Tom');
-  await getButton(page, /^Use these details/).waitFor();
+  await getButton(page, 'Use these details: Tomás Herrera').waitFor();
   await captureScreen(page, 'returningVisitors');
-  await getButton(page, /^Use these details/).click();
+  await getButton(page, 'Use these details: Tomás Herrera').click();
   await captureScreen(page, 'returningVisitors-applied');
 });
 
