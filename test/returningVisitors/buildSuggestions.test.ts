@@ -1,5 +1,6 @@
 import {
   buildSuggestions,
+  isSearchMatch,
   type MatchingVisit,
 } from '../../src/features/returningVisitors/services/buildSuggestions';
 
@@ -51,4 +52,13 @@ test('a visit that is expected on another day is not the current visit', () => {
   });
 
   expect(buildSuggestions([visit], [], 'UTC', NOW)).toMatchObject([{ currentVisit: undefined }]);
+});
+
+test.each([
+  ['tomas', true],
+  ['priya', false],
+])('a server answer for Tomás Herrera matches the search "%s": %s', (name, expected) => {
+  expect(isSearchMatch({ name: 'Tomás Herrera', phone: '+12025550177' }, { name, phone: '' })).toBe(
+    expected,
+  );
 });

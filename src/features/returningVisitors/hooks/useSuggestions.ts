@@ -8,7 +8,7 @@ import { MAX_SEARCH_LENGTH } from '../../../shared/api/generated/searchRules';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsOffline } from '../../../store/sync/syncSlice';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
-import { buildSuggestions, type Suggestion } from '../services/buildSuggestions';
+import { buildSuggestions, isSearchMatch, type Suggestion } from '../services/buildSuggestions';
 import {
   useFindReturningVisitorsQuery,
   useListMatchingVisitsQuery,
@@ -32,9 +32,18 @@ export function useSuggestions({ name, phone }: VisitorSearch): Suggestion[] {
   }, [name, phone]);
 
   const isServerSearched = getVisitorQueries(search).length > 0 && !isOffline;
-  const localVisits = useListMatchingVisitsQuery(search).data ?? [];
   // `data` keeps the previous answer during a request, so that cards do not flicker while typing.
+  const local = useListMatchingVisitsQuery(search).data;
   const { data, isError } = useFindReturningVisitorsQuery(isServerSearched ? search : skipToken);
-  const serverVisitors = isServerSearched && !isError ? (data?.items ?? []) : [];
-  return buildSuggestions(localVisits, serverVisitors, timezone, now);
+  if (!local) return [];
+
+  // Only the device's rows show who is on site, so a visitor whom they do not cover is left out.
+  const serverVisitors =
+    isServerSearched && !isError && getVisitorQueries(local.search).length > 0
+      ? (data?.items ?? [])
+      : [];
+  const coveredVisitors = serverVisitors.filter(({ lastVisit }) =>
+    isSearchMatch(lastVisit, local.search),
+  );
+  return buildSuggestions(local.visits, coveredVisitors, timezone, now);
 }

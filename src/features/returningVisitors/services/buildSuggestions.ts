@@ -1,5 +1,13 @@
-import { MAX_SUGGESTION_COUNT } from '../../../shared/api/generated/returningVisitorRules';
-import { getFoldedWords } from '../../../shared/api/generated/searchRules';
+import {
+  getVisitorQueries,
+  MAX_SUGGESTION_COUNT,
+  type VisitorSearch,
+} from '../../../shared/api/generated/returningVisitorRules';
+import {
+  buildSearchKey,
+  getFoldedWords,
+  getSearchTerms,
+} from '../../../shared/api/generated/searchRules';
 import type { Schemas, Visit } from '../../../shared/api/types';
 import { groupBy } from '../../../shared/utils/collections';
 import { isExpectedToday } from '../../passes/services/getScanOutcome';
@@ -20,6 +28,22 @@ export interface Suggestion extends ReturningVisitor {
 /** Includes the name, because two people can share a phone. */
 export function getVisitorKey({ name, phone }: Pick<Visit, 'name' | 'phone'>): string {
   return [phone, ...getFoldedWords(name)].join(' ');
+}
+
+export function isSearchMatch(
+  { name, phone }: Pick<Visit, 'name' | 'phone'>,
+  search: VisitorSearch,
+): boolean {
+  const searchKey = buildSearchKey({
+    name,
+    phone,
+    badgeNo: null,
+    provisionalBadge: null,
+    otherProvisionalBadges: [],
+  });
+  return getVisitorQueries(search)
+    .flatMap(getSearchTerms)
+    .every((term) => searchKey.includes(term));
 }
 
 /**

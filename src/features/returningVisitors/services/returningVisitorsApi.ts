@@ -35,8 +35,14 @@ async function listMatchingVisits(
 
 export const { useListMatchingVisitsQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({
-    listMatchingVisits: build.query<MatchingVisit[], VisitorSearch>({
-      query: (search) => (sql, orgId) => listMatchingVisits(sql, orgId, search),
+    listMatchingVisits: build.query<
+      { search: VisitorSearch; visits: MatchingVisit[] },
+      VisitorSearch
+    >({
+      query: (search) => async (sql, orgId) => ({
+        search,
+        visits: await listMatchingVisits(sql, orgId, search),
+      }),
       providesTags: ['Visits'],
     }),
   }),
