@@ -21,9 +21,7 @@ async function getLatestPushTarget(account: TestAccount): Promise<PushTarget> {
   return { notificationId: id, orgId, userId, visitId };
 }
 
-test('marking all read clears the badge and the unread filter', async ({
-  openDevice,
-}) => {
+test('marking all read clears the badge and the unread filter', async ({ openDevice }) => {
   const host = await createHostWithArrivals();
   const { page } = await openDevice();
   await signIn(page, host);
