@@ -10,7 +10,7 @@ const executablePath =
 export default defineConfig({
   testDir: 'e2e',
   testIgnore: 'screenshots/**',
-  globalSetup: './e2e/support/globalSetup.ts',
+  globalSetup: ['./e2e/support/startApiServer.ts', './e2e/support/startPreviewServer.ts'],
   workers: 2,
   fullyParallel: true,
   timeout: 90_000,

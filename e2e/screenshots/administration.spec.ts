@@ -1,5 +1,5 @@
-import { test } from '../support/fixtures';
 import { getButton } from '../support/steps';
+import { test } from './fixtures';
 import { captureScreen, openMenuScreen, signInAsDemo } from './support';
 
 const SCREENS = [

@@ -1,8 +1,8 @@
 import { ar } from '../../src/shared/i18n/ar';
 import { createTestOrganization } from '../../test/support/apiFixtures';
-import { test } from '../support/fixtures';
 import { fillRegistration, getButton, getVisitRow } from '../support/steps';
 import { goOffline, openSyncedDesk } from '../support/syncSteps';
+import { test } from './fixtures';
 import { captureScreen, openMenuScreen, signInAsDemo, swipeNotification } from './support';
 
 const locale = 'ar-AE';

@@ -1,7 +1,7 @@
 import { createTestOrganization } from '../../test/support/apiFixtures';
 import { chooseCsvFile, createFinishedVisit } from '../support/dataSteps';
-import { test } from '../support/fixtures';
 import { getButton, signIn } from '../support/steps';
+import { test } from './fixtures';
 import { captureScreen, openMenuScreen, signInAsDemo } from './support';
 
 test('member import', async ({ openDevice, viewport }) => {

@@ -3,8 +3,8 @@ import {
   createTestOrganization,
   readSignInCode,
 } from '../../test/support/apiFixtures';
-import { test } from '../support/fixtures';
 import { fillRegistration, getButton, signIn, takePhoto } from '../support/steps';
+import { test } from './fixtures';
 import { captureScreen, openMenuScreen, signInAsDemo } from './support';
 
 test('front desk and registration', async ({ openDevice, viewport }) => {

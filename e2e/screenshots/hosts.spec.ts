@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../src/shared/utils/time';
 import { createTestOrganization, runSql } from '../../test/support/apiFixtures';
-import { test } from '../support/fixtures';
 import { getButton, getVisitRow, signIn } from '../support/steps';
+import { test } from './fixtures';
 import { captureScreen, openMenuScreen, signInAsDemo } from './support';
 
 /** A host with a phone number, one waiting visitor, one on site and two expected. */

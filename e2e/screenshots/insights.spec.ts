@@ -1,6 +1,6 @@
 import { createTestOrganization, runSql } from '../../test/support/apiFixtures';
-import { test } from '../support/fixtures';
 import { getButton, signIn } from '../support/steps';
+import { test } from './fixtures';
 import { captureScreen, openMenuScreen, signInAsDemo } from './support';
 
 test('overview and analytics', async ({ openDevice, viewport }) => {

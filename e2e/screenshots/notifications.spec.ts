@@ -1,6 +1,6 @@
 import { createTestOrganization } from '../../test/support/apiFixtures';
-import { test } from '../support/fixtures';
 import { getButton, signIn } from '../support/steps';
+import { test } from './fixtures';
 import { captureScreen, openMenuScreen, swipeNotification } from './support';
 
 test('notifications', async ({ openDevice, viewport }) => {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { formatScanCode } from '../../src/shared/api/generated/passRules';
 import { createTestOrganization } from '../../test/support/apiFixtures';
 import { showCodeToCamera } from '../support/camera';
-import { test } from '../support/fixtures';
 import { openPrintedPage } from '../support/printing';
 import { fillRegistration, getButton, getVisitRow, signIn, takePhoto } from '../support/steps';
+import { test } from './fixtures';
 import { captureScreen, openMenuScreen } from './support';
 
 const LONG_NAME =

@@ -9,7 +9,7 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   testIgnore: [],
-  globalSetup: ['../support/globalSetup.ts', './drawCameraPortrait.ts'],
+  globalSetup: ['../support/startPreviewServer.ts', './drawCameraPortrait.ts'],
   use: {
     ...baseConfig.use,
     launchOptions: {
@@ -21,8 +21,7 @@ export default defineConfig({
     },
   },
   outputDir: '../../test-results',
-  metadata: { isSeeded: true },
-  // Two sign-ins of one demo account would replace each other's code.
-  workers: 1,
+  workers: '75%',
+  timeout: 300_000,
   projects: Object.entries(VIEWPORTS).map(([name, viewport]) => ({ name, use: { viewport } })),
 });

@@ -1,6 +1,6 @@
 import { createTestOrganization } from '../../test/support/apiFixtures';
-import { test } from '../support/fixtures';
 import { fillRegistration, getButton, signIn } from '../support/steps';
+import { test } from './fixtures';
 import { captureScreen, openMenuScreen, signInAsDemo } from './support';
 
 // Offline, so that the roll call does not appear in the other screenshots of the demo data.

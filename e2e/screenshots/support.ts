@@ -1,10 +1,11 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
+import { listAccessibilityViolations } from '../support/accessibility';
 import { getButton } from '../support/steps';
 
 type DemoAccount = 'Security' | 'Host' | 'Admin' | 'Trial admin' | 'Newcomer';
 
 /** Lets photos load and animations end. */
-const SETTLE_DELAY_MS = 600;
+const ANIMATION_DELAY_MS = 600;
 const SWIPE_STEP_COUNT = 10;
 
 export async function signInAsDemo(page: Page, account: DemoAccount): Promise<void> {
@@ -26,14 +27,15 @@ export async function openMenuScreen(page: Page, label: string): Promise<void> {
   await getButton(page, name).first().click();
 }
 
-/** Writes `screenshots/<name>.<viewport>.<light|dark>.png`. */
+/** Writes `screenshots/<name>.<viewport>.<light|dark>.png`, and audits what it shows with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.waitForTimeout(ANIMATION_DELAY_MS);
     await page.screenshot({
       path: `screenshots/${name}.${test.info().project.name}.${colorScheme}.png`,
     });
+    expect.soft(await listAccessibilityViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }
 }
 

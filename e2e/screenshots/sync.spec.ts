@@ -1,7 +1,7 @@
 import { createTestOrganization } from '../../test/support/apiFixtures';
-import { test } from '../support/fixtures';
 import { fillRegistration, getButton, getVisitRow, takePhoto } from '../support/steps';
 import { goOffline, openSyncedDesk, rejectNextRegistration } from '../support/syncSteps';
+import { test } from './fixtures';
 import { captureScreen, openMenuScreen } from './support';
 
 const LONG_NAME = 'María de los Ángeles Fernández de Córdoba y Álvarez de Toledo Montenegro';

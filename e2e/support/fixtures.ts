@@ -1,4 +1,9 @@
-import { test as baseTest, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  test as baseTest,
+  type BrowserContextOptions,
+  type ConsoleMessage,
+  type Page,
+} from '@playwright/test';
 import { startNetworkProxy } from '../../test/support/networkProxy';
 import { getServerAddresses } from '../../test/support/temporaryServer';
 
@@ -14,7 +19,16 @@ export interface Device {
   setOnline(isOnline: boolean): Promise<void>;
 }
 
-/** `openDevice` starts the app on a new device: an iPad in landscape, unless `options` differ. */
+/** The browser itself logs each failed request, which tests cause on purpose. */
+function isAppWarning(message: ConsoleMessage): boolean {
+  const isRequestLog = /^(Failed to load resource|WebSocket connection)/.test(message.text());
+  return ['warning', 'error'].includes(message.type()) && !isRequestLog;
+}
+
+/**
+ * `openDevice` starts the app on a new device: an iPad in landscape, unless `options` differ.
+ * An uncaught error or a console warning on a device fails the test.
+ */
 export const test = baseTest.extend<{
   openDevice(options?: BrowserContextOptions): Promise<Device>;
 }>({
@@ -39,6 +53,9 @@ export const test = baseTest.extend<{
       await context.addInitScript(() => (window.print = () => {}));
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
+      page.on('console', (message) => {
+        if (isAppWarning(message)) pageErrors.push(new Error(`console: ${message.text()}`));
+      });
       await page.goto(process.env.PREVIEW_URL ?? '');
 
       async function setOnline(isOnline: boolean) {

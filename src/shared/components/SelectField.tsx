@@ -130,6 +130,7 @@ export default function SelectField({
           searchQuery={isMatch}
           renderInputSearch={(onSearch) => (
             <TextInput
+              testID="select.search"
               role="searchbox"
               aria-label={t('common.search')}
               placeholder={t('common.search')}

@@ -1,0 +1,5 @@
+import { startTemporaryServer } from '../../test/support/temporaryServer';
+
+export default function startApiServer() {
+  return startTemporaryServer();
+}
