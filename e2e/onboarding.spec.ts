@@ -37,7 +37,7 @@ test('accepting an invitation opens the organization', async ({ openDevice }) =>
   const { page } = await openDevice();
   await signIn(page, invited);
 
-  await getButton(page, 'Accept').click();
+  await getButton(page, 'Accept the invitation to Northwind Labs').click();
 
   await expect(getButton(page, 'Northwind Labs, switch organization')).toContainText('Security');
 });

@@ -1,14 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TEXT_RULES } from '../../../shared/api/generated/textRules';
 import type { Department } from '../../../shared/api/types';
-import Button from '../../../shared/components/Button';
-import Dialog from '../../../shared/components/Dialog';
+import ArchiveButton from '../../../shared/components/ArchiveButton';
+import FormDialog from '../../../shared/components/FormDialog';
 import TextField from '../../../shared/components/TextField';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { createTextSchema } from '../../../shared/utils/fieldSchemas';
+import { useWorkspace } from '../../../store/workspace';
 import { useSaveDepartmentMutation } from '../services/departmentsApi';
 
 interface DepartmentDialogProps {
@@ -22,46 +20,41 @@ const schema = z.object({ name: createTextSchema(TEXT_RULES.referenceName) });
 export default function DepartmentDialog({ department, onClose }: DepartmentDialogProps) {
   const { t } = useTranslation();
   const [saveDepartment] = useSaveDepartmentMutation();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { name: department?.name ?? '' },
-  });
-  const save = useAsyncAction(async (changes: { name: string } | { archived: true }) => {
-    await saveDepartment({ id: department?.id, ...changes }).unwrap();
-    onClose();
-  });
-  const submitForm = () => handleSubmit((values) => save.run(values))();
+  const isLastActive = useWorkspace().departments.every(
+    ({ id, archived }) => archived || id === department?.id,
+  );
 
   return (
-    <Dialog
+    <FormDialog
       title={t(department ? 'departments.edit' : 'departments.new')}
-      confirm={{
-        label: t(department ? 'common.save' : 'common.create'),
-        isLoading: save.isRunning,
-        onPress: submitForm,
-      }}
-      failure={save.failure}
+      schema={schema}
+      defaultValues={{ name: department?.name ?? '' }}
+      confirm={{ label: t(department ? 'common.save' : 'common.create') }}
+      onSubmit={({ name }) => saveDepartment({ id: department?.id, name }).unwrap()}
       onClose={onClose}
     >
-      <TextField
-        control={control}
-        name="name"
-        label={t('departments.name')}
-        placeholder={t('departments.namePlaceholder')}
-        autoCapitalize="words"
-        autoFocus
-        returnKeyType="done"
-        onSubmitEditing={submitForm}
-      />
-      {department && (
-        <Button
-          variant="secondary"
-          icon="archive"
-          label={t('common.archive')}
-          isDisabled={save.isRunning}
-          onPress={() => save.run({ archived: true })}
-        />
+      {({ control, submit }) => (
+        <>
+          <TextField
+            control={control}
+            name="name"
+            label={t('departments.name')}
+            placeholder={t('departments.namePlaceholder')}
+            autoCapitalize="words"
+            autoFocus
+            returnKeyType="done"
+            onSubmitEditing={submit}
+          />
+          {department && (
+            <ArchiveButton
+              hint={isLastActive ? t('departments.lastActiveHint') : undefined}
+              onArchive={() =>
+                saveDepartment({ id: department.id, archived: true }).unwrap().then(onClose)
+              }
+            />
+          )}
+        </>
       )}
-    </Dialog>
+    </FormDialog>
   );
 }

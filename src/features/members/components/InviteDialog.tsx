@@ -1,13 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TEXT_RULES } from '../../../shared/api/generated/textRules';
-import Dialog from '../../../shared/components/Dialog';
+import FormDialog from '../../../shared/components/FormDialog';
 import TextField from '../../../shared/components/TextField';
 import { useToast } from '../../../shared/components/ToastProvider';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import {
   createEmailSchema,
   createOptionalSchema,
@@ -28,51 +25,47 @@ export default function InviteDialog({ onClose }: { onClose(): void }) {
     email: createEmailSchema(),
     name: createOptionalSchema(createTextSchema(TEXT_RULES.personName)),
   });
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { email: '', name: '' },
-  });
-  const submit = useAsyncAction(() =>
-    handleSubmit(async (values) => {
-      await inviteMember({ ...values, ...assignment }).unwrap();
-      showToast({ icon: 'email', title: t('members.invitationSent', { email: values.email }) });
-      onClose();
-    })(),
-  );
+
+  async function sendInvitation(values: z.output<typeof schema>): Promise<void> {
+    await inviteMember({ ...values, ...assignment }).unwrap();
+    showToast({ icon: 'email', title: t('members.invitationSent', { email: values.email }) });
+  }
 
   return (
-    <Dialog
+    <FormDialog
       title={t('members.invite')}
-      confirm={{
-        label: t('members.sendInvitation'),
-        isLoading: submit.isRunning,
-        onPress: submit.run,
-      }}
-      failure={submit.failure}
+      schema={schema}
+      defaultValues={{ email: '', name: '' }}
+      confirm={{ label: t('members.sendInvitation') }}
+      onSubmit={sendInvitation}
       onClose={onClose}
     >
-      <TextField
-        control={control}
-        name="email"
-        label={t('auth.email.label')}
-        inputMode="email"
-        autoComplete="off"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('name')}
-      />
-      <TextField
-        control={control}
-        name="name"
-        label={t('common.optional', { label: t('visits.fields.name') })}
-        autoComplete="off"
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
-      <MemberFields assignment={assignment} onChange={setAssignment} />
-    </Dialog>
+      {({ control, setFocus }) => (
+        <>
+          <TextField
+            control={control}
+            name="email"
+            label={t('auth.email.label')}
+            inputMode="email"
+            autoComplete="off"
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoFocus
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('name')}
+          />
+          <TextField
+            control={control}
+            name="name"
+            label={t('common.optional', { label: t('visits.fields.name') })}
+            autoComplete="off"
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+          <MemberFields assignment={assignment} onChange={setAssignment} />
+        </>
+      )}
+    </FormDialog>
   );
 }

@@ -3,15 +3,16 @@ import { requireSession, type AppThunk } from '../../../store/runtime';
 import { activateOrganization, refreshProfile } from '../../../store/session/profileThunks';
 
 export const createOrganization =
-  (fields: Schemas['NewOrganizationInput']): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, runtime) => {
-    const { id } = await requireSession(runtime).sendRequest<Organization>({
-      method: 'POST',
-      url: '/orgs',
-      data: fields,
-    });
+  (fields: Schemas['NewOrganizationInput']): AppThunk<Promise<Organization>> =>
+  (_dispatch, _getState, runtime) =>
+    requireSession(runtime).sendRequest({ method: 'POST', url: '/orgs', data: fields });
+
+/** Activates an organization whose membership the cached profile does not list as accepted yet. */
+export const activateNewOrganization =
+  (orgId: string): AppThunk<Promise<void>> =>
+  async (dispatch) => {
     await dispatch(refreshProfile());
-    await dispatch(activateOrganization(id));
+    await dispatch(activateOrganization(orgId));
   };
 
 export const answerInvitation =
@@ -25,6 +26,5 @@ export const answerInvitation =
       url: `/me/invitations/${id}/${answer}`,
       data: {},
     });
-    await dispatch(refreshProfile());
-    if (answer === 'accept') await dispatch(activateOrganization(orgId));
+    await dispatch(answer === 'accept' ? activateNewOrganization(orgId) : refreshProfile());
   };

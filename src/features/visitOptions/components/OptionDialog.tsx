@@ -1,14 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TEXT_RULES } from '../../../shared/api/generated/textRules';
-import Button from '../../../shared/components/Button';
-import Chip from '../../../shared/components/Chip';
-import Dialog from '../../../shared/components/Dialog';
-import Stack from '../../../shared/components/Stack';
+import ArchiveButton from '../../../shared/components/ArchiveButton';
+import FormDialog from '../../../shared/components/FormDialog';
 import TextField from '../../../shared/components/TextField';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { createTextSchema } from '../../../shared/utils/fieldSchemas';
 import { useWorkspace } from '../../../store/workspace';
 import {
@@ -16,6 +11,7 @@ import {
   type OptionCollection,
   type VisitOption,
 } from '../services/visitOptionsApi';
+import CategoryField from './CategoryField';
 
 interface OptionDialogProps {
   collection: OptionCollection;
@@ -31,78 +27,56 @@ export default function OptionDialog({ collection, option, onClose }: OptionDial
   const workspace = useWorkspace();
   const [saveOption] = useSaveOptionMutation();
   const hasCategory = collection === 'purposes';
-  const categories = [...new Set(workspace.purposes.map(({ category }) => category))];
-  // Registration requires a type and a purpose, so the last of each stays.
-  const isArchivable = workspace[collection].filter(({ archived }) => !archived).length > 1;
-  const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(
-      z.object({ name: nameSchema, category: hasCategory ? nameSchema : z.string() }),
-    ),
-    defaultValues: { name: option?.name ?? '', category: option?.category ?? '' },
-  });
-  const save = useAsyncAction(async (changes: Partial<VisitOption>) => {
-    await saveOption({ collection, id: option?.id, ...changes }).unwrap();
-    onClose();
-  });
+  const activePurposes = workspace.purposes.filter(({ archived }) => !archived);
+  const categories = [...new Set(activePurposes.map(({ category }) => category))];
+  // Registration requires a type and a purpose, so the last of each cannot be archived.
+  const isLastActive = workspace[collection].every(
+    ({ id, archived }) => archived || id === option?.id,
+  );
 
-  function submitForm() {
-    void handleSubmit(({ name, category }) => {
-      const existingCategory = categories.find(
-        (candidate) => candidate.toLowerCase() === category.toLowerCase(),
-      );
-      return save.run(hasCategory ? { name, category: existingCategory ?? category } : { name });
-    })();
+  function saveChanges(changes: Partial<VisitOption>) {
+    return saveOption({ collection, id: option?.id, ...changes }).unwrap();
+  }
+
+  /** A category that differs from an existing one only in case takes the existing spelling. */
+  function normalizeCategory(category: string): string {
+    return categories.find((name) => name.toLowerCase() === category.toLowerCase()) ?? category;
   }
 
   return (
-    <Dialog
+    <FormDialog
       title={t(`visitOptions.${collection}.${option ? 'edit' : 'new'}`)}
-      confirm={{
-        label: t(option ? 'common.save' : 'common.create'),
-        isLoading: save.isRunning,
-        onPress: submitForm,
-      }}
-      failure={save.failure}
+      schema={z.object({ name: nameSchema, category: hasCategory ? nameSchema : z.string() })}
+      defaultValues={{ name: option?.name ?? '', category: option?.category ?? '' }}
+      confirm={{ label: t(option ? 'common.save' : 'common.create') }}
+      onSubmit={({ name, category }) =>
+        saveChanges(hasCategory ? { name, category: normalizeCategory(category) } : { name })
+      }
       onClose={onClose}
     >
-      <TextField
-        control={control}
-        name="name"
-        label={t('visitOptions.name')}
-        autoFocus
-        returnKeyType="done"
-        onSubmitEditing={submitForm}
-      />
-      {hasCategory && (
-        <Stack gap="sm">
+      {({ control, setFocus, submit }) => (
+        <>
           <TextField
             control={control}
-            name="category"
-            label={t('visitOptions.category')}
-            placeholder={t('visitOptions.categoryPlaceholder')}
-            returnKeyType="done"
-            onSubmitEditing={submitForm}
+            name="name"
+            label={t('visitOptions.name')}
+            autoFocus
+            returnKeyType={hasCategory ? 'next' : 'done'}
+            submitBehavior="submit"
+            onSubmitEditing={hasCategory ? () => setFocus('category') : submit}
           />
-          <Stack isRow isWrapping gap="sm">
-            {categories.map((category) => (
-              <Chip
-                key={category}
-                label={category}
-                onPress={() => setValue('category', category, { shouldValidate: true })}
-              />
-            ))}
-          </Stack>
-        </Stack>
+          {hasCategory && (
+            <CategoryField control={control} categories={categories} onSubmit={submit} />
+          )}
+          {option && (
+            <ArchiveButton
+              hint={isLastActive ? t(`visitOptions.${collection}.lastActiveHint`) : undefined}
+              isDisabled={isLastActive}
+              onArchive={() => saveChanges({ archived: true }).then(onClose)}
+            />
+          )}
+        </>
       )}
-      {option && isArchivable && (
-        <Button
-          variant="secondary"
-          icon="archive"
-          label={t('common.archive')}
-          isDisabled={save.isRunning}
-          onPress={() => save.run({ archived: true })}
-        />
-      )}
-    </Dialog>
+    </FormDialog>
   );
 }
