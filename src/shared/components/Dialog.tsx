@@ -3,6 +3,7 @@ import { Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme/ThemeContext';
 import { spacing } from '../theme/tokens';
 import DialogCard, { type DialogProps } from './DialogCard';
@@ -12,6 +13,7 @@ const NestedDialogContext = createContext<((dialog: DialogProps | null) => void)
 function DialogModal(dialog: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isCompact } = useLayout();
   const [nestedDialog, setNestedDialog] = useState<DialogProps | null>(null);
   const { title, onClose } = nestedDialog ?? dialog;
   // iOS can drop a presentation or a dismissal that starts during another's animation, and
@@ -30,9 +32,12 @@ function DialogModal(dialog: DialogProps) {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          bounces={false}
           contentContainerStyle={[
-            styles.content,
-            { paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg },
+            { paddingTop: insets.top + spacing.lg },
+            isCompact
+              ? styles.bottomAligned
+              : [styles.centered, { paddingBottom: insets.bottom + spacing.lg }],
           ]}
         >
           <NestedDialogContext value={setNestedDialog}>
@@ -46,6 +51,7 @@ function DialogModal(dialog: DialogProps) {
 }
 
 /**
+ * A sheet at the bottom of a phone, and a centered card on a tablet.
  * Visible while it is mounted. Render it inside its screen, so that iOS presents it over a modal.
  * Inside another Dialog it takes over that one's Modal: when nested Modals unmount together, iOS
  * dismisses only the inner one, and the outer one blocks every touch.
@@ -61,7 +67,8 @@ export default function Dialog(dialog: DialogProps) {
 
 const useStyles = createStyles((colors) => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  content: {
+  bottomAligned: { flexGrow: 1, justifyContent: 'flex-end' },
+  centered: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

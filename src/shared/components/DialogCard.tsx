@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../hooks/useLayout';
 import { createStyles } from '../theme/ThemeContext';
 import { radii, shadows, sizes, spacing } from '../theme/tokens';
 import AppText from './AppText';
@@ -31,8 +33,16 @@ export default function DialogCard({
 }: DialogProps & { isHidden?: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isCompact } = useLayout();
   return (
-    <View style={[styles.dialog, isHidden && styles.hidden]}>
+    <View
+      style={[
+        styles.dialog,
+        isCompact ? [styles.sheet, { paddingBottom: insets.bottom + spacing.xl }] : styles.card,
+        isHidden && styles.hidden,
+      ]}
+    >
       <Stack gap="sm">
         <AppText variant="heading" role="heading">
           {title}
@@ -57,12 +67,16 @@ export default function DialogCard({
 const useStyles = createStyles((colors) => ({
   dialog: {
     width: '100%',
-    maxWidth: sizes.dialogWidth,
     gap: spacing.lg,
-    padding: spacing.xxl,
-    borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.overlay,
+  },
+  card: { maxWidth: sizes.dialogWidth, padding: spacing.xxl, borderRadius: radii.sheet },
+  sheet: {
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xxl,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
   },
   hidden: { display: 'none' },
   button: { flexGrow: 1, minWidth: '40%' },
