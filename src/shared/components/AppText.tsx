@@ -2,7 +2,7 @@ import { I18nManager, StyleSheet, Text, type TextProps } from 'react-native';
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/ThemeContext';
-import { MAX_TITLE_FONT_SCALE, typography } from '../theme/tokens';
+import { MAX_TITLE_FONT_SCALE, systemFonts, typography } from '../theme/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -28,7 +28,7 @@ export default function AppText({
       style={[
         typography[variant],
         { color: colors[color] },
-        isRightToLeft && textStyles.rightToLeft,
+        isRightToLeft && [textStyles.rightToLeft, systemFonts[typography[variant].fontFamily]],
         isCentered && { textAlign: 'center' },
         style,
       ]}

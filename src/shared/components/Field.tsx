@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import Stack from './Stack';
 
@@ -10,6 +11,7 @@ interface FieldProps {
 
 /** A form control with its label above and its error below. */
 export default function Field({ label, error, children }: FieldProps) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap="xs">
       <AppText variant="label" color="textSecondary">

@@ -55,6 +55,7 @@ export default function SearchField({ placeholder, onSearch, isOnCard }: SearchF
         onBlur={() => setIsFocused(false)}
         maxLength={MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={2}
+        numberOfLines={1}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -19,11 +19,19 @@ export const shadows = {
 /** Use these inline: react-native-web rejects `direction` in `StyleSheet.create`. */
 export const directions = { ltr: { direction: 'ltr' }, rtl: { direction: 'rtl' } } as const;
 
-export const fonts = {
+const fonts = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+} as const;
+
+/** Inter has no Arabic letters, and its fallback font would lose the weight. */
+export const systemFonts = {
+  [fonts.regular]: { fontFamily: 'system-ui', fontWeight: '400' },
+  [fonts.medium]: { fontFamily: 'system-ui', fontWeight: '500' },
+  [fonts.semibold]: { fontFamily: 'system-ui', fontWeight: '600' },
+  [fonts.bold]: { fontFamily: 'system-ui', fontWeight: '700' },
 } as const;
 
 /** Titles and counters are large already, and grow less than body text, as the system's do. */
