@@ -21,6 +21,11 @@ module.exports = defineConfig(
       'import/no-unresolved': 'off',
     },
   },
+  // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
+  {
+    files: ['e2e/**/*.ts'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['index.ts', 'src/**/*.{ts,tsx}'],

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import App from '../src/app/App';
 import type * as DeviceServices from '../src/app/createDeviceServices';
 import DemoAccountPicker from './DemoAccountPicker';
+import { applyPreviewStyles } from './preview/applyPreviewStyles';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { prepareBarcodeReader } from './preview/prepareBarcodeReader';
 
@@ -19,6 +20,9 @@ function createDevelopmentBuildServices() {
 }
 
 const services = Platform.OS === 'web' ? createPreviewServices() : createDevelopmentBuildServices();
-if (Platform.OS === 'web') void prepareBarcodeReader();
+if (Platform.OS === 'web') {
+  applyPreviewStyles();
+  void prepareBarcodeReader();
+}
 
 registerRootComponent(() => createElement(App, { services }, createElement(DemoAccountPicker)));
