@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AppText from '../../../shared/components/AppText';
-import Button, { type ButtonProps } from '../../../shared/components/Button';
-import HeaderGradient from '../../../shared/components/HeaderGradient';
+import type { ButtonProps } from '../../../shared/components/Button';
 import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { sizes, spacing } from '../../../shared/theme/tokens';
-import OrganizationLink from './OrganizationLink';
 import PageStatusBar from './PageStatusBar';
+import PhoneHeader from './PhoneHeader';
 import StatusBanners from './StatusBanners';
 import StatusBarBackdrop from './StatusBarBackdrop';
+import TabletHeader from './TabletHeader';
 
 interface ScreenProps {
   title: string;
@@ -35,101 +32,36 @@ export default function Screen({
   isNarrow,
   children,
 }: ScreenProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
   const isPushed = navigation.getState()?.type === 'stack';
-  const backButton = isPushed && (
-    <Button
-      variant={isCompact ? 'onHeader' : 'neutral'}
-      size="small"
-      icon="back"
-      isIconOnly
-      label={t('common.back')}
-      onPress={navigation.goBack}
-      style={isCompact && styles.compactBackButton}
-    />
-  );
+  const headerProps = {
+    title,
+    subtitle,
+    actions,
+    onBack: isPushed ? navigation.goBack : undefined,
+  };
 
-  if (isCompact) {
-    return (
-      <Stack isFlexible>
-        <HeaderGradient style={[styles.compactHeader, { paddingTop: insets.top + spacing.sm }]}>
-          {!isPushed && <OrganizationLink />}
-          <Stack isRow gap="xs">
-            {backButton}
-            <Stack isFlexible>
-              <AppText variant={isPushed ? 'heading' : 'title'} color="onHeader" role="heading">
-                {title}
-              </AppText>
-              {subtitle && (
-                <AppText variant="caption" color="onHeaderSecondary">
-                  {subtitle}
-                </AppText>
-              )}
-            </Stack>
-            {actions.map((action) => (
-              <Button
-                key={action.label}
-                {...action}
-                variant="onHeader"
-                size="small"
-                isIconOnly={action.icon !== undefined}
-              />
-            ))}
-          </Stack>
-          {headerContent}
-        </HeaderGradient>
-        <Stack isFlexible gap="md" style={styles.compactBody}>
-          <StatusBanners />
-          {children}
-        </Stack>
-      </Stack>
-    );
-  }
-
+  // `children` keep one position in the tree, so that their state survives a rotation.
   return (
-    <>
-      {isPushed ? <PageStatusBar /> : <StatusBarBackdrop />}
+    <Stack isFlexible>
+      {isCompact && <PhoneHeader {...headerProps}>{headerContent}</PhoneHeader>}
+      {!isCompact && (isPushed ? <PageStatusBar /> : <StatusBarBackdrop />)}
       <Stack
         isFlexible
-        gap="lg"
-        style={[
-          styles.page,
-          isNarrow && styles.narrowPage,
-          { paddingTop: insets.top + spacing.xxl },
-        ]}
+        style={isCompact ? styles.phoneBody : [styles.tabletBody, isNarrow && styles.narrowBody]}
       >
-        <Stack isRow isWrapping gap="md">
-          {backButton}
-          <Stack style={styles.titles}>
-            <AppText variant="title" role="heading">
-              {title}
-            </AppText>
-            {subtitle && <AppText color="textSecondary">{subtitle}</AppText>}
-          </Stack>
-          <Stack isRow isWrapping gap="md" style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} />
-            ))}
-          </Stack>
-        </Stack>
+        {!isCompact && <TabletHeader {...headerProps} />}
         <StatusBanners />
-        {headerContent}
+        {!isCompact && headerContent}
         {children}
       </Stack>
-    </>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  compactHeader: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  compactBackButton: { marginStart: -spacing.md },
-  compactBody: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  page: { paddingHorizontal: spacing.xxl },
-  // Actions that do not fit beside the title wrap under it.
-  titles: { flex: 1, minWidth: '25%' },
-  actions: { maxWidth: '100%' },
-  narrowPage: { width: '100%', maxWidth: sizes.formWidth + 2 * spacing.xxl, alignSelf: 'center' },
+  phoneBody: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  tabletBody: { gap: spacing.lg, paddingHorizontal: spacing.xxl },
+  narrowBody: { width: '100%', maxWidth: sizes.formWidth + 2 * spacing.xxl, alignSelf: 'center' },
 });
