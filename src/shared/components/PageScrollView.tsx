@@ -1,24 +1,25 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { spacing } from '../theme/tokens';
 
 /** A full-width scrolling column of cards. Keyboard users can focus it to scroll. */
-export default function PageScrollView({ children }: { children: ReactNode }) {
+export default function PageScrollView(
+  scrollViewProps: Pick<ScrollViewProps, 'children' | 'refreshControl'>,
+) {
   const paddingBottom = useBottomInset();
   return (
-    <ScrollView
-      tabIndex={0}
-      style={styles.scrollView}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    >
-      {children}
-    </ScrollView>
+    <View style={styles.frame}>
+      <ScrollView
+        {...scrollViewProps}
+        tabIndex={0}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      />
+    </View>
   );
 }
 
 // The negative margin and the padding cancel out, and keep card shadows from being clipped.
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.sm },
+  frame: { flex: 1, marginHorizontal: -spacing.sm },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.sm, paddingTop: spacing.xxs },
 });
