@@ -1,4 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
+import { ar } from '../../src/shared/i18n/ar';
+import { en } from '../../src/shared/i18n/en';
 import { listAccessibilityViolations } from '../support/accessibility';
 import { getButton } from '../support/steps';
 
@@ -6,6 +8,7 @@ type DemoAccount = 'Security' | 'Host' | 'Admin' | 'Trial admin' | 'Newcomer';
 
 /** Lets photos load and animations end. */
 const ANIMATION_DELAY_MS = 600;
+const LOADING_LABEL = new RegExp(`^(${en.common.loading}|${ar.common.loading})$`);
 const SWIPE_STEP_COUNT = 10;
 
 export async function signInAsDemo(page: Page, account: DemoAccount): Promise<void> {
@@ -28,8 +31,18 @@ export async function openMenuScreen(page: Page, label: string): Promise<void> {
   await getButton(page, name).first().click();
 }
 
-/** Writes `screenshots/<name>.<viewport>.<light|dark>.png`, and audits what it shows with axe. */
+async function waitUntilLoaded(page: Page): Promise<void> {
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
+  const skeletons = page.getByRole('progressbar', { name: LOADING_LABEL });
+  await expect(skeletons.filter({ visible: true })).toHaveCount(0);
+}
+
+/**
+ * Writes `screenshots/<name>.<viewport>.<light|dark>.png`, and audits what it shows with axe.
+ * It waits for skeletons to go, unless `name` ends in `-loading`.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
+  if (!name.endsWith('-loading')) await waitUntilLoaded(page);
   const viewportName = test.info().project.name;
   // An audit is slow, so each viewport has one, and the viewports cover both color schemes.
   const auditedScheme = viewportName === 'ipadLandscape' ? 'dark' : 'light';

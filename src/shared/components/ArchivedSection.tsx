@@ -31,7 +31,7 @@ export default function ArchivedSection({ items, isDisabled, onRestore }: Archiv
                   variant="secondary"
                   size="small"
                   label={t('common.restore')}
-                  accessibilityLabel={`${t('common.restore')}: ${name}`}
+                  accessibilityLabel={t('common.restoreItem', { name })}
                   isDisabled={isDisabled || restore.isRunning}
                   onPress={() => restore.run(id)}
                 />

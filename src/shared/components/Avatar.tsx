@@ -32,6 +32,7 @@ export default function Avatar({
   return (
     <View
       aria-hidden
+      testID="avatar"
       style={{
         width: size,
         height: size,

@@ -12,14 +12,23 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron. It may hold controls only when the row has no `onPress`. */
   trailing?: ReactNode;
+  /** For a row whose `trailing` control already carries the text as its label. */
+  isTextDecorative?: boolean;
   onPress?(): void;
 }
 
-export default function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps) {
+export default function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  isTextDecorative,
+  onPress,
+}: ListRowProps) {
   const content = (
     <>
       {leading}
-      <Stack isFlexible>
+      <Stack isFlexible aria-hidden={isTextDecorative}>
         <AppText variant="rowTitle">{title}</AppText>
         {subtitle && (
           <AppText variant="caption" color="textSecondary">

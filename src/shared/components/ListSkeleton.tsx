@@ -8,6 +8,7 @@ export default function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
   return (
     <Stack
       gap="xl"
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={{ padding: spacing.lg }}

@@ -13,16 +13,23 @@ interface SearchFieldProps {
   placeholder: string;
   /** Must keep its identity between renders, as a state setter does. */
   onSearch(query: string): void;
+  /** The query that is already applied, for a field that remounts when the layout changes. */
+  initialText?: string;
   isOnCard?: boolean;
 }
 
 const DEBOUNCE_MS = 150;
 
-export default function SearchField({ placeholder, onSearch, isOnCard }: SearchFieldProps) {
+export default function SearchField({
+  placeholder,
+  onSearch,
+  initialText = '',
+  isOnCard,
+}: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useInputStyles();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const [isFocused, setIsFocused] = useState(false);
   const debouncedSearch = useMemo(() => debounce(onSearch, DEBOUNCE_MS), [onSearch]);
   useEffect(() => () => debouncedSearch.cancel(), [debouncedSearch]);

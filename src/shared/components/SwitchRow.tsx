@@ -21,6 +21,7 @@ export default function SwitchRow({
   const toggle = (
     <Switch
       aria-label={title}
+      accessibilityHint={subtitle}
       value={value}
       disabled={isDisabled}
       onValueChange={onChange}
@@ -28,5 +29,5 @@ export default function SwitchRow({
       thumbColor={colors.onHeader}
     />
   );
-  return <ListRow title={title} subtitle={subtitle} trailing={toggle} />;
+  return <ListRow title={title} subtitle={subtitle} trailing={toggle} isTextDecorative />;
 }
