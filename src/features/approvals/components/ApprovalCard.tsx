@@ -23,9 +23,10 @@ interface ApprovalCardProps {
 /** A waiting visitor, with everything that the host needs to answer, and the latest message. */
 export default function ApprovalCard({ visit, onPress }: ApprovalCardProps) {
   const { t } = useTranslation();
-  const { namesById } = useWorkspace();
+  const { actor, namesById } = useWorkspace();
   const waitingMs = useCurrentTime() - Date.parse(visit.waitingSince ?? visit.createdAt);
-  const messages = useGetLocalVisitQuery(visit.id).data?.messages ?? [];
+  const latestMessage = useGetLocalVisitQuery(visit.id).data?.messages.at(-1);
+  const hostName = namesById[visit.hostUserId ?? ''];
   return (
     <Card gap="md" testID="approvals.card">
       <Touchable onPress={onPress} style={styles.visitor}>
@@ -39,16 +40,21 @@ export default function ApprovalCard({ visit, onPress }: ApprovalCardProps) {
             />
           </Stack>
           <Stack>
-            <AppText variant="heading">{visit.name}</AppText>
-            <AppText variant="caption" color="textSecondary">
+            <AppText variant="heading" numberOfLines={3}>
+              {visit.name}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
               {joinParts(visit.company, namesById[visit.purposeId])}
             </AppText>
           </Stack>
         </Stack>
       </Touchable>
       <DecisionButtons visit={visit} />
-      <QuickReplies visit={visit} />
-      <MessageThread messages={messages.slice(-1)} />
+      {visit.hostUserId !== actor.userId && (
+        <AppText color="textSecondary">{t('approvals.waitingFor', { name: hostName })}</AppText>
+      )}
+      <QuickReplies visit={visit} latestMessage={latestMessage} />
+      {latestMessage && <MessageThread messages={[latestMessage]} />}
     </Card>
   );
 }

@@ -8,24 +8,21 @@ import FailureBanner from '../../../shared/components/FailureBanner';
 import Stack from '../../../shared/components/Stack';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import type { LocalVisit } from '../../../store/database/visitQueries';
-import { useAppSelector } from '../../../store/hooks';
-import { selectIsOffline } from '../../../store/sync/syncSlice';
 import { useWorkspace } from '../../../store/workspace';
 import TransitionDialog from '../../visits/components/TransitionDialog';
 import { useReportedTransition } from '../../visits/hooks/useReportedTransition';
 import { useVisitActions } from '../../visits/hooks/useVisitActions';
-import { isConnectionRequired } from '../../visits/hooks/useVisitTransition';
+import { useIsBlockedOffline } from '../../visits/hooks/useVisitTransition';
 
-/** Decline and Approve for a waiting visitor. The host approves with one tap; the rest asks once. */
+/** Decline and Approve for a waiting visitor. Only a host's approval needs no confirmation. */
 export default function DecisionButtons({ visit }: { visit: LocalVisit }) {
   const { t } = useTranslation();
   const { actor } = useWorkspace();
   const { actions } = useVisitActions(visit);
-  const isOffline = useAppSelector(selectIsOffline);
   const transitionVisit = useReportedTransition();
   const [pendingAction, setPendingAction] = useState<'approve' | 'decline' | null>(null);
   const approve = useAsyncAction(() => transitionVisit(visit, 'approve'));
-  const isBlocked = isOffline && isConnectionRequired(actor, visit);
+  const isBlocked = useIsBlockedOffline(visit);
   // Whoever may approve may also decline.
   if (!actions.includes('decline')) return null;
 

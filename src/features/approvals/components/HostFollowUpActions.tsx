@@ -8,6 +8,7 @@ import Banner from '../../../shared/components/Banner';
 import Button from '../../../shared/components/Button';
 import FailureBanner from '../../../shared/components/FailureBanner';
 import Stack from '../../../shared/components/Stack';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { joinParts } from '../../../shared/i18n/formatting';
 import { createStyles } from '../../../shared/theme/ThemeContext';
@@ -27,10 +28,12 @@ export default function HostFollowUpActions({ visit }: { visit: Visit }) {
   const host = members.find(({ userId }) => userId === visit.hostUserId);
   const call = useAsyncAction(() => Linking.openURL(`tel:${host?.phone}`));
   const remind = useAsyncAction(() => sendReminder(visit.id).unwrap());
-  const isDeskWaiting = visit.status === 'pending_approval' && isDeskRole(actor.role);
-  if (!isDeskWaiting || !host || host.userId === actor.userId) return null;
+  const name = host?.displayName;
+  const confirmation = reminder.isSuccess ? t('approvals.reminded', { name }) : undefined;
+  useAnnouncement(confirmation);
+  const canFollowUp = visit.status === 'pending_approval' && isDeskRole(actor.role);
+  if (!canFollowUp || !host || host.userId === actor.userId) return null;
 
-  const name = host.displayName;
   const buttonProps = { variant: 'raised', size: 'small', style: styles.button } as const;
   return (
     <Stack gap="sm" style={styles.panel}>
@@ -60,9 +63,7 @@ export default function HostFollowUpActions({ visit }: { visit: Visit }) {
           onPress={() => setIsReassigning(true)}
         />
       </Stack>
-      {reminder.isSuccess && (
-        <Banner tone="success" icon="remind" message={t('approvals.reminded', { name })} />
-      )}
+      {confirmation && <Banner tone="success" icon="remind" message={confirmation} />}
       {call.failure && <Banner tone="warning" icon="call" message={t('approvals.callFailed')} />}
       <FailureBanner failure={remind.failure} />
       {isReassigning && <ReassignDialog visit={visit} onClose={() => setIsReassigning(false)} />}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../../shared/api/types';
-import Banner from '../../../shared/components/Banner';
+import Card from '../../../shared/components/Card';
 import DiscardGuard from '../../../shared/components/DiscardGuard';
 import FormScrollView from '../../../shared/components/FormScrollView';
 import ExpectedTimeField from '../../registration/components/ExpectedTimeField';
@@ -10,7 +10,7 @@ import { useRequestForm } from '../hooks/useRequestForm';
 
 export default function RequestForm({ previousVisit }: { previousVisit?: Visit }) {
   const { t } = useTranslation();
-  const { form, expectedAt, setExpectedAt, save, lastSavedName, hasErrors, hasUnsavedChanges } =
+  const { form, expectedAt, setExpectedAt, save, hasErrors, hasUnsavedChanges } =
     useRequestForm(previousVisit);
   return (
     <ModalScreen
@@ -33,17 +33,11 @@ export default function RequestForm({ previousVisit }: { previousVisit?: Visit }
         },
       ]}
     >
-      {lastSavedName && (
-        <Banner
-          tone="success"
-          icon="check"
-          message={t('home.request.saved', { name: lastSavedName })}
-        />
-      )}
       <FormScrollView>
-        <VisitFormFields form={form} hasSuggestions>
+        <Card>
           <ExpectedTimeField value={expectedAt} onChange={setExpectedAt} />
-        </VisitFormFields>
+        </Card>
+        <VisitFormFields form={form} hasSuggestions />
       </FormScrollView>
       <DiscardGuard hasChanges={hasUnsavedChanges} />
     </ModalScreen>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../../shared/api/types';
@@ -17,6 +18,8 @@ import { useVisitForm } from '../../registration/hooks/useVisitForm';
 import { getNewVisitInput } from '../../registration/services/getNewVisitInput';
 import type { VisitFormInput, VisitFormOutput } from '../../registration/services/visitFormSchema';
 
+const PASS_OFFER_DURATION_MS = 8000;
+
 function getRequestInput(workspace: Workspace, previousVisit: Visit | undefined): VisitFormInput {
   const { actor, departments } = workspace;
   const input = getNewVisitInput(workspace, previousVisit);
@@ -33,6 +36,7 @@ function getRequestInput(workspace: Workspace, previousVisit: Visit | undefined)
 /** The state and the actions of a host's request for an expected visitor. */
 export function useRequestForm(previousVisit: Visit | undefined) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { createId } = useServices();
@@ -42,11 +46,14 @@ export function useRequestForm(previousVisit: Visit | undefined) {
   const { isDirty, errors } = form.formState;
   const [visitId, setVisitId] = useState(createId);
   const [expectedAt, setExpectedAt] = useState(getDefaultExpectedTime(now));
-  const [lastSavedName, setLastSavedName] = useState<string | null>(null);
 
   /** A group shares everything but name and phone. */
   function startNextRequest(savedName: string): void {
-    setLastSavedName(savedName);
+    showToast({
+      icon: 'calendar',
+      title: t('home.request.saved', { name: savedName }),
+      message: t('home.request.addNext'),
+    });
     setVisitId(createId());
     form.reset({ ...form.getValues(), name: '', phone: '' }, { keepFieldsRef: true });
     form.setFocus('name');
@@ -64,7 +71,10 @@ export function useRequestForm(previousVisit: Visit | undefined) {
     if (isAddingAnother) return startNextRequest(fields.name);
     showToast({
       icon: 'calendar',
-      title: t('registration.savedAsExpected', { name: fields.name }),
+      title: t('home.request.saved', { name: fields.name }),
+      message: t('home.request.sharePass'),
+      durationMs: PASS_OFFER_DURATION_MS,
+      onPress: () => navigation.navigate('VisitorPass', { visitId }),
     });
     closeScreen();
   }
@@ -77,7 +87,6 @@ export function useRequestForm(previousVisit: Visit | undefined) {
     expectedAt,
     setExpectedAt,
     save,
-    lastSavedName,
     hasErrors: Object.keys(errors).length > 0 || !isExpectedTimeValid(expectedAt, now),
     hasUnsavedChanges: isDirty && !isClosing,
   };

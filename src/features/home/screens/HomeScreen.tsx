@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../shared/components/AppText';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Button, { type ButtonProps } from '../../../shared/components/Button';
@@ -7,8 +8,7 @@ import Card from '../../../shared/components/Card';
 import EmptyState from '../../../shared/components/EmptyState';
 import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
-import { createStyles } from '../../../shared/theme/ThemeContext';
-import { radii, spacing } from '../../../shared/theme/tokens';
+import { spacing } from '../../../shared/theme/tokens';
 import { useGetSyncStateQuery } from '../../../store/localQueries';
 import { useWorkspace } from '../../../store/workspace';
 import ApprovalCard from '../../approvals/components/ApprovalCard';
@@ -23,7 +23,6 @@ import { useHostVisits } from '../hooks/useHostVisits';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const { isCompact } = useLayout();
   const { isReadOnly } = useWorkspace();
@@ -31,7 +30,7 @@ export default function HomeScreen() {
   const unreadCount = useGetSyncStateQuery().data?.unreadCount ?? 0;
   const { view, setView, counts, waitingVisits, query, loadNextPage } = useHostVisits();
 
-  const bell: ButtonProps = {
+  const notificationsAction: ButtonProps = {
     icon: 'notifications',
     badgeCount: unreadCount,
     label: t('shell.unread', { label: t('notifications.title'), count: unreadCount }),
@@ -72,31 +71,30 @@ export default function HomeScreen() {
   }
 
   return (
-    <Screen title={greeting} actions={[isCompact ? bell : { ...newRequest, size: 'large' }]}>
-      <VisitSplitView hasListCard={false} defaultVisitId={query.data?.[0]?.id}>
+    <Screen
+      title={greeting}
+      actions={[isCompact ? notificationsAction : { ...newRequest, size: 'large' }]}
+    >
+      <VisitSplitView
+        hasListCard={false}
+        defaultVisitId={(query.data?.[0] ?? waitingVisits[0])?.id}
+      >
         {({ selectedVisitId, openVisit }) => (
           <AsyncContent query={query}>
             {(visits) => (
               <VisitList
                 visits={visits}
+                isCard
                 header={renderHeader(openVisit)}
                 emptyState={emptyState}
                 onEndReached={loadNextPage}
                 renderRow={(visit) => (
-                  <Stack
-                    style={[
-                      styles.row,
-                      visit === visits[0] && styles.firstRow,
-                      visit === visits.at(-1) && styles.lastRow,
-                    ]}
-                  >
-                    <VisitRow
-                      visit={visit}
-                      hasStatus={view === 'past'}
-                      isSelected={visit.id === selectedVisitId}
-                      onPress={() => openVisit(visit.id)}
-                    />
-                  </Stack>
+                  <VisitRow
+                    visit={visit}
+                    hasStatus={view === 'past'}
+                    isSelected={visit.id === selectedVisitId}
+                    onPress={() => openVisit(visit.id)}
+                  />
                 )}
               />
             )}
@@ -107,10 +105,7 @@ export default function HomeScreen() {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
   heading: { justifyContent: 'space-between' },
-  row: { overflow: 'hidden', backgroundColor: colors.surface },
-  firstRow: { borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
-  lastRow: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
-}));
+});

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions } from 'react-native';
+import { TextInput } from 'react-native';
 import {
   findTextViolation,
   normalizeText,
@@ -14,8 +14,9 @@ import FailureBanner from '../../../shared/components/FailureBanner';
 import { useInputStyles } from '../../../shared/components/inputStyles';
 import Stack from '../../../shared/components/Stack';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { createStyles, useTheme } from '../../../shared/theme/ThemeContext';
-import { radii, sizes, spacing } from '../../../shared/theme/tokens';
+import { radii, spacing } from '../../../shared/theme/tokens';
 import { useWorkspace } from '../../../store/workspace';
 import { useSendMessage } from '../hooks/useSendMessage';
 
@@ -34,14 +35,18 @@ export default function MessageComposer({ visit, onFocusChange }: MessageCompose
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const { actor, namesById } = useWorkspace();
-  const { fontScale } = useWindowDimensions();
   const sendMessage = useSendMessage(visit.id);
   const [draft, setDraft] = useState('');
   const [isFocused, setIsFocused] = useState(false);
   const body = normalizeText(draft);
   const length = Array.from(body).length;
   const violation = findTextViolation(body, TEXT_RULES.message);
-  const hasError = violation !== null && body !== '';
+  const error =
+    violation && body !== ''
+      ? t(`common.validation.${violation}`, { ...TEXT_RULES.message })
+      : undefined;
+  const hasError = error !== undefined;
+  useAnnouncement(error);
   const send = useAsyncAction(async () => {
     await sendMessage(body);
     // Text that was typed while the message was being queued stays.
@@ -76,12 +81,7 @@ export default function MessageComposer({ visit, onFocusChange }: MessageCompose
           onChangeText={setDraft}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
-          style={[
-            inputStyles.text,
-            inputStyles.input,
-            styles.input,
-            draft === '' && { maxHeight: sizes.control * fontScale },
-          ]}
+          style={[inputStyles.text, inputStyles.input, styles.input]}
           testID="messages.input"
         />
         <Button
@@ -96,7 +96,7 @@ export default function MessageComposer({ visit, onFocusChange }: MessageCompose
       {(hasError || length >= COUNTER_MIN_LENGTH) && (
         <Stack isRow gap="sm" style={styles.hints}>
           <AppText variant="caption" color="danger" role="alert" style={styles.error}>
-            {hasError && t(`common.validation.${violation}`, { ...TEXT_RULES.message })}
+            {error}
           </AppText>
           <AppText variant="caption" color={hasError ? 'danger' : 'textSecondary'}>
             {t('messages.length', { length, maxLength })}

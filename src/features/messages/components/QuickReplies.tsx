@@ -7,12 +7,19 @@ import Stack from '../../../shared/components/Stack';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useWorkspace } from '../../../store/workspace';
 import { useSendMessage } from '../hooks/useSendMessage';
+import type { ThreadMessage } from '../services/threadMessages';
+
+interface QuickRepliesProps {
+  visit: Visit;
+  /** The reply that equals it is disabled, so that a second tap sends nothing. */
+  latestMessage: ThreadMessage | undefined;
+}
 
 const HOST_REPLIES = ['onMyWay', 'fiveMinutes', 'sendUp'] as const;
 const DESK_REPLIES = ['inLobby', 'sendingUp'] as const;
 
 /** One-tap messages between the host and the desk, while the visitor is in the building. */
-export default function QuickReplies({ visit }: { visit: Visit }) {
+export default function QuickReplies({ visit, latestMessage }: QuickRepliesProps) {
   const { t } = useTranslation();
   const { actor, isReadOnly } = useWorkspace();
   const send = useAsyncAction(useSendMessage(visit.id));
@@ -31,6 +38,7 @@ export default function QuickReplies({ visit }: { visit: Visit }) {
             size="small"
             style={{ flexGrow: 1 }}
             label={t(`messages.replies.${reply}.label`)}
+            isDisabled={latestMessage?.body === t(`messages.replies.${reply}.body`)}
             onPress={() => send.run(t(`messages.replies.${reply}.body`))}
           />
         ))}

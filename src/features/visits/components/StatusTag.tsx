@@ -25,11 +25,11 @@ export function isOverdue({ status, expectedAt }: Visit, now: number): boolean {
   return status === 'expected' && expectedAt !== null && Date.parse(expectedAt) < now;
 }
 
+/** The wait of a pending visit, or else the time on site. Null before the arrival. */
 function getDurationMs(visit: Visit, now: number): number | null {
   const start = visit.status === 'pending_approval' ? visit.waitingSince : visit.checkedInAt;
-  return start === null
-    ? null
-    : (visit.checkedOutAt ? Date.parse(visit.checkedOutAt) : now) - Date.parse(start);
+  const end = visit.checkedOutAt ? Date.parse(visit.checkedOutAt) : now;
+  return start === null ? null : end - Date.parse(start);
 }
 
 export default function StatusTag({ visit, hasDuration }: StatusTagProps) {

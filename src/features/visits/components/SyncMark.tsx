@@ -12,7 +12,7 @@ function getMarkName(visit: LocalVisit, isOffline: boolean, isHost: boolean) {
   if (visit.isPhotoRejected) return 'photoRejected';
   // Online, a change is confirmed within moments, and a mark would only flicker.
   if (visit.syncState === 'synced' || !isOffline) return null;
-  return visit.status === 'pending_approval' && !isHost ? 'hostNotTold' : 'local';
+  return visit.status === 'pending_approval' && !isHost ? 'hostNotNotified' : 'local';
 }
 
 /** Says that the server does not have all of a visit yet. */

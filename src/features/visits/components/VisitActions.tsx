@@ -30,7 +30,16 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
   const [pendingAction, setPendingAction] = useState<ConfirmedAction | null>(null);
   const isDesk = isDeskRole(actor.role);
   const isEditable = canEdit && isOnDevice;
+  const isOpen = isOpenStatus(visit.status);
+  const canRegisterAgain = !isOpen && !isReadOnly;
+  // An expected visitor's photo is taken at check-in.
+  const canRetakePhoto =
+    isEditable && isDesk && visit.status !== 'expected' && (isOpen || visit.isPhotoRejected);
   const visitId = visit.id;
+  const hasButtons =
+    isDesk || actions.length > 0 || canRegisterAgain || visit.status === 'expected';
+  // An empty row would double the gap of its parent.
+  if (!hasButtons) return null;
 
   return (
     <Stack isRow isWrapping gap="sm">
@@ -55,7 +64,7 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
           style={styles.checkOutButton}
         />
       )}
-      {!isOpenStatus(visit.status) && !isReadOnly && (
+      {canRegisterAgain && (
         <Button
           variant="secondary"
           icon="register"
@@ -68,18 +77,15 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
       )}
       <PassButton visit={visit} />
       <PrintBadgeButton visit={visit} />
-      {isEditable &&
-        isDesk &&
-        visit.status !== 'expected' &&
-        (isOpenStatus(visit.status) || visit.isPhotoRejected) && (
-          <Button
-            variant="secondary"
-            icon="camera"
-            isIconOnly
-            label={t('visits.actions.retakePhoto')}
-            onPress={() => navigation.navigate('RetakePhoto', { visitId })}
-          />
-        )}
+      {canRetakePhoto && (
+        <Button
+          variant="secondary"
+          icon="camera"
+          isIconOnly
+          label={t('visits.actions.retakePhoto')}
+          onPress={() => navigation.navigate('RetakePhoto', { visitId })}
+        />
+      )}
       {isEditable && (
         <Button
           variant="secondary"
@@ -98,7 +104,7 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
         />
       )}
       <EraseVisitorButton visit={visit} />
-      {pendingAction && (
+      {pendingAction && actions.includes(pendingAction) && (
         <TransitionDialog
           visit={visit}
           action={pendingAction}

@@ -5,16 +5,14 @@ import AsyncContent from '../../../shared/components/AsyncContent';
 import EmptyState from '../../../shared/components/EmptyState';
 import { useRefetchOnSync } from '../hooks/useRefetchOnSync';
 import { useGetLocalVisitQuery, useGetServerVisitQuery } from '../services/visitsApi';
-import VisitDetailContent from './VisitDetailContent';
-
-interface VisitDetailProps {
-  visitId: string;
-  /** The user has started to write a message. */
-  onCompose?(): void;
-}
+import VisitDetailContent, { type ThreadProps } from './VisitDetailContent';
+import VisitDetailSkeleton from './VisitDetailSkeleton';
 
 /** One component for the tablet's pane and the phone's screen. */
-export default function VisitDetail({ visitId, onCompose }: VisitDetailProps) {
+export default function VisitDetail({
+  visitId,
+  ...threadProps
+}: ThreadProps & { visitId: string }) {
   const { t } = useTranslation();
   const localQuery = useGetLocalVisitQuery(visitId);
   const isMissingLocally = localQuery.data === null;
@@ -31,8 +29,11 @@ export default function VisitDetail({ visitId, onCompose }: VisitDetailProps) {
       />
     );
   return (
-    <AsyncContent query={isMissingLocally ? serverQuery : localQuery}>
-      {(record) => record && <VisitDetailContent record={record} onCompose={onCompose} />}
+    <AsyncContent
+      query={isMissingLocally ? serverQuery : localQuery}
+      skeleton={<VisitDetailSkeleton />}
+    >
+      {(record) => record && <VisitDetailContent record={record} {...threadProps} />}
     </AsyncContent>
   );
 }

@@ -1,7 +1,6 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import AppText from '../../../shared/components/AppText';
+import { DEVICE_HISTORY_DAYS } from '../../../shared/api/generated/visitRules';
 import Banner from '../../../shared/components/Banner';
 import Divider from '../../../shared/components/Divider';
 import Stack from '../../../shared/components/Stack';
@@ -11,93 +10,66 @@ import HostFollowUpActions from '../../approvals/components/HostFollowUpActions'
 import MessageComposer from '../../messages/components/MessageComposer';
 import MessageThread from '../../messages/components/MessageThread';
 import QuickReplies from '../../messages/components/QuickReplies';
-import { getVisitorName } from '../services/getVisitorName';
-import type { VisitRecord } from '../services/visitsApi';
-import BadgeTag from './BadgeTag';
+import { useThreadScroll } from '../hooks/useThreadScroll';
+import type { VisitRecord } from '../services/loadVisitRecord';
 import DetailFooter from './DetailFooter';
-import StatusTag from './StatusTag';
-import SyncMark from './SyncMark';
 import Timeline from './Timeline';
 import VisitActions from './VisitActions';
+import VisitDetailHeader from './VisitDetailHeader';
 import VisitFields from './VisitFields';
-import VisitorPhoto from './VisitorPhoto';
 
-interface VisitDetailContentProps {
-  record: VisitRecord;
+export interface ThreadProps {
+  /** Opens the detail scrolled to its latest message. */
+  isScrolledToThread?: boolean;
+  /** Called when the message input gains focus. */
   onCompose?(): void;
 }
 
 export default function VisitDetailContent({
   record: { visit, events, messages, isOnDevice },
+  isScrolledToThread,
   onCompose,
-}: VisitDetailContentProps) {
+}: ThreadProps & { record: VisitRecord }) {
   const { t } = useTranslation();
   const { isReadOnly } = useWorkspace();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const shownMessageCountRef = useRef(messages.length);
-  const isComposingRef = useRef(false);
-  const isThreadOpen = isOnDevice && !visit.anonymizedAt;
+  const { scrollViewProps, setIsComposing } = useThreadScroll(messages.length, isScrolledToThread);
 
-  function scrollToNewMessage() {
-    if (messages.length > shownMessageCountRef.current) scrollViewRef.current?.scrollToEnd();
-    shownMessageCountRef.current = messages.length;
-  }
-
-  /** Also runs on layout, because the keyboard shrinks the scroll view after the focus event. */
-  function scrollToEndWhileComposing() {
-    if (isComposingRef.current) scrollViewRef.current?.scrollToEnd();
-  }
-
-  function handleComposerFocusChange(isFocused: boolean) {
-    isComposingRef.current = isFocused;
-    scrollToEndWhileComposing();
+  function handleComposerFocusChange(isFocused: boolean): void {
+    setIsComposing(isFocused);
     if (isFocused) onCompose?.();
   }
 
+  /** Why no message can be written, or null if one can. */
+  function getLockReason(): string | null {
+    if (visit.anonymizedAt) return t('visits.erased.message');
+    if (!isOnDevice) return t('visits.archived', { dayCount: DEVICE_HISTORY_DAYS });
+    return isReadOnly ? t('messages.readOnly') : null;
+  }
+
+  const lockReason = getLockReason();
   return (
     <Stack isFlexible>
       <ScrollView
-        ref={scrollViewRef}
+        {...scrollViewProps}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        onLayout={scrollToEndWhileComposing}
-        onContentSizeChange={scrollToNewMessage}
         contentContainerStyle={styles.content}
       >
-        <Stack isRow gap="lg">
-          <VisitorPhoto visit={visit} size={120} />
-          <Stack isFlexible gap="sm">
-            <Stack>
-              <AppText variant="heading" role="heading">
-                {getVisitorName(visit)}
-              </AppText>
-              {visit.company && <AppText color="textSecondary">{visit.company}</AppText>}
-            </Stack>
-            <Stack isRow isWrapping gap="xs">
-              <StatusTag visit={visit} hasDuration />
-              <BadgeTag visit={visit} />
-            </Stack>
-            <SyncMark visit={visit} />
-          </Stack>
-        </Stack>
-        {visit.anonymizedAt ? (
-          <Banner tone="neutral" icon="privacy" message={t('visits.erased.message')} />
-        ) : (
-          <VisitActions visit={visit} isOnDevice={isOnDevice} />
-        )}
+        <VisitDetailHeader visit={visit} />
         <HostFollowUpActions key={visit.hostUserId} visit={visit} />
+        {!visit.anonymizedAt && <VisitActions visit={visit} isOnDevice={isOnDevice} />}
         <VisitFields visit={visit} />
         <Divider />
         <Timeline events={events} />
         <MessageThread messages={messages} />
-        {isThreadOpen && <QuickReplies visit={visit} />}
+        <QuickReplies visit={visit} latestMessage={messages.at(-1)} />
       </ScrollView>
-      {isThreadOpen && <Divider />}
+      <Divider />
       <DetailFooter>
-        {isThreadOpen && isReadOnly && (
-          <Banner tone="neutral" icon="locked" message={t('messages.readOnly')} />
-        )}
-        {isThreadOpen && !isReadOnly && (
+        {lockReason ? (
+          <Banner tone="neutral" icon="locked" message={lockReason} />
+        ) : (
           <MessageComposer visit={visit} onFocusChange={handleComposerFocusChange} />
         )}
       </DetailFooter>

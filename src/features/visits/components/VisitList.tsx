@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import Divider from '../../../shared/components/Divider';
+import ListCardRow from '../../../shared/components/ListCardRow';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 
@@ -8,6 +9,8 @@ interface VisitListProps {
   visits: LocalVisit[];
   renderRow(visit: LocalVisit): ReactElement;
   emptyState: ReactElement;
+  /** Draws the rows as a card, for a list that is not inside one. */
+  isCard?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
   onEndReached?(): void;
@@ -17,6 +20,7 @@ export default function VisitList({
   visits,
   renderRow,
   emptyState,
+  isCard,
   header,
   footer,
   onEndReached,
@@ -26,8 +30,16 @@ export default function VisitList({
     <FlashList
       data={visits}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => renderRow(item)}
-      ItemSeparatorComponent={Divider}
+      renderItem={({ item, index }) =>
+        isCard ? (
+          <ListCardRow index={index} rowCount={visits.length}>
+            {renderRow(item)}
+          </ListCardRow>
+        ) : (
+          renderRow(item)
+        )
+      }
+      ItemSeparatorComponent={isCard ? undefined : Divider}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={emptyState}

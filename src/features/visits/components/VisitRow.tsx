@@ -26,7 +26,11 @@ export default function VisitRow({
   const styles = useStyles();
   return (
     <Stack isRow style={isSelected && styles.selected} testID="visits.row">
-      <Touchable onPress={onPress} style={styles.main}>
+      <Touchable
+        accessibilityState={{ selected: isSelected }}
+        onPress={onPress}
+        style={styles.main}
+      >
         <VisitRowContent visit={visit} hasStatus={hasStatus} />
       </Touchable>
       {children && (

@@ -78,6 +78,6 @@ export default memo(
 const styles = StyleSheet.create({
   columns: { columnGap: spacing.md, rowGap: spacing.xs },
   // With large text, the summary wraps under the name instead of squeezing it.
-  identity: { flex: 1, minWidth: 108 },
+  identity: { flex: 1, minWidth: 96 },
   summary: { maxWidth: '100%', alignItems: 'flex-end' },
 });

@@ -38,7 +38,9 @@ export default function VisitorPhoto({
   return (
     <Image
       source={{ uri: `data:image/jpeg;base64,${base64}` }}
-      accessibilityLabel={t('visits.photoOf', { name })}
+      // A thumbnail stands beside the name, which a screen reader would otherwise read twice.
+      accessible={isLarge}
+      accessibilityLabel={isLarge ? t('visits.photoOf', { name }) : ''}
       // The disk cache is not encrypted.
       cachePolicy="memory"
       recyclingKey={imageId}

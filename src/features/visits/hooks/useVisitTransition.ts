@@ -19,10 +19,16 @@ interface TransitionOptions {
  * A host's decision is never queued, because the visitor would wait while the host believes
  * otherwise. That includes a host with a desk role, unless they recorded the arrival themself.
  */
-export function isConnectionRequired(actor: Actor, visit: LocalVisit): boolean {
+function isConnectionRequired(actor: Actor, visit: LocalVisit): boolean {
   if (!isDeskRole(actor.role)) return true;
-  const isAwaitedHost = visit.status === 'pending_approval' && visit.hostUserId === actor.userId;
-  return isAwaitedHost && visit.statusChangedBy !== actor.userId;
+  const isApprover = visit.status === 'pending_approval' && visit.hostUserId === actor.userId;
+  return isApprover && visit.statusChangedBy !== actor.userId;
+}
+
+/** Whether the member's status actions on `visit` need a connection that the device lacks. */
+export function useIsBlockedOffline(visit: LocalVisit): boolean {
+  const { actor } = useWorkspace();
+  return useAppSelector(selectIsOffline) && isConnectionRequired(actor, visit);
 }
 
 /** Returns the function that performs a status action, directly or through the queue. */

@@ -5,12 +5,14 @@ import Card from '../../../shared/components/Card';
 import Screen from '../../shell/components/Screen';
 import VisitDetail from '../components/VisitDetail';
 
-export default function VisitDetailScreen({ route }: StaticScreenProps<{ visitId: string }>) {
+export default function VisitDetailScreen({
+  route,
+}: StaticScreenProps<ReactNavigation.RootParamList['VisitDetail']>) {
   const { t } = useTranslation();
   return (
     <Screen title={t('visits.detailTitle')} isNarrow>
       <Card isFlush isFlexible style={styles.card}>
-        <VisitDetail key={route.params.visitId} visitId={route.params.visitId} />
+        <VisitDetail key={route.params.visitId} {...route.params} />
       </Card>
     </Screen>
   );

@@ -4,7 +4,7 @@ import VisitDetailScreen from './VisitDetailScreen';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      VisitDetail: { visitId: string };
+      VisitDetail: { visitId: string; isScrolledToThread?: boolean };
     }
   }
 }
