@@ -23,16 +23,17 @@ export default function DateRangeDialog({ selection, onSelect, onClose }: DateRa
   const today = getLocalDate(useCurrentTime(), timezone);
   const { from = today, to = from } = getDateBounds(selection, today);
   const [bounds, setBounds] = useState({ from, to });
-  const isReversed = bounds.to < bounds.from;
+
+  /** A bound that passes the other one moves it too, so that the range is never reversed. */
+  function changeBound(bound: 'from' | 'to', date: string): void {
+    const nextBounds = { ...bounds, [bound]: date };
+    setBounds(nextBounds.from <= nextBounds.to ? nextBounds : { from: date, to: date });
+  }
 
   return (
     <Dialog
       title={t('history.dates')}
-      confirm={{
-        label: t('history.apply'),
-        isDisabled: isReversed,
-        onPress: () => onSelect(bounds),
-      }}
+      confirm={{ label: t('history.apply'), onPress: () => onSelect(bounds) }}
       onClose={onClose}
     >
       <Stack isRow isWrapping gap="sm" role="radiogroup" aria-label={t('history.dates')}>
@@ -46,21 +47,15 @@ export default function DateRangeDialog({ selection, onSelect, onClose }: DateRa
         ))}
       </Stack>
       <Divider />
-      <Stack isRow isWrapping gap="md" style={{ alignItems: 'flex-start' }}>
+      <Stack isRow isWrapping gap="md">
         {(['from', 'to'] as const).map((bound) => (
-          <Field
-            key={bound}
-            label={t(`history.${bound}`)}
-            error={bound === 'to' && isReversed ? t('history.reversedDates') : undefined}
-          >
+          <Field key={bound} label={t(`history.${bound}`)}>
             <DateTimeInput
               mode="date"
               label={t(`history.${bound}`)}
               value={getInstantOfLocalTime(bounds[bound], '12:00', timezone)}
               timezone={timezone}
-              onChange={(instant) =>
-                setBounds({ ...bounds, [bound]: getLocalDate(instant, timezone) })
-              }
+              onChange={(instant) => changeBound(bound, getLocalDate(instant, timezone))}
             />
           </Field>
         ))}

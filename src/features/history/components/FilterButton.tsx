@@ -12,6 +12,8 @@ interface FilterButtonProps {
   onPress(): void;
 }
 
+const MAX_LABEL_WIDTH = 240;
+
 export default function FilterButton({ name, value, onPress }: FilterButtonProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -21,7 +23,12 @@ export default function FilterButton({ name, value, onPress }: FilterButtonProps
       onPress={onPress}
       style={[styles.button, value !== undefined && styles.active]}
     >
-      <AppText variant="bodyMedium" color={value ? 'onPrimary' : 'text'}>
+      <AppText
+        variant="bodyMedium"
+        color={value ? 'onPrimary' : 'text'}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {value ?? name}
       </AppText>
       <Icon name="expand" color={value ? 'onPrimary' : 'textSecondary'} size={14} />
@@ -41,5 +48,6 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { maxWidth: MAX_LABEL_WIDTH },
   active: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

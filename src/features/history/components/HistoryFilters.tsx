@@ -1,7 +1,9 @@
-import { t } from 'i18next';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { VISIT_STATUSES } from '../../../shared/api/generated/visitRules';
+import { useLayout } from '../../../shared/hooks/useLayout';
 import { spacing } from '../../../shared/theme/tokens';
 import { formatLocalDate } from '../../../shared/utils/time';
 import { useWorkspace } from '../../../store/workspace';
@@ -16,7 +18,7 @@ interface HistoryFiltersProps {
   onChange(selection: HistorySelection): void;
 }
 
-function formatDates(dates: DateSelection): string {
+function formatDates(dates: DateSelection, t: TFunction): string {
   if (typeof dates === 'string') return t(`history.presets.${dates}`);
   const to = formatLocalDate(dates.to, 'fullDate');
   if (dates.from === dates.to) return to;
@@ -28,6 +30,8 @@ function formatDates(dates: DateSelection): string {
 }
 
 export default function HistoryFilters({ selection, onChange }: HistoryFiltersProps) {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const { departments } = useWorkspace();
   const [isChoosingDates, setIsChoosingDates] = useState(false);
 
@@ -41,12 +45,12 @@ export default function HistoryFilters({ selection, onChange }: HistoryFiltersPr
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.buttons}
+      style={[styles.bar, isCompact && styles.compactBar]}
+      contentContainerStyle={[styles.buttons, isCompact && styles.compactButtons]}
     >
       <FilterButton
         name={t('history.dates')}
-        value={formatDates(selection.dates)}
+        value={formatDates(selection.dates, t)}
         onPress={() => setIsChoosingDates(true)}
       />
       <ChoiceFilter
@@ -75,4 +79,7 @@ export default function HistoryFilters({ selection, onChange }: HistoryFiltersPr
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
   buttons: { gap: spacing.sm },
+  // The negative margin lets the buttons scroll to the edge of a phone's screen.
+  compactBar: { marginHorizontal: -spacing.lg },
+  compactButtons: { paddingHorizontal: spacing.lg },
 });

@@ -57,9 +57,9 @@ export function useVisitHistory(filter: ExportFilter) {
   }
 
   // An empty list means "no visitors" only once the server has answered too.
-  const isUndecided = visits?.length === 0 && (isLoadingOlder || olderFailure !== null);
+  const isResultUnknown = visits?.length === 0 && (isLoadingOlder || olderFailure !== null);
   return {
-    query: isUndecided
+    query: isResultUnknown
       ? { data: undefined, error: olderFailure, refetch: server.refetch }
       : { ...device.query, data: visits },
     loadNextPage,

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { DEVICE_HISTORY_DAYS } from '../../../shared/api/generated/visitRules';
+import AppText from '../../../shared/components/AppText';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Banner from '../../../shared/components/Banner';
-import EmptyState from '../../../shared/components/EmptyState';
+import ListSkeleton from '../../../shared/components/ListSkeleton';
 import SearchField from '../../../shared/components/SearchField';
 import Stack from '../../../shared/components/Stack';
-import { DEVICE_HISTORY_DAYS } from '../../../shared/api/generated/visitRules';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { spacing } from '../../../shared/theme/tokens';
 import { useLogExport } from '../../logExport/hooks/useLogExport';
@@ -13,6 +14,7 @@ import Screen from '../../shell/components/Screen';
 import VisitList from '../../visits/components/VisitList';
 import VisitRow from '../../visits/components/VisitRow';
 import VisitSplitView from '../../visits/components/VisitSplitView';
+import HistoryEmptyState from '../components/HistoryEmptyState';
 import HistoryFilters from '../components/HistoryFilters';
 import { useHistoryFilter } from '../hooks/useHistoryFilter';
 import { useVisitHistory } from '../hooks/useVisitHistory';
@@ -25,37 +27,27 @@ export default function HistoryScreen() {
     useVisitHistory(filter);
   const logExport = useLogExport(filter);
 
-  const isNarrowed = Boolean(filter.status ?? filter.departmentId ?? filter.search);
-  const emptyName = isNarrowed ? 'filtered' : selection.dates === 'today' ? 'today' : 'dates';
   const emptyState = (
-    <EmptyState
-      icon={isNarrowed ? 'search' : 'visitors'}
-      tone="neutral"
-      title={t(`history.empty.${emptyName}.title`)}
-      message={t(`history.empty.${emptyName}.message`)}
-      action={
-        selection.dates === 'allDates'
-          ? undefined
-          : {
-              label: t('history.showAllDates'),
-              variant: 'secondary',
-              onPress: () => setSelection({ ...selection, dates: 'allDates' }),
-            }
-      }
+    <HistoryEmptyState
+      selection={selection}
+      hasSearch={Boolean(filter.search)}
+      onChange={setSelection}
     />
   );
   const footer = (
-    <Stack style={styles.footer}>
-      {isLoadingOlder && <ActivityIndicator aria-label={t('common.loading')} />}
+    <>
+      {isLoadingOlder && <ListSkeleton rowCount={2} />}
       {olderFailure && (
-        <Banner
-          tone="danger"
-          icon="error"
-          message={t('history.olderFailed')}
-          action={{ label: t('common.tryAgain'), onPress: retryOlder }}
-        />
+        <Stack style={styles.failure}>
+          <Banner
+            tone="danger"
+            icon="error"
+            message={t('history.olderFailed')}
+            action={{ label: t('common.tryAgain'), onPress: retryOlder }}
+          />
+        </Stack>
       )}
-    </Stack>
+    </>
   );
 
   return (
@@ -69,11 +61,9 @@ export default function HistoryScreen() {
         </Stack>
       </Stack>
       {isOffline && (
-        <Banner
-          tone="neutral"
-          icon="info"
-          message={t('history.offline', { dayCount: DEVICE_HISTORY_DAYS })}
-        />
+        <AppText variant="caption" color="textSecondary">
+          {t('history.offline', { dayCount: DEVICE_HISTORY_DAYS })}
+        </AppText>
       )}
       <VisitSplitView defaultVisitId={query.data?.[0]?.id}>
         {({ selectedVisitId, openVisit }) => (
@@ -105,5 +95,5 @@ export default function HistoryScreen() {
 
 const styles = StyleSheet.create({
   sideFilters: { maxWidth: '65%' },
-  footer: { padding: spacing.lg },
+  failure: { padding: spacing.lg },
 });

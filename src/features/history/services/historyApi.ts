@@ -1,11 +1,9 @@
-import type { Visit } from '../../../shared/api/types';
+import type { paths } from '../../../shared/api/generated/schema';
 import { serverApi } from '../../../store/serverApi';
 import type { ExportFilter } from '../../logExport/hooks/useLogExport';
 
-interface VisitPage {
-  items: Visit[];
-  nextCursor: string | null;
-}
+type VisitPage =
+  paths['/orgs/{orgId}/visits']['get']['responses'][200]['content']['application/json'];
 
 export const { useListServerVisitsInfiniteQuery } = serverApi.injectEndpoints({
   endpoints: (build) => ({
