@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { I18nManager, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { View } from 'react-native';
 import type { Notification } from '../../../shared/api/types';
 import AppText from '../../../shared/components/AppText';
 import Icon from '../../../shared/components/Icon';
 import IconTile from '../../../shared/components/IconTile';
 import Stack from '../../../shared/components/Stack';
 import Touchable from '../../../shared/components/Touchable';
-import { useIsRightToLeft } from '../../../shared/hooks/useIsRightToLeft';
 import { formatDayAndTime, joinParts } from '../../../shared/i18n/formatting';
 import { createStyles } from '../../../shared/theme/ThemeContext';
-import { directions, radii, sizes, spacing } from '../../../shared/theme/tokens';
+import { radii, sizes, spacing } from '../../../shared/theme/tokens';
 import { formatInstant, getLocalDate } from '../../../shared/utils/time';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import { describeNotification } from '../services/describeNotification';
-import SwipeAction from './SwipeAction';
+import NotificationSwipeable from './NotificationSwipeable';
 
 export interface NotificationHandlers {
   onOpen(notification: Notification): void;
@@ -40,51 +38,18 @@ export default function NotificationRow({ notification, handlers }: Notification
   const styles = useStyles();
   const { timezone } = useWorkspace().organization;
   const now = useCurrentTime();
-  const isRightToLeft = useIsRightToLeft();
   const { read } = notification;
   const { icon, tone, title, detail } = describeNotification(notification);
   const time = formatOccurrence(notification, timezone, now);
   const description = joinParts(title, detail, time);
 
-  /** Laid out from the edge inwards. */
-  function renderActions(_progress: unknown, _translation: unknown, swipeable: SwipeableMethods) {
-    return (
-      <>
-        <SwipeAction
-          label={t('notifications.delete')}
-          icon="delete"
-          isDestructive
-          onPress={() => handlers.onDelete(notification)}
-        />
-        <SwipeAction
-          label={t(read ? 'notifications.markUnread' : 'notifications.markRead')}
-          icon={read ? 'email' : 'check'}
-          onPress={() => {
-            swipeable.close();
-            handlers.onToggleRead(notification);
-          }}
-        />
-      </>
-    );
-  }
-
   return (
-    <Swipeable
-      // The list recycles rows, and an open swipe must not carry over to another notification.
-      key={notification.id}
-      // Swipeable positions its actions by I18nManager, so it must be laid out in that direction.
-      containerStyle={I18nManager.isRTL ? directions.rtl : directions.ltr}
-      overshootRight={false}
-      overshootLeft={false}
-      // Swipeable's sides are physical, and the actions belong at the end of the row.
-      renderLeftActions={isRightToLeft ? renderActions : undefined}
-      renderRightActions={isRightToLeft ? undefined : renderActions}
+    <NotificationSwipeable
+      notification={notification}
+      onToggleRead={() => handlers.onToggleRead(notification)}
+      onDelete={() => handlers.onDelete(notification)}
     >
-      <Stack
-        isRow
-        style={[styles.row, isRightToLeft ? directions.rtl : directions.ltr]}
-        testID="notifications.row"
-      >
+      <Stack isRow style={styles.row} testID="notifications.row">
         <Touchable
           aria-label={read ? description : t('notifications.unreadRow', { description })}
           onPress={() => handlers.onOpen(notification)}
@@ -124,7 +89,7 @@ export default function NotificationRow({ notification, handlers }: Notification
           <Icon name="moreActions" size={18} />
         </Touchable>
       </Stack>
-    </Swipeable>
+    </NotificationSwipeable>
   );
 }
 

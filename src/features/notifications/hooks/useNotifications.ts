@@ -52,7 +52,8 @@ export function useNotifications(filter: NotificationFilter, isOffline: boolean)
     },
     isLoadingOlder: serverQuery.isFetchingNextPage,
     hasOlderFailed: serverQuery.isError,
-    retryOlder: () => void (serverPages ? serverQuery.fetchNextPage() : serverQuery.refetch()),
+    retryOlder: () =>
+      void (serverQuery.isFetchNextPageError ? serverQuery.fetchNextPage() : serverQuery.refetch()),
     loadOlder() {
       if (serverQuery.hasNextPage && !serverQuery.isError) void serverQuery.fetchNextPage();
     },

@@ -19,7 +19,8 @@ export function useOpenNotification() {
     if (!read) void setRead({ id, read: true });
 
     const template = content?.template;
-    if (visitId) navigation.navigate('VisitDetail', { visitId });
+    if (visitId)
+      navigation.navigate('VisitDetail', { visitId, isScrolledToThread: template === 'message' });
     else if (template === 'roll_call_started' && isDeskRole(role)) navigation.navigate('RollCall');
     else if (template === 'watchlist_match' && role === 'admin')
       navigation.navigate('WatchlistDecisions');

@@ -7,11 +7,13 @@ import AsyncContent from '../../../shared/components/AsyncContent';
 import Banner from '../../../shared/components/Banner';
 import EmptyState from '../../../shared/components/EmptyState';
 import ListSkeleton from '../../../shared/components/ListSkeleton';
+import { useLayout } from '../../../shared/hooks/useLayout';
 import { useAppSelector } from '../../../store/hooks';
 import { useGetSyncStateQuery } from '../../../store/localQueries';
 import { selectIsOffline } from '../../../store/sync/syncSlice';
 import Screen from '../../shell/components/Screen';
-import NotificationDialog from '../components/NotificationDialog';
+import NotificationActionsDialog from '../components/NotificationActionsDialog';
+import NotificationExplanationDialog from '../components/NotificationExplanationDialog';
 import NotificationFilters from '../components/NotificationFilters';
 import NotificationList from '../components/NotificationList';
 import type { NotificationHandlers } from '../components/NotificationRow';
@@ -20,10 +22,16 @@ import { useNotificationActions } from '../hooks/useNotificationActions';
 import { useNotifications } from '../hooks/useNotifications';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 
+interface OpenDialog {
+  kind: 'actions' | 'explanation';
+  notification: Notification;
+}
+
 export default function NotificationsScreen() {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const [filter, setFilter] = useState<NotificationFilter>('all');
-  const [dialogNotification, setDialogNotification] = useState<Notification | null>(null);
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const isOffline = useAppSelector(selectIsOffline);
   const unreadCount = useGetSyncStateQuery().data?.unreadCount ?? 0;
   const list = useNotifications(filter, isOffline);
@@ -32,16 +40,16 @@ export default function NotificationsScreen() {
 
   const handlers: NotificationHandlers = {
     onOpen(notification) {
-      if (!openNotification(notification))
-        setDialogNotification({ ...notification, read: notification.read || !isOffline });
+      if (!openNotification(notification)) setDialog({ kind: 'explanation', notification });
     },
-    onShowActions: setDialogNotification,
+    onShowActions: (notification) => setDialog({ kind: 'actions', notification }),
     onToggleRead: actions.toggleRead,
     onDelete: actions.deleteNotification,
   };
   const markAllReadAction = {
     label: t('notifications.markAllRead'),
-    icon: 'checkAll',
+    // A phone's header would show the icon alone, which does not explain itself.
+    icon: isCompact ? undefined : 'checkAll',
     variant: 'secondary',
     isDisabled: unreadCount === 0 || isOffline || actions.isMarkingAllRead,
     onPress: actions.markAllRead,
@@ -96,11 +104,17 @@ export default function NotificationsScreen() {
           />
         )}
       </AsyncContent>
-      {dialogNotification && (
-        <NotificationDialog
-          notification={dialogNotification}
+      {dialog?.kind === 'actions' && (
+        <NotificationActionsDialog
+          notification={dialog.notification}
           handlers={handlers}
-          onClose={() => setDialogNotification(null)}
+          onClose={() => setDialog(null)}
+        />
+      )}
+      {dialog?.kind === 'explanation' && (
+        <NotificationExplanationDialog
+          notification={dialog.notification}
+          onClose={() => setDialog(null)}
         />
       )}
     </Screen>

@@ -1,5 +1,5 @@
-import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
 import { ROLES } from '../../../shared/api/generated/visitRules';
+import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
 import NotificationsScreen from './NotificationsScreen';
 
 declare global {

@@ -1,13 +1,12 @@
 import type { NotificationFilter } from '../../../shared/api/generated/notificationRules';
+import type { paths } from '../../../shared/api/generated/schema';
 import type { Notification } from '../../../shared/api/types';
 import { listRecords } from '../../../store/database/recordTable';
 import { localApi } from '../../../store/localApi';
 import { serverApi } from '../../../store/serverApi';
 
-interface NotificationPage {
-  items: Notification[];
-  nextCursor: string | null;
-}
+type NotificationPage =
+  paths['/orgs/{orgId}/notifications']['get']['responses'][200]['content']['application/json'];
 
 export const { useListLocalNotificationsQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({

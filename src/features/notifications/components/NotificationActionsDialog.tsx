@@ -6,23 +6,21 @@ import Stack from '../../../shared/components/Stack';
 import { describeNotification } from '../services/describeNotification';
 import type { NotificationHandlers } from './NotificationRow';
 
-interface NotificationDialogProps {
+interface NotificationActionsDialogProps {
   notification: Notification;
   handlers: Pick<NotificationHandlers, 'onToggleRead' | 'onDelete'>;
   onClose(): void;
 }
 
-/** The buttons for a row's swipe actions, and the explanation of one that leads to no screen. */
-export default function NotificationDialog({
+/** A row's swipe actions, as buttons. */
+export default function NotificationActionsDialog({
   notification,
   handlers,
   onClose,
-}: NotificationDialogProps) {
+}: NotificationActionsDialogProps) {
   const { t } = useTranslation();
-  const { read, content } = notification;
-  const { template, departmentName } = content;
+  const { read } = notification;
   const { title, detail } = describeNotification(notification);
-  const hasExplanation = template === 'department_arrival' || template === 'roll_call_started';
 
   function runAndClose(handleAction: (notification: Notification) => void): void {
     onClose();
@@ -30,14 +28,7 @@ export default function NotificationDialog({
   }
 
   return (
-    <Dialog
-      title={title}
-      message={
-        hasExplanation ? t(`notifications.explanations.${template}`, { departmentName }) : detail
-      }
-      cancelLabel={t('common.close')}
-      onClose={onClose}
-    >
+    <Dialog title={title} message={detail} cancelLabel={t('common.close')} onClose={onClose}>
       <Stack gap="sm">
         <Button
           variant="secondary"
