@@ -11,10 +11,11 @@ import BadgePrintingSettings from '../../badges/components/BadgePrintingSettings
 import PushPermissionBanner from '../../notifications/components/PushPermissionBanner';
 import DeleteAccountButton from '../../privacy/components/DeleteAccountButton';
 import Screen from '../../shell/components/Screen';
-import DisplayFields from '../components/DisplayFields';
 import ContactForm from '../components/ContactForm';
 import DefaultDepartmentField from '../components/DefaultDepartmentField';
+import DisplayPreferences from '../components/DisplayPreferences';
 import NotificationToggle from '../components/NotificationToggle';
+import SyncLink from '../components/SyncLink';
 
 export default function ProfileScreen() {
   const { t } = useTranslation();
@@ -27,7 +28,9 @@ export default function ProfileScreen() {
           <Stack isRow gap="md">
             <Avatar name={name} size={56} isRound />
             <Stack isFlexible>
-              <AppText variant="heading">{name}</AppText>
+              <AppText variant="heading" role="heading">
+                {name}
+              </AppText>
               <AppText variant="caption" color="textSecondary">
                 {joinParts(t(`common.roles.${actor.role}`), profile.email)}
               </AppText>
@@ -38,8 +41,9 @@ export default function ProfileScreen() {
         </Card>
         <NotificationToggle />
         <PushPermissionBanner />
-        <DisplayFields />
+        <DisplayPreferences />
         <BadgePrintingSettings />
+        {actor.role === 'user' && <SyncLink />}
         <SignOutButton />
         <DeleteAccountButton />
       </FormScrollView>

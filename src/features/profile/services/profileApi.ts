@@ -6,15 +6,13 @@ import { saveProfile } from '../../../store/session/profileThunks';
 export const updateProfile =
   (changes: Schemas['ProfileChangesInput']): AppThunk<Promise<void>> =>
   async (dispatch, _getState, runtime) => {
-    await dispatch(
-      saveProfile(
-        await requireSession(runtime).sendRequest<Profile>({
-          method: 'PATCH',
-          url: '/me',
-          data: changes,
-        }),
-      ),
-    );
+    const session = requireSession(runtime);
+    const profile = await session.sendRequest<Profile>({
+      method: 'PATCH',
+      url: '/me',
+      data: changes,
+    });
+    await dispatch(saveProfile(profile));
   };
 
 export const { useSetDefaultDepartmentMutation } = serverApi.injectEndpoints({

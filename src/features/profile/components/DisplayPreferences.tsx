@@ -11,7 +11,7 @@ const APPEARANCES = ['system', 'light', 'dark'] as const;
 const LANGUAGES = ['system', 'en', 'ar'] as const;
 
 /** Appearance and language, both for this device only. */
-export default function DisplayFields() {
+export default function DisplayPreferences() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const preferences = useAppSelector((state) => state.preferences);
