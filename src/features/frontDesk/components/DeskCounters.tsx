@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import AppText from '../../../shared/components/AppText';
+import { StyleSheet } from 'react-native';
 import CounterCard from '../../../shared/components/CounterCard';
 import Stack from '../../../shared/components/Stack';
-import Touchable from '../../../shared/components/Touchable';
 import { useLayout } from '../../../shared/hooks/useLayout';
-import { createStyles } from '../../../shared/theme/ThemeContext';
-import { radii, spacing } from '../../../shared/theme/tokens';
+import { spacing } from '../../../shared/theme/tokens';
 import { useWorkspace } from '../../../store/workspace';
 import { STATUS_APPEARANCE } from '../../visits/components/StatusTag';
 import type { DeskCounts, DeskView } from '../hooks/useFrontDesk';
+import CounterTile from './CounterTile';
 
 interface DeskCountersProps {
   counts: DeskCounts;
-  selectedView: DeskView;
+  /** Null during a search. */
+  selectedView: DeskView | null;
   onSelect(view: DeskView): void;
 }
 
@@ -20,7 +20,6 @@ const VIEWS: DeskView[] = ['checked_in', 'pending_approval', 'expected', 'checke
 
 export default function DeskCounters({ counts, selectedView, onSelect }: DeskCountersProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { isCompact } = useLayout();
   const { requireHostApproval } = useWorkspace().organization;
   const isWaitingShown =
@@ -38,49 +37,23 @@ export default function DeskCounters({ counts, selectedView, onSelect }: DeskCou
       style={isCompact && styles.tiles}
     >
       {views.map((view) => {
-        const label = t(`frontDesk.counters.${view}`);
-        const isSelected = view === selectedView;
-        if (!isCompact)
-          return (
-            <CounterCard
-              key={view}
-              {...STATUS_APPEARANCE[view]}
-              label={label}
-              value={counts[view]}
-              isSelected={isSelected}
-              onPress={() => onSelect(view)}
-            />
-          );
-        return (
-          <Touchable
+        const radioProps = { isSelected: view === selectedView, onPress: () => onSelect(view) };
+        return isCompact ? (
+          <CounterTile key={view} {...radioProps} view={view} count={counts[view]} />
+        ) : (
+          <CounterCard
             key={view}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={`${label}: ${counts[view] ?? '–'}`}
-            onPress={() => onSelect(view)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
-          >
-            <AppText variant="title" color="onHeader">
-              {counts[view] ?? '–'}
-            </AppText>
-            <AppText variant="caption" color={isSelected ? 'onHeader' : 'onHeaderSecondary'}>
-              {t(`frontDesk.shortCounters.${view}`)}
-            </AppText>
-          </Touchable>
+            {...radioProps}
+            {...STATUS_APPEARANCE[view]}
+            label={t(`frontDesk.counters.${view}`)}
+            value={counts[view]}
+          />
         );
       })}
     </Stack>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   tiles: { flexWrap: 'wrap', alignItems: 'stretch', marginTop: spacing.md },
-  tile: {
-    flexGrow: 1,
-    paddingHorizontal: spacing.sm + spacing.xxs,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.control,
-    backgroundColor: colors.headerTile,
-  },
-  selectedTile: { backgroundColor: colors.headerTileSelected },
-}));
+});

@@ -22,13 +22,14 @@ export default function DeskRowAction({ visit, isSelected, onCheckOut }: DeskRow
   if (!action) return null;
 
   const label = t(`visits.actions.${action}`);
+  const icon = action === 'check_in' ? 'checkIn' : 'checkOut';
   return (
     <Button
       variant={isSelected ? 'raised' : 'secondary'}
       size="small"
       label={label}
-      accessibilityLabel={`${label}: ${visit.name}`}
-      icon={isCompact ? (action === 'check_in' ? 'checkIn' : 'checkOut') : undefined}
+      accessibilityLabel={t('frontDesk.actionFor', { action: label, name: visit.name })}
+      icon={isCompact ? icon : undefined}
       isIconOnly={isCompact}
       onPress={
         action === 'check_in'

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { getDateRange, getLocalDate } from '../../../shared/utils/time';
 import type { VisitListRequest } from '../../../store/database/visitQueries';
 import { useCountLocalVisitsQuery } from '../../../store/localQueries';
@@ -9,12 +8,11 @@ import { useDefaultVisitId } from './useDefaultVisitId';
 export type DeskView = 'checked_in' | 'pending_approval' | 'expected' | 'checked_out';
 export type DeskCounts = Record<DeskView, number | undefined>;
 
-export function useFrontDesk() {
+/** The counters, and the visits that match `search`, or those of `view` while it is empty. */
+export function useFrontDesk(view: DeskView, search: string) {
   const { timezone } = useWorkspace().organization;
   const today = getLocalDate(useCurrentTime(), timezone);
   const todayRange = getDateRange(today, today, timezone);
-  const [view, setView] = useState<DeskView>('checked_in');
-  const [search, setSearch] = useState('');
 
   // The first two ignore the date, so that an overnight visitor stays listed.
   const filters: Record<DeskView, Omit<VisitListRequest, 'limit'>> = {
@@ -29,10 +27,9 @@ export function useFrontDesk() {
     expected: useCountLocalVisitsQuery(filters.expected).data,
     checked_out: useCountLocalVisitsQuery(filters.checked_out).data,
   };
-  // A search covers every visit on the device, whichever counter is selected.
   const { query, loadNextPage } = usePagedLocalVisits(search ? { search } : filters[view]);
 
   const defaultVisitId = useDefaultVisitId(`${view}:${search}`, query.currentData);
 
-  return { view, setView, search, setSearch, counts, query, loadNextPage, defaultVisitId };
+  return { counts, query, loadNextPage, defaultVisitId };
 }

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Button, { type ButtonProps } from '../../../shared/components/Button';
 import Divider from '../../../shared/components/Divider';
-import EmptyState from '../../../shared/components/EmptyState';
 import SearchField from '../../../shared/components/SearchField';
 import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
@@ -22,10 +22,13 @@ import VisitList from '../../visits/components/VisitList';
 import VisitRow from '../../visits/components/VisitRow';
 import VisitSplitView from '../../visits/components/VisitSplitView';
 import DeskCounters from '../components/DeskCounters';
+import DeskEmptyState from '../components/DeskEmptyState';
 import DeskRowAction from '../components/DeskRowAction';
-import { useFrontDesk } from '../hooks/useFrontDesk';
+import { useFrontDesk, type DeskView } from '../hooks/useFrontDesk';
 
-export default function FrontDeskScreen() {
+export default function FrontDeskScreen({
+  route,
+}: StaticScreenProps<{ view: DeskView } | undefined>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isCompact } = useLayout();
@@ -34,10 +37,23 @@ export default function FrontDeskScreen() {
     isReadOnly,
   } = useWorkspace();
   const now = useCurrentTime();
-  const { view, setView, search, setSearch, counts, query, loadNextPage, defaultVisitId } =
-    useFrontDesk();
+  const view = route.params?.view ?? 'checked_in';
+  const [search, setSearch] = useState('');
+  const [searchFieldKey, setSearchFieldKey] = useState(0);
+  const { counts, query, loadNextPage, defaultVisitId } = useFrontDesk(view, search);
+  // A search covers every visit on the device, so no counter is selected during it.
+  const selectedView = search === '' ? view : null;
+  // Above a phone's keyboard, the counters and buttons would leave room for one search result.
+  const isHeaderCollapsed = useKeyboardState(({ isVisible }) => isVisible) && isCompact;
   const rollCall = useRollCallAction();
   const [leavingVisit, setLeavingVisit] = useState<LocalVisit | null>(null);
+
+  function selectView(nextView: DeskView): void {
+    navigation.navigate('FrontDesk', { view: nextView });
+    setSearch('');
+    // SearchField holds its own text, which a new key discards.
+    setSearchFieldKey(searchFieldKey + 1);
+  }
 
   const register: ButtonProps = {
     label: t('registration.title'),
@@ -53,24 +69,14 @@ export default function FrontDeskScreen() {
     size: 'large',
     onPress: () => navigation.navigate('ScanPass'),
   };
-  const rollCallActions: ButtonProps[] = rollCall.action
-    ? [{ ...rollCall.action, size: 'large' }]
-    : [];
-  const isDayEmpty = !search && Object.values(counts).every((count) => count === 0);
-  const emptyName = search ? 'search' : view;
-  const emptyState = isDayEmpty ? (
-    <EmptyState
-      icon="checkIn"
-      title={t('frontDesk.empty.day.title')}
-      message={t('frontDesk.empty.day.message')}
-      action={isCompact ? undefined : { ...register, size: 'medium' }}
-    />
-  ) : (
-    <EmptyState
-      icon={search ? 'search' : 'visitors'}
-      tone="neutral"
-      title={t(`frontDesk.empty.${emptyName}.title`)}
-      message={t(`frontDesk.empty.${emptyName}.message`)}
+  const rollCallAction: ButtonProps = { ...rollCall.action, size: 'large' };
+  const renderSearchField = (placeholder: string) => (
+    <SearchField
+      key={searchFieldKey}
+      placeholder={placeholder}
+      initialText={search}
+      onSearch={setSearch}
+      isOnCard={!isCompact}
     />
   );
 
@@ -85,24 +91,26 @@ export default function FrontDeskScreen() {
               formatInstant(now, timezone, 'time'),
             )
       }
-      actions={isCompact ? rollCallActions : [...rollCallActions, scan, register]}
-      headerContent={<DeskCounters counts={counts} selectedView={view} onSelect={setView} />}
+      actions={isCompact ? [rollCallAction] : [rollCallAction, scan, register]}
+      headerContent={
+        !isHeaderCollapsed && (
+          <DeskCounters counts={counts} selectedView={selectedView} onSelect={selectView} />
+        )
+      }
     >
-      {isCompact && (
+      {isCompact && !isHeaderCollapsed && (
         <Stack isRow gap="sm">
           <Button {...register} style={styles.register} />
           <Button {...scan} isIconOnly />
         </Stack>
       )}
-      {isCompact && <SearchField placeholder={t('frontDesk.searchShort')} onSearch={setSearch} />}
+      {isCompact && renderSearchField(t('frontDesk.searchShort'))}
       <VisitSplitView defaultVisitId={defaultVisitId}>
         {({ selectedVisitId, openVisit }) => (
           <>
             {!isCompact && (
               <>
-                <View style={styles.search}>
-                  <SearchField placeholder={t('frontDesk.search')} onSearch={setSearch} isOnCard />
-                </View>
+                <View style={styles.search}>{renderSearchField(t('frontDesk.search'))}</View>
                 <Divider />
               </>
             )}
@@ -110,7 +118,9 @@ export default function FrontDeskScreen() {
               {(visits) => (
                 <VisitList
                   visits={visits}
-                  emptyState={emptyState}
+                  emptyState={
+                    <DeskEmptyState view={selectedView} counts={counts} registerAction={register} />
+                  }
                   onEndReached={loadNextPage}
                   renderRow={(visit) => (
                     <VisitRow

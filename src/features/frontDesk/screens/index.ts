@@ -1,11 +1,12 @@
 import type { ScreenDefinition } from '../../../shared/navigation/screenDefinition';
 import { DESK_ROLES } from '../../../shared/api/generated/visitRules';
+import type { DeskView } from '../hooks/useFrontDesk';
 import FrontDeskScreen from './FrontDeskScreen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      FrontDesk: undefined;
+      FrontDesk: { view: DeskView } | undefined;
     }
   }
 }
