@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { countSafeVisitors, type RollCallState } from '../../../shared/api/generated/rollCallRules';
+import type { RollCallState } from '../../../shared/api/generated/rollCallRules';
 import { DEVICE_HISTORY_DAYS } from '../../../shared/api/generated/visitRules';
 import AppText from '../../../shared/components/AppText';
 import Button from '../../../shared/components/Button';
-import IconTile from '../../../shared/components/IconTile';
 import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
+import ListSkeleton from '../../../shared/components/ListSkeleton';
 import { formatDayAndTime } from '../../../shared/i18n/formatting';
 import { mergeById } from '../../../shared/utils/collections';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import { formatSafeCount } from '../services/formatReport';
 import { useListLocalRollCallsQuery, useListRollCallsInfiniteQuery } from '../services/rollCallApi';
+import ReportIcon from './ReportIcon';
 
 /** The device's recent reports at once, and older ones when the server answers. */
 export default function PastRollCalls() {
@@ -31,23 +32,16 @@ export default function PastRollCalls() {
   return (
     <>
       <ListSection title={t('rollCall.past.title')}>
-        {rollCalls.map((rollCall) => {
-          const isAllSafe = countSafeVisitors(rollCall) === rollCall.visitIds.length;
-          return (
-            <ListRow
-              key={rollCall.id}
-              title={formatDayAndTime(rollCall.startedAt, timezone, now)}
-              subtitle={formatSafeCount(rollCall)}
-              leading={
-                <IconTile
-                  icon={isAllSafe ? 'onSite' : 'warning'}
-                  tone={isAllSafe ? 'success' : 'danger'}
-                />
-              }
-              onPress={() => navigation.navigate('RollCallReport', { rollCallId: rollCall.id })}
-            />
-          );
-        })}
+        {rollCalls.map((rollCall) => (
+          <ListRow
+            key={rollCall.id}
+            title={formatDayAndTime(rollCall.startedAt, timezone, now)}
+            subtitle={formatSafeCount(rollCall)}
+            leading={<ReportIcon rollCall={rollCall} />}
+            onPress={() => navigation.navigate('RollCallReport', { rollCallId: rollCall.id })}
+          />
+        ))}
+        {serverQuery.isLoading && <ListSkeleton rowCount={1} />}
       </ListSection>
       {serverQuery.isSuccess && rollCalls.length === 0 && (
         <AppText variant="caption" color="textSecondary" isCentered>
@@ -62,7 +56,7 @@ export default function PastRollCalls() {
       {(serverQuery.hasNextPage || serverQuery.isError) && (
         <Button
           variant="text"
-          label={t('rollCall.past.loadOlder')}
+          label={t(serverQuery.isError ? 'common.tryAgain' : 'rollCall.past.loadOlder')}
           isLoading={serverQuery.isFetching}
           onPress={serverQuery.hasNextPage ? serverQuery.fetchNextPage : serverQuery.refetch}
         />

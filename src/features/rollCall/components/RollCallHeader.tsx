@@ -25,8 +25,8 @@ export default function RollCallHeader({ startedAt, roster, onEnd }: RollCallHea
   const insets = useSafeAreaInsets();
   const time = formatMoment(startedAt, useWorkspace().organization.timezone, useCurrentTime());
   const safeCount = roster.safe.length;
-  const count = safeCount + roster.notFound.length;
-  const progress = t('rollCall.progress', { count, safeCount });
+  const visitorCount = safeCount + roster.notFound.length;
+  const progress = t('rollCall.progress', { count: visitorCount, safeCount });
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
@@ -59,11 +59,11 @@ export default function RollCallHeader({ startedAt, roster, onEnd }: RollCallHea
         <AppText variant="counter" color="onAlert" role="heading" aria-live="polite">
           {formatRosterStatus(roster)}
         </AppText>
-        {count > 0 && (
+        {visitorCount > 0 && (
           <>
             <AppText color="onAlert">{progress}</AppText>
             <View aria-hidden style={styles.track}>
-              <View style={[styles.bar, { width: `${(100 * safeCount) / count}%` }]} />
+              <View style={[styles.bar, { width: `${(100 * safeCount) / visitorCount}%` }]} />
             </View>
           </>
         )}

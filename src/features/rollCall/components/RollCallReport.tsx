@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { countSafeVisitors } from '../../../shared/api/generated/rollCallRules';
 import type { Visit } from '../../../shared/api/types';
 import AppText from '../../../shared/components/AppText';
 import Banner from '../../../shared/components/Banner';
 import Card from '../../../shared/components/Card';
-import IconTile from '../../../shared/components/IconTile';
 import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
 import Stack from '../../../shared/components/Stack';
@@ -15,7 +13,8 @@ import VisitorPhoto from '../../visits/components/VisitorPhoto';
 import { getVisitorName } from '../../visits/services/getVisitorName';
 import { countUnnamedVisitors, formatReportTimes, formatSafeCount } from '../services/formatReport';
 import type { RollCallWithVisits } from '../services/rollCallApi';
-import { describeMark, getRoster } from '../services/roster';
+import { describeMark, describeVisitor, getRoster } from '../services/roster';
+import ReportIcon from './ReportIcon';
 
 export default function RollCallReport({ report }: { report: RollCallWithVisits }) {
   const { t } = useTranslation();
@@ -23,18 +22,14 @@ export default function RollCallReport({ report }: { report: RollCallWithVisits 
   const { rollCall } = report;
   const { notFound, safe } = getRoster(report);
   const unnamedCount = countUnnamedVisitors(report);
-  const isAllSafe = countSafeVisitors(rollCall) === rollCall.visitIds.length;
 
   const renderRow = (visit: Visit) => (
     <ListRow
       key={visit.id}
       title={getVisitorName(visit)}
       subtitle={
-        describeMark(report, visit, workspace) ??
-        joinParts(
-          workspace.namesById[visit.hostUserId ?? visit.departmentId],
-          formatPhoneLabel(visit.phone),
-        )
+        describeMark(rollCall, visit, workspace) ??
+        joinParts(describeVisitor(rollCall, visit, workspace), formatPhoneLabel(visit.phone))
       }
       leading={<VisitorPhoto visit={visit} size={40} />}
     />
@@ -44,11 +39,7 @@ export default function RollCallReport({ report }: { report: RollCallWithVisits 
     <>
       <Card gap="md">
         <Stack isRow gap="md">
-          <IconTile
-            icon={isAllSafe ? 'onSite' : 'warning'}
-            tone={isAllSafe ? 'success' : 'danger'}
-            size={48}
-          />
+          <ReportIcon rollCall={rollCall} size={48} />
           <Stack isFlexible>
             <AppText variant="heading" role="heading">
               {formatSafeCount(rollCall)}

@@ -14,10 +14,10 @@ interface RosterRowProps {
   visit: Visit;
   caption: string;
   isSafe: boolean;
-  onMark(isSafe: boolean): void;
+  onToggleMark(): void;
 }
 
-export default function RosterRow({ visit, caption, isSafe, onMark }: RosterRowProps) {
+export default function RosterRow({ visit, caption, isSafe, onToggleMark }: RosterRowProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const name = getVisitorName(visit);
@@ -35,38 +35,43 @@ export default function RosterRow({ visit, caption, isSafe, onMark }: RosterRowP
   }
 
   return (
-    <Stack isRow gap="sm" style={styles.row} testID="rollCall.row">
-      <VisitorPhoto visit={visit} />
-      <Stack isFlexible style={styles.text}>
-        <AppText variant="rowTitle" numberOfLines={3}>
-          {name}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
-          {caption}
-        </AppText>
+    <Stack isRow isWrapping gap="sm" style={styles.row} testID="rollCall.row">
+      <Stack accessible isRow gap="md" style={styles.visitor}>
+        <VisitorPhoto visit={visit} />
+        <Stack isFlexible>
+          <AppText variant="rowTitle" numberOfLines={3}>
+            {name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={3}>
+            {caption}
+          </AppText>
+        </Stack>
       </Stack>
-      {!isSafe && !visit.anonymizedAt && (
+      <Stack isRow gap="sm">
+        {!isSafe && !visit.anonymizedAt && (
+          <Button
+            variant="secondary"
+            size="small"
+            icon="call"
+            isIconOnly
+            label={t('rollCall.call', { name })}
+            onPress={callVisitor}
+          />
+        )}
         <Button
-          variant="secondary"
+          variant={isSafe ? 'neutral' : 'success'}
           size="small"
-          icon="call"
-          isIconOnly
-          label={t('rollCall.call', { name })}
-          onPress={callVisitor}
+          label={t(isSafe ? 'rollCall.undo' : 'rollCall.markSafe')}
+          accessibilityLabel={t(isSafe ? 'rollCall.undoFor' : 'rollCall.markSafeFor', { name })}
+          onPress={onToggleMark}
         />
-      )}
-      <Button
-        variant={isSafe ? 'neutral' : 'success'}
-        size="small"
-        label={t(isSafe ? 'rollCall.undo' : 'rollCall.markSafe')}
-        accessibilityLabel={t(isSafe ? 'rollCall.undoFor' : 'rollCall.markSafeFor', { name })}
-        onPress={() => onMark(!isSafe)}
-      />
+      </Stack>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { padding: spacing.md },
-  text: { paddingStart: spacing.xs },
+  row: { justifyContent: 'flex-end', padding: spacing.md },
+  // With large text, the buttons wrap under the visitor instead of squeezing the name.
+  visitor: { flex: 1, minWidth: '56%' },
 });

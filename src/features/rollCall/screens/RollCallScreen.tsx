@@ -5,6 +5,7 @@ import Card from '../../../shared/components/Card';
 import EmptyState from '../../../shared/components/EmptyState';
 import PageScrollView from '../../../shared/components/PageScrollView';
 import Screen from '../../shell/components/Screen';
+import { useRefreshControl } from '../../shell/hooks/useRefreshControl';
 import ActiveRollCall from '../components/ActiveRollCall';
 import PastRollCalls from '../components/PastRollCalls';
 import StartRollCallDialog from '../components/StartRollCallDialog';
@@ -13,6 +14,7 @@ import { useGetActiveRollCallQuery } from '../services/rollCallApi';
 export default function RollCallScreen() {
   const { t } = useTranslation();
   const query = useGetActiveRollCallQuery();
+  const refreshControl = useRefreshControl();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -23,7 +25,7 @@ export default function RollCallScreen() {
         <Screen title={t('rollCall.title')} isNarrow>
           <AsyncContent query={query}>
             {() => (
-              <PageScrollView>
+              <PageScrollView refreshControl={refreshControl}>
                 <Card isFlush>
                   <EmptyState
                     icon="rollCall"

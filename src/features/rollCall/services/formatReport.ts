@@ -7,7 +7,7 @@ import { formatInstant } from '../../../shared/utils/time';
 import type { Workspace } from '../../../store/workspace';
 import { getVisitorName } from '../../visits/services/getVisitorName';
 import type { RollCallWithVisits } from './rollCallApi';
-import { describeMark, getMemberName, getRoster } from './roster';
+import { describeMark, describeVisitor, getMemberName, getRoster } from './roster';
 
 export function formatSafeCount(rollCall: RollCallState): string {
   const count = rollCall.visitIds.length;
@@ -35,7 +35,7 @@ export function countUnnamedVisitors({ rollCall, visits }: RollCallWithVisits): 
   return rollCall.visitIds.length - visits.length;
 }
 
-/** The report as plain text, which every messaging app and radio operator can use. */
+/** The report as plain text, which every share target accepts. */
 export function formatReport(report: RollCallWithVisits, workspace: Workspace): string {
   const { notFound, safe } = getRoster(report);
   const unnamedCount = countUnnamedVisitors(report);
@@ -45,8 +45,8 @@ export function formatReport(report: RollCallWithVisits, workspace: Workspace): 
       joinParts(
         getVisitorName(visit),
         visit.company,
-        workspace.namesById[visit.hostUserId ?? visit.departmentId],
-        describeMark(report, visit, workspace) ?? formatPhoneLabel(visit.phone),
+        describeVisitor(report.rollCall, visit, workspace),
+        describeMark(report.rollCall, visit, workspace) ?? formatPhoneLabel(visit.phone),
       ),
     );
     return lines.length === 0 ? [] : ['', title, ...lines.map((line) => `- ${line}`)];

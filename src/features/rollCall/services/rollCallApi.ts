@@ -17,7 +17,8 @@ export interface RollCallWithVisits {
 
 /** SQLite reads a negative LIMIT as none. */
 const NO_LIMIT = -1;
-const END_OF_TIME = '9999';
+/** Sorts after every ISO instant. */
+const MAX_INSTANT = '9999';
 
 export function listPresentVisits(sql: SqlConnection, orgId: string): Promise<LocalVisit[]> {
   return listVisits(sql, orgId, { statuses: ROLL_CALL_STATUSES, limit: NO_LIMIT });
@@ -27,7 +28,7 @@ export function listPresentVisits(sql: SqlConnection, orgId: string): Promise<Lo
 async function loadActiveRollCall(sql: SqlConnection, orgId: string) {
   const rollCall = (await listRollCalls(sql, orgId)).find(({ endedAt }) => endedAt === null);
   if (!rollCall) return null;
-  const checkOutRange = { start: rollCall.startedAt, end: END_OF_TIME };
+  const checkOutRange = { start: rollCall.startedAt, end: MAX_INSTANT };
   const visits = mergeById(
     await listVisits(sql, orgId, { ids: rollCall.visitIds, limit: NO_LIMIT }),
     await listVisits(sql, orgId, { checkOutRange, limit: NO_LIMIT }),

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
+import type { RollCallState } from '../../../shared/api/generated/rollCallRules';
 import type { Visit } from '../../../shared/api/types';
-import { formatMoment, joinParts } from '../../../shared/i18n/formatting';
+import { joinParts } from '../../../shared/i18n/formatting';
 import { formatInstant } from '../../../shared/utils/time';
 import type { Workspace } from '../../../store/workspace';
 import type { RollCallWithVisits } from './rollCallApi';
@@ -27,22 +28,31 @@ export function getMemberName({ namesById }: Workspace, userId: string | null): 
   return namesById[userId ?? ''] ?? t('common.formerMember');
 }
 
-/** The host or the department, and the status of anyone who is not simply on site. */
-export function describeVisitor(visit: Visit, workspace: Workspace, now: number): string {
-  const { namesById, organization } = workspace;
+/** The status of a visitor who was not simply on site during the roll call, else null. */
+function describeStatus({ endedAt }: RollCallState, visit: Visit, timezone: string): string | null {
+  const { status, checkedOutAt } = visit;
+  if (checkedOutAt !== null && (endedAt === null || checkedOutAt <= endedAt))
+    return t('rollCall.checkedOut', { time: formatInstant(checkedOutAt, timezone, 'time') });
+  // These statuses carry no time, so a report cannot tell whether they preceded `endedAt`.
+  const isNotAdmitted = status === 'pending_approval' || status === 'declined';
+  return isNotAdmitted && endedAt === null ? t(`visits.status.${status}`) : null;
+}
+
+/** The host or else the department, and any status that helps to find the visitor. */
+export function describeVisitor(
+  rollCall: RollCallState,
+  visit: Visit,
+  { namesById, organization }: Workspace,
+): string {
   return joinParts(
     namesById[visit.hostUserId ?? visit.departmentId],
-    visit.status === 'pending_approval' && t('rollCall.waiting'),
-    visit.status === 'declined' && t('rollCall.declined'),
-    visit.checkedOutAt &&
-      t('rollCall.checkedOut', {
-        time: formatMoment(visit.checkedOutAt, organization.timezone, now),
-      }),
+    describeStatus(rollCall, visit, organization.timezone),
   );
 }
 
+/** Null unless the visitor is marked safe. */
 export function describeMark(
-  { rollCall }: RollCallWithVisits,
+  rollCall: RollCallState,
   visit: Visit,
   workspace: Workspace,
 ): string | null {
