@@ -25,7 +25,7 @@ export const waitForBadge =
     throw new Error(`visit ${visitId} has no badge after ${MAX_POLL_COUNT * POLL_INTERVAL_MS} ms`);
   };
 
-/** The full photo when it can be had, else the device's thumbnail, else null. */
+/** The full photo when it is stored or can be downloaded, else the device's thumbnail, else null. */
 export const loadBadgePhoto =
   ({ localPhotoId, photoKey }: LocalVisit): AppThunk<Promise<string | null>> =>
   async (_dispatch, getState, runtime) => {

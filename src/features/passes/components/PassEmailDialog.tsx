@@ -1,11 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import Dialog from '../../../shared/components/Dialog';
+import FormDialog from '../../../shared/components/FormDialog';
 import TextField from '../../../shared/components/TextField';
 import { useToast } from '../../../shared/components/ToastProvider';
-import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { createEmailSchema } from '../../../shared/utils/fieldSchemas';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useAppDispatch } from '../../../store/hooks';
@@ -22,40 +19,38 @@ export default function PassEmailDialog({ visit, onClose }: PassEmailDialogProps
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [sendPassEmail] = useSendPassEmailMutation();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ email: createEmailSchema() })),
-    defaultValues: { email: visit.visitorEmail ?? '' },
-  });
-  const send = useAsyncAction(() =>
-    handleSubmit(async ({ email }) => {
-      // The server writes the email from its own copy of the visit.
-      if (visit.syncState !== 'synced') await dispatch(requestSync());
-      await sendPassEmail({ visitId: visit.id, email }).unwrap();
-      showToast({ icon: 'email', title: t('passes.email.sent'), message: email });
-      onClose();
-    })(),
-  );
+
+  async function sendPass({ email }: { email: string }): Promise<void> {
+    // The server writes the email from its own copy of the visit.
+    if (visit.syncState !== 'synced') await dispatch(requestSync());
+    await sendPassEmail({ visitId: visit.id, email }).unwrap();
+    showToast({ icon: 'email', title: t('passes.email.sent'), message: email });
+  }
 
   return (
-    <Dialog
+    <FormDialog
       title={t('passes.email.title')}
       message={t('passes.email.message', { name: visit.name })}
-      confirm={{ label: t('passes.email.send'), isLoading: send.isRunning, onPress: send.run }}
-      failure={send.failure}
+      schema={z.object({ email: createEmailSchema() })}
+      defaultValues={{ email: visit.visitorEmail ?? '' }}
+      confirm={{ label: t('passes.email.send') }}
+      onSubmit={sendPass}
       onClose={onClose}
     >
-      <TextField
-        control={control}
-        name="email"
-        label={t('passes.email.label')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        autoFocus
-        returnKeyType="send"
-        onSubmitEditing={send.run}
-      />
-    </Dialog>
+      {({ control, submit }) => (
+        <TextField
+          control={control}
+          name="email"
+          label={t('passes.email.label')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          autoFocus
+          returnKeyType="send"
+          onSubmitEditing={submit}
+        />
+      )}
+    </FormDialog>
   );
 }

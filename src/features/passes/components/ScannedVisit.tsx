@@ -1,26 +1,32 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { ScanCode } from '../../../shared/api/generated/passRules';
 import { getVisitAt } from '../../../shared/api/generated/visitRules';
-import Button from '../../../shared/components/Button';
-import EmptyState from '../../../shared/components/EmptyState';
+import Button, { type ButtonProps } from '../../../shared/components/Button';
 import FailureBanner from '../../../shared/components/FailureBanner';
-import Divider from '../../../shared/components/Divider';
-import { useToast } from '../../../shared/components/ToastProvider';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { formatDayAndTime } from '../../../shared/i18n/formatting';
 import type { Tone } from '../../../shared/theme/colors';
 import type { IconName } from '../../../shared/theme/icons';
-import { playSuccessHaptic } from '../../../shared/utils/haptics';
+import { createStyles } from '../../../shared/theme/ThemeContext';
+import { radii, spacing } from '../../../shared/theme/tokens';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import VisitorSummary from '../../visits/components/VisitorSummary';
-import { useVisitActions } from '../../visits/hooks/useVisitActions';
-import { useVisitTransition } from '../../visits/hooks/useVisitTransition';
+import { useReportedTransition } from '../../visits/hooks/useReportedTransition';
 import { getScanOutcome, type VisitOutcome } from '../services/getScanOutcome';
+import ScanResultCard from './ScanResultCard';
 
-const OUTCOME_APPEARANCE: Record<VisitOutcome, { tone: Tone; icon: IconName }> = {
-  ready: { tone: 'warning', icon: 'locked' },
+interface ScannedVisitProps {
+  kind: ScanCode['kind'];
+  visit: LocalVisit;
+  onScanAgain(): void;
+}
+
+const OUTCOME_APPEARANCE: Record<VisitOutcome | 'readOnly', { tone: Tone; icon: IconName }> = {
+  ready: { tone: 'success', icon: 'checkIn' },
+  readOnly: { tone: 'warning', icon: 'locked' },
   otherDay: { tone: 'warning', icon: 'calendar' },
   waiting: { tone: 'warning', icon: 'waiting' },
   passOnSite: { tone: 'warning', icon: 'warning' },
@@ -32,58 +38,80 @@ const OUTCOME_APPEARANCE: Record<VisitOutcome, { tone: Tone; icon: IconName }> =
 };
 
 /** What a scanned code means, whose it is, and the guard's next step. */
-export default function ScannedVisit({
-  kind,
-  visit,
-}: {
-  kind: ScanCode['kind'];
-  visit: LocalVisit;
-}) {
+export default function ScannedVisit({ kind, visit, onScanAgain }: ScannedVisitProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const transitionVisit = useVisitTransition();
-  const { actions } = useVisitActions(visit);
-  const { timezone } = useWorkspace().organization;
+  const transitionVisit = useReportedTransition();
+  const { organization, isReadOnly } = useWorkspace();
   const now = useCurrentTime();
-  const outcome = getScanOutcome(kind, visit, timezone, now);
-  const time = formatDayAndTime(visit.checkedOutAt ?? getVisitAt(visit), timezone, now);
   const checkOut = useAsyncAction(async () => {
     await transitionVisit(visit, 'check_out');
-    playSuccessHaptic();
-    showToast({ title: t('visits.transition.check_out.done', { name: visit.name }) });
     navigation.goBack();
   });
 
+  function getNextAction(): ButtonProps | null {
+    const visitId = visit.id;
+    if (visit.status === 'checked_in')
+      return {
+        icon: 'checkOut',
+        label: t('visits.actions.check_out'),
+        isLoading: checkOut.isRunning,
+        onPress: checkOut.run,
+      };
+    if (visit.status === 'pending_approval')
+      return {
+        label: t('passes.scan.openVisit'),
+        onPress: () => navigation.dispatch(StackActions.replace('VisitDetail', { visitId })),
+      };
+    if (isReadOnly) return null;
+    if (visit.status === 'expected')
+      return {
+        icon: 'checkIn',
+        label: t('passes.scan.checkInAnyway'),
+        onPress: () => navigation.dispatch(StackActions.replace('CheckInVisitor', { visitId })),
+      };
+    return {
+      variant: 'secondary',
+      size: 'medium',
+      icon: 'register',
+      label: t('visits.actions.registerAgain'),
+      onPress: () =>
+        navigation.dispatch(StackActions.replace('RegisterVisitor', { previousVisit: visit })),
+    };
+  }
+
+  const outcome =
+    isReadOnly && visit.status === 'expected'
+      ? 'readOnly'
+      : getScanOutcome(kind, visit, organization.timezone, now);
+  const time = formatDayAndTime(
+    visit.checkedOutAt ?? getVisitAt(visit),
+    organization.timezone,
+    now,
+  );
+  const nextAction = getNextAction();
   return (
-    <>
-      <EmptyState
-        {...OUTCOME_APPEARANCE[outcome]}
-        title={t(`passes.outcomes.${outcome}.title`)}
-        message={t(`passes.outcomes.${outcome}.message`, { time })}
-      />
-      <VisitorSummary visit={visit} />
-      <Divider />
+    <ScanResultCard
+      {...OUTCOME_APPEARANCE[outcome]}
+      title={t(`passes.outcomes.${outcome}.title`)}
+      message={t(`passes.outcomes.${outcome}.message`, { time })}
+      onScanAgain={onScanAgain}
+    >
+      <View style={styles.visitor}>
+        <VisitorSummary visit={visit} />
+      </View>
       <FailureBanner failure={checkOut.failure} />
-      {actions.includes('check_out') && (
-        <Button
-          size="large"
-          icon="checkOut"
-          label={t('visits.actions.check_out')}
-          isLoading={checkOut.isRunning}
-          onPress={checkOut.run}
-        />
-      )}
-      {actions.includes('check_in') && (
-        <Button
-          size="large"
-          icon="checkIn"
-          label={t('passes.scan.checkInAnyway')}
-          onPress={() =>
-            navigation.dispatch(StackActions.replace('CheckInVisitor', { visitId: visit.id }))
-          }
-        />
-      )}
-    </>
+      {nextAction && <Button size="large" {...nextAction} />}
+    </ScanResultCard>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  visitor: {
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+}));

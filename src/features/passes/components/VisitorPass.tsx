@@ -18,6 +18,11 @@ import { renderPassPage, type PassContent } from '../services/renderPassPage';
 import PassCard from './PassCard';
 import PassEmailDialog from './PassEmailDialog';
 
+interface VisitorPassProps {
+  visit: LocalVisit;
+  passToken: string;
+}
+
 function measureInWindow(view: View): Promise<LayoutRectangle> {
   return new Promise((resolve) =>
     view.measureInWindow((x, y, width, height) => resolve({ x, y, width, height })),
@@ -25,13 +30,7 @@ function measureInWindow(view: View): Promise<LayoutRectangle> {
 }
 
 /** The pass of an expected visit, with the two ways to give it to the visitor. */
-export default function VisitorPass({
-  visit,
-  passToken,
-}: {
-  visit: LocalVisit;
-  passToken: string;
-}) {
+export default function VisitorPass({ visit, passToken }: VisitorPassProps) {
   const { t } = useTranslation();
   const { printing } = useServices();
   const { organization, namesById, isReadOnly } = useWorkspace();

@@ -1,20 +1,18 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Button from '../../../shared/components/Button';
-import Card from '../../../shared/components/Card';
-import EmptyState from '../../../shared/components/EmptyState';
+import { getFailure, type Failure } from '../../../shared/api/failures';
 import FormScrollView from '../../../shared/components/FormScrollView';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
-import { sizes } from '../../../shared/theme/tokens';
 import { playSelectionHaptic } from '../../../shared/utils/haptics';
 import { useAppDispatch } from '../../../store/hooks';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import ModalScreen from '../../shell/components/ModalScreen';
 import CodeScanner from '../components/CodeScanner';
+import RefusedScan from '../components/RefusedScan';
 import ScannedVisit from '../components/ScannedVisit';
-import { isExpectedToday } from '../services/getScanOutcome';
+import ScanResultCard from '../components/ScanResultCard';
+import { isExpectedToday } from '../services/isExpectedToday';
 import { resolveScan, type ScanResult } from '../services/resolveScan';
 
 /** Today's pass goes straight to check-in. Any other code is explained here. */
@@ -24,9 +22,13 @@ export default function ScanPassScreen() {
   const dispatch = useAppDispatch();
   const { organization, isReadOnly } = useWorkspace();
   const now = useCurrentTime();
-  const [result, setResult] = useState<ScanResult | null>(null);
+  const [result, setResult] = useState<ScanResult | { failure: Failure } | null>(null);
+
   const scan = useAsyncAction(async (text: string) => {
-    const nextResult = await dispatch(resolveScan(text));
+    // A failure also stops the scanner, which would otherwise repeat the lookup for every frame.
+    const nextResult = await dispatch(resolveScan(text)).catch((error: unknown) => ({
+      failure: getFailure(error),
+    }));
     // The guard may have closed the screen, or an earlier scan replaced it, during the lookup.
     if (!navigation.isFocused()) return;
     playSelectionHaptic();
@@ -36,38 +38,25 @@ export default function ScanPassScreen() {
     else setResult(nextResult);
   });
 
+  function renderContent() {
+    if (result === null) return <CodeScanner isBusy={scan.isRunning} onScan={scan.run} />;
+    const onScanAgain = () => setResult(null);
+    if ('visit' in result) return <ScannedVisit {...result} onScanAgain={onScanAgain} />;
+    if ('refusal' in result) return <RefusedScan {...result} onScanAgain={onScanAgain} />;
+    return (
+      <ScanResultCard
+        icon="error"
+        tone="danger"
+        title={t('passes.scan.failed')}
+        message={t(`errors.${result.failure.code}`)}
+        onScanAgain={onScanAgain}
+      />
+    );
+  }
+
   return (
-    <ModalScreen title={t('passes.scan.title')} failure={scan.failure} isNarrow>
-      <FormScrollView>
-        {result === null ? (
-          <CodeScanner isBusy={scan.isRunning} onScan={scan.run} />
-        ) : (
-          <Card gap="md" style={styles.result} testID="passes.scanResult">
-            {'visit' in result ? (
-              <ScannedVisit {...result} />
-            ) : (
-              <EmptyState
-                icon={result.refusal === 'unknownOffline' ? 'offline' : 'declined'}
-                tone={result.refusal === 'unknownOffline' ? 'warning' : 'danger'}
-                title={t(`passes.outcomes.${result.refusal}.title`)}
-                message={t(`passes.outcomes.${result.refusal}.message`, {
-                  organization: organization.name,
-                })}
-              />
-            )}
-            <Button
-              variant="secondary"
-              icon="scan"
-              label={t('passes.scan.again')}
-              onPress={() => setResult(null)}
-            />
-          </Card>
-        )}
-      </FormScrollView>
+    <ModalScreen title={t('passes.scan.title')} isNarrow>
+      <FormScrollView>{renderContent()}</FormScrollView>
     </ModalScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  result: { width: '100%', maxWidth: sizes.dialogWidth, alignSelf: 'center' },
-});

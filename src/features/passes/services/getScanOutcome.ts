@@ -1,8 +1,6 @@
 import type { ScanCode } from '../../../shared/api/generated/passRules';
 import type { Visit } from '../../../shared/api/types';
-import { getLocalDate } from '../../../shared/utils/time';
-
-type ScannedFields = Pick<Visit, 'status' | 'expectedAt'>;
+import { isExpectedToday } from './isExpectedToday';
 
 export type VisitOutcome =
   | 'ready'
@@ -15,18 +13,10 @@ export type VisitOutcome =
   | 'cancelled'
   | 'declined';
 
-/** A visit without `expectedAt` is expected on any day. */
-export function isExpectedToday(visit: ScannedFields, timezone: string, now: number): boolean {
-  return (
-    visit.status === 'expected' &&
-    getLocalDate(visit.expectedAt ?? now, timezone) === getLocalDate(now, timezone)
-  );
-}
-
 /** What a scanned code of `visit` means for the guard. */
 export function getScanOutcome(
   kind: ScanCode['kind'],
-  visit: ScannedFields,
+  visit: Pick<Visit, 'status' | 'expectedAt'>,
   timezone: string,
   now: number,
 ): VisitOutcome {

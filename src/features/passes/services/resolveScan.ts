@@ -4,6 +4,7 @@ import type { SqlConnection } from '../../../shared/platform/sqlConnection';
 import { findVisit, type LocalVisit } from '../../../store/database/visitQueries';
 import { requireActiveSession, type AppThunk } from '../../../store/runtime';
 import { selectIsOffline } from '../../../store/sync/syncSlice';
+import { convertToLocalVisit } from '../../visits/services/visitsApi';
 import { passesApi } from './passesApi';
 
 export type ScanRefusal = 'unreadable' | 'otherOrganization' | 'unknown' | 'unknownOffline';
@@ -16,6 +17,10 @@ async function findScannedVisit(sql: SqlConnection, { kind, orgId, token }: Scan
     [orgId, token],
   );
   return row ? findVisit(sql, orgId, row.id) : null;
+}
+
+function getScanResult({ kind }: ScanCode, visit: LocalVisit): ScanResult {
+  return visit.anonymizedAt ? { refusal: 'unknown' } : { kind, visit };
 }
 
 /** Finds the visit of a scanned `text` on the device, and else on the server. */
@@ -34,21 +39,14 @@ export const resolveScan =
       await session.recordSync.run();
       visit = await readVisit();
     }
-    if (visit) return visit.anonymizedAt ? { refusal: 'unknown' } : { kind: code.kind, visit };
+    if (visit) return getScanResult(code, visit);
     if (selectIsOffline(getState())) return { refusal: 'unknownOffline' };
 
     // The visit may be older than the device's history.
     const { data, error } = await dispatch(
       passesApi.endpoints.getScannedVisit.initiate(code, { subscribe: false, forceRefetch: true }),
     );
-    if (data && !error) {
-      const localFields = {
-        syncState: 'synced',
-        localPhotoId: null,
-        isPhotoRejected: false,
-      } as const;
-      return { kind: code.kind, visit: { ...data, ...localFields } };
-    }
+    if (data && !error) return getScanResult(code, convertToLocalVisit(data));
     const failure = getFailure(error);
     if (failure.code !== 'NOT_FOUND') throw new FailureError(failure);
     return { refusal: 'unknown' };

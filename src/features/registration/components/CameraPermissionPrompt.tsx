@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import EmptyState from '../../../shared/components/EmptyState';
+import AppText from '../../../shared/components/AppText';
+import Button from '../../../shared/components/Button';
+import Card from '../../../shared/components/Card';
+import IconTile from '../../../shared/components/IconTile';
+import Stack from '../../../shared/components/Stack';
 
 interface CameraPermissionPromptProps {
   message: string;
+  /** False once the system no longer shows its own prompt, which leaves only Settings. */
   canAskAgain: boolean;
   onRequest(): void;
 }
@@ -14,16 +19,22 @@ export default function CameraPermissionPrompt({
   onRequest,
 }: CameraPermissionPromptProps) {
   const { t } = useTranslation();
-  const action = canAskAgain
-    ? { label: t('registration.camera.allow'), onPress: onRequest }
-    : { label: t('registration.camera.openSettings'), onPress: () => void Linking.openSettings() };
   return (
-    <EmptyState
-      icon="camera"
-      tone="warning"
-      title={t('registration.camera.deniedTitle')}
-      message={message}
-      action={{ ...action, variant: 'secondary' }}
-    />
+    <Card gap="md">
+      <Stack isRow gap="md">
+        <IconTile icon="camera" tone="warning" />
+        <Stack isFlexible>
+          <AppText variant="rowTitle" role="heading">
+            {t('registration.camera.deniedTitle')}
+          </AppText>
+        </Stack>
+      </Stack>
+      <AppText color="textSecondary">{message}</AppText>
+      <Button
+        variant="secondary"
+        label={t(canAskAgain ? 'registration.camera.allow' : 'registration.camera.openSettings')}
+        onPress={canAskAgain ? onRequest : () => Linking.openSettings()}
+      />
+    </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../shared/components/AppText';
+import Banner from '../../../shared/components/Banner';
 import Chip from '../../../shared/components/Chip';
 import ChoiceField from '../../../shared/components/ChoiceField';
 import Field from '../../../shared/components/Field';
@@ -24,6 +25,9 @@ export default function ChoiceFields({ form }: { form: VisitForm }) {
 
   return (
     <>
+      {(shownTypes.length === 0 || shownPurposes.length === 0) && (
+        <Banner tone="warning" icon="tags" message={t('registration.noChoices')} />
+      )}
       <View ref={registerTypeView}>
         <ChoiceField
           {...type}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Visit } from '../../../shared/api/types';
@@ -12,12 +13,12 @@ import { useRegistration } from '../hooks/useRegistration';
 import ArrivalHint from './ArrivalHint';
 import CameraColumn from './CameraColumn';
 import ExpectedTimeDialog from './ExpectedTimeDialog';
-import PhotoCapture from './PhotoCapture';
+import RegistrationCamera from './RegistrationCamera';
 import VisitFormFields from './VisitFormFields';
 
 export default function DeskRegistration({ previousVisit }: { previousVisit?: Visit }) {
   const { t } = useTranslation();
-  const { isExpanded, isCompact } = useLayout();
+  const { isExpanded } = useLayout();
   const {
     form,
     photoBase64,
@@ -29,20 +30,23 @@ export default function DeskRegistration({ previousVisit }: { previousVisit?: Vi
     watchlistDialog,
     openVisit,
   } = useRegistration(previousVisit);
-  const [isAskingTime, setIsAskingTime] = useState(false);
+  const [hostUserId, departmentId] = useWatch({
+    control: form.control,
+    name: ['hostUserId', 'departmentId'],
+  });
+  const [isTimeDialogOpen, setIsTimeDialogOpen] = useState(false);
 
   function saveAsExpected(expectedAt: string) {
-    setIsAskingTime(false);
+    setIsTimeDialogOpen(false);
     void save.run(expectedAt);
   }
 
-  const cameraStyle = isExpanded
-    ? styles.sideCamera
-    : isCompact
-      ? styles.compactCamera
-      : styles.wideCamera;
   const camera = (
-    <PhotoCapture photoBase64={photoBase64} onChange={setPhotoBase64} style={cameraStyle} />
+    <RegistrationCamera
+      photoBase64={photoBase64}
+      onChange={setPhotoBase64}
+      isPhotoMissing={failure?.code === 'PHOTO_REQUIRED'}
+    />
   );
   return (
     <ModalScreen
@@ -54,7 +58,7 @@ export default function DeskRegistration({ previousVisit }: { previousVisit?: Vi
           label: t('registration.saveAsExpected'),
           variant: 'secondary',
           isDisabled: hasErrors,
-          onPress: () => form.handleSubmit(() => setIsAskingTime(true))(),
+          onPress: () => form.handleSubmit(() => setIsTimeDialogOpen(true))(),
         },
         {
           label: t('registration.checkInNow'),
@@ -76,13 +80,13 @@ export default function DeskRegistration({ previousVisit }: { previousVisit?: Vi
           <FormScrollView>
             {!isExpanded && camera}
             <VisitFormFields form={form} hasSuggestions={!isExpanded} onOpenVisit={openVisit}>
-              <ArrivalHint form={form} />
+              <ArrivalHint hostUserId={hostUserId} departmentId={departmentId} />
             </VisitFormFields>
           </FormScrollView>
         </Stack>
       </Stack>
-      {isAskingTime && (
-        <ExpectedTimeDialog onConfirm={saveAsExpected} onClose={() => setIsAskingTime(false)} />
+      {isTimeDialogOpen && (
+        <ExpectedTimeDialog onConfirm={saveAsExpected} onClose={() => setIsTimeDialogOpen(false)} />
       )}
       {watchlistDialog}
       <DiscardGuard hasChanges={hasUnsavedChanges} />
@@ -90,9 +94,4 @@ export default function DeskRegistration({ previousVisit }: { previousVisit?: Vi
   );
 }
 
-const styles = StyleSheet.create({
-  columns: { alignItems: 'stretch' },
-  sideCamera: { aspectRatio: 5 / 6 },
-  compactCamera: { aspectRatio: 4 / 3 },
-  wideCamera: { aspectRatio: 2 },
-});
+const styles = StyleSheet.create({ columns: { alignItems: 'stretch' } });

@@ -1,68 +1,69 @@
-import { CameraView, type CameraType } from 'expo-camera';
+import type { CameraView } from 'expo-camera';
 import { Image } from 'expo-image';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Banner from '../../../shared/components/Banner';
+import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Button from '../../../shared/components/Button';
-import Card from '../../../shared/components/Card';
-import Stack from '../../../shared/components/Stack';
+import Tag from '../../../shared/components/Tag';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/platform/services';
-import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
-import { useWorkspace } from '../../../store/workspace';
-import { useCameraAccess } from '../hooks/useCameraAccess';
 import { capturePhoto } from '../services/capturePhoto';
-import CameraPermissionPrompt from './CameraPermissionPrompt';
+import CameraFrame from './CameraFrame';
 
 interface PhotoCaptureProps {
   photoBase64: string | null;
   onChange(photoBase64: string | null): void;
+  isRequired: boolean;
+  /** Replaces the default explanation of a denied camera permission while `isRequired`. */
+  requiredDeniedMessage?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export default function PhotoCapture({ photoBase64, onChange, style }: PhotoCaptureProps) {
+export default function PhotoCapture({
+  photoBase64,
+  onChange,
+  isRequired,
+  requiredDeniedMessage,
+  style,
+}: PhotoCaptureProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { photoFiles } = useServices();
-  const { photoRequired } = useWorkspace().organization;
-  const { permission, requestPermission, isCameraActive } = useCameraAccess();
   const cameraRef = useRef<CameraView>(null);
-  const [facing, setFacing] = useState<CameraType>('back');
-  const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
   const capture = useAsyncAction(async () => {
-    if (cameraRef.current) onChange(await capturePhoto(cameraRef.current, photoFiles));
+    if (!cameraRef.current) return;
+    onChange(await capturePhoto(cameraRef.current, photoFiles));
+    AccessibilityInfo.announceForAccessibility(t('registration.camera.taken'));
   });
-
-  if (permission && !permission.granted) {
-    const message = t(
-      photoRequired ? 'registration.camera.deniedRequired' : 'registration.camera.deniedOptional',
-    );
-    return (
-      <Card style={styles.prompt}>
-        <CameraPermissionPrompt
-          message={message}
-          canAskAgain={permission.canAskAgain}
-          onRequest={requestPermission}
-        />
-      </Card>
-    );
-  }
+  const hasPhoto = photoBase64 !== null;
 
   return (
-    <View style={[styles.frame, style]}>
-      {/* The camera keeps running under the photo, so that a retake is immediate. */}
-      {isCameraActive && (
-        <CameraView
-          ref={cameraRef}
-          facing={facing}
-          onCameraReady={() => setCameraState('ready')}
-          onMountError={() => setCameraState('failed')}
-          style={StyleSheet.absoluteFill}
+    <CameraFrame
+      cameraRef={cameraRef}
+      deniedMessage={
+        isRequired
+          ? (requiredDeniedMessage ?? t('registration.camera.deniedRequired'))
+          : t('registration.camera.deniedOptional')
+      }
+      hasCaptureFailed={capture.failure !== null}
+      isSwitchHidden={hasPhoto}
+      style={style}
+      // One button in both states, so that a screen reader's focus stays on it.
+      renderControl={(isCameraReady) => (
+        <Button
+          variant={hasPhoto ? 'onCamera' : 'primary'}
+          size={hasPhoto ? 'medium' : 'large'}
+          icon={hasPhoto ? 'retry' : 'camera'}
+          label={t(hasPhoto ? 'registration.camera.retake' : 'registration.camera.take')}
+          isDisabled={!hasPhoto && !isCameraReady}
+          isLoading={capture.isRunning}
+          onPress={hasPhoto ? () => onChange(null) : capture.run}
+          style={styles.button}
         />
       )}
-      {photoBase64 && (
+    >
+      {/* The camera keeps running under the photo, so that a retake is immediate. */}
+      {hasPhoto && (
         <Image
           source={{ uri: `data:image/jpeg;base64,${photoBase64}` }}
           accessibilityLabel={t('registration.camera.photo')}
@@ -70,55 +71,16 @@ export default function PhotoCapture({ photoBase64, onChange, style }: PhotoCapt
           style={StyleSheet.absoluteFill}
         />
       )}
-      {(capture.failure || cameraState === 'failed') && (
-        <Banner tone="danger" icon="error" message={t('registration.camera.failed')} />
+      {isRequired && !hasPhoto && (
+        <View style={styles.requiredTag}>
+          <Tag tone="warning" icon="camera" label={t('registration.camera.required')} />
+        </View>
       )}
-      <Stack isRow gap="sm" style={styles.controls}>
-        {photoBase64 ? (
-          <Button
-            variant="onCamera"
-            icon="flipCamera"
-            label={t('registration.camera.retake')}
-            onPress={() => onChange(null)}
-            style={styles.button}
-          />
-        ) : (
-          <>
-            <Button
-              size="large"
-              icon="camera"
-              label={t('registration.camera.take')}
-              isDisabled={cameraState !== 'ready'}
-              isLoading={capture.isRunning}
-              onPress={capture.run}
-              style={styles.button}
-            />
-            <Button
-              variant="onCamera"
-              size="large"
-              icon="flipCamera"
-              isIconOnly
-              label={t('registration.camera.switch')}
-              onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
-              style={styles.button}
-            />
-          </>
-        )}
-      </Stack>
-    </View>
+    </CameraFrame>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  frame: {
-    overflow: 'hidden',
-    justifyContent: 'flex-end',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.sheet,
-    backgroundColor: colors.headerEnd,
-  },
-  prompt: { padding: 0 },
-  controls: { justifyContent: 'center' },
-  button: { borderRadius: radii.pill },
-}));
+const styles = StyleSheet.create({
+  button: { flexShrink: 1, borderRadius: radii.pill },
+  requiredTag: { position: 'absolute', top: spacing.lg, start: spacing.lg },
+});

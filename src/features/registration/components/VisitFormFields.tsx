@@ -40,7 +40,7 @@ export default function VisitFormFields({
   const isPhoneValid =
     parsePhone(useWatch({ control, name: 'phone' }), getLocales()[0].regionCode) !== null;
 
-  // A short number may still become valid, so it is judged on leaving the field. A letter cannot.
+  // A short number may still become valid, so it is validated on blur. One with a letter cannot.
   function validatePhoneEarly(text: string) {
     if (/\p{L}/u.test(text) || getFieldState('phone').invalid) void trigger('phone');
   }

@@ -3,7 +3,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-/** Asks for the camera on first use, and reads the answer again on return from Settings. */
+/** Requests the permission on first use, and reads it again on return from Settings. */
 export function useCameraAccess() {
   const [permission, requestPermission, refreshPermission] = useCameraPermissions({
     request: true,

@@ -5,7 +5,7 @@ import type { VisitForm } from './useVisitForm';
 
 /**
  * A field whose control takes no keyboard focus. Give `registerView` to the view around it: when
- * it is the first invalid field on submit, that view scrolls into sight.
+ * it is the first invalid field on submit, that view scrolls into view.
  */
 export function useChoiceField(
   { control }: VisitForm,

@@ -6,11 +6,12 @@ import type { Schemas, Visit } from '../../../shared/api/types';
 import { useToast } from '../../../shared/components/ToastProvider';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useCloseScreen } from '../../../shared/hooks/useCloseScreen';
+import { formatDayAndTime } from '../../../shared/i18n/formatting';
 import { useServices } from '../../../shared/platform/services';
 import { useAppDispatch } from '../../../store/hooks';
 import { submitMutation } from '../../../store/sync/syncThunks';
-import { useWorkspace } from '../../../store/workspace';
-import { useWatchlistGate } from '../../watchlist/hooks/useWatchlistGate';
+import { useCurrentTime, useWorkspace } from '../../../store/workspace';
+import { useWatchlistCheck } from '../../watchlist/hooks/useWatchlistCheck';
 import { getNewVisitInput } from '../services/getNewVisitInput';
 import type { VisitFormOutput } from '../services/visitFormSchema';
 import { useCheckInConfirmation } from './useCheckInConfirmation';
@@ -25,7 +26,8 @@ export function useRegistration(previousVisit: Visit | undefined) {
   const confirmCheckIn = useCheckInConfirmation();
   const workspace = useWorkspace();
   const { isClosing, closeScreen } = useCloseScreen();
-  const watchlistGate = useWatchlistGate();
+  const { checkWatchlist, watchlistDialog } = useWatchlistCheck();
+  const now = useCurrentTime();
   const { createId } = useServices();
   const [visitId] = useState(createId);
   const [photoBase64, setPhotoBase64] = useState<string | null>(null);
@@ -34,7 +36,7 @@ export function useRegistration(previousVisit: Visit | undefined) {
   const hasPhoto = photoBase64 !== null;
 
   // Leaves one render after `openVisit`, by when the `DiscardGuard` has been released.
-  const [existingVisit, openVisit] = useState<Visit | null>(null);
+  const [existingVisit, setExistingVisit] = useState<Visit | null>(null);
   useEffect(() => {
     if (existingVisit?.status === 'expected') {
       const params = { visitId: existingVisit.id, photoBase64 };
@@ -61,13 +63,12 @@ export function useRegistration(previousVisit: Visit | undefined) {
       });
     }
     const visitor = { ...fields, id: visitId };
-    const isCheckedIn = await watchlistGate.guardCheckIn(
-      visitor,
-      () => createVisit({ ...fields, initialStatus: 'checked_in' }),
-      closeScreen,
-    );
-    if (!isCheckedIn) return;
-    confirmCheckIn(visitor, photoBase64);
+    const outcome = await checkWatchlist(visitor);
+    if (outcome === 'dismissed') return;
+    if (outcome === 'admitted') {
+      await createVisit({ ...fields, initialStatus: 'checked_in' });
+      confirmCheckIn(visitor, photoBase64);
+    }
     closeScreen();
   }
 
@@ -76,6 +77,7 @@ export function useRegistration(previousVisit: Visit | undefined) {
     showToast({
       icon: 'calendar',
       title: t('registration.savedAsExpected', { name: fields.name }),
+      message: formatDayAndTime(expectedAt, workspace.organization.timezone, now),
     });
     closeScreen();
   }
@@ -88,11 +90,11 @@ export function useRegistration(previousVisit: Visit | undefined) {
   );
   return {
     form,
-    watchlistDialog: watchlistGate.dialog,
+    watchlistDialog,
     photoBase64,
     setPhotoBase64,
     save,
-    openVisit,
+    openVisit: setExistingVisit,
     failure: save.failure?.code === 'PHOTO_REQUIRED' && hasPhoto ? null : save.failure,
     hasErrors: Object.keys(errors).length > 0,
     hasUnsavedChanges: (isDirty || hasPhoto) && !isClosing && !existingVisit,

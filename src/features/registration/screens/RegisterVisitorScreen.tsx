@@ -13,7 +13,7 @@ export default function RegisterVisitorScreen({
   const { departments } = useWorkspace();
   if (departments.every(({ archived }) => archived)) {
     return (
-      <ModalScreen title={t('registration.title')}>
+      <ModalScreen title={t('registration.title')} isNarrow>
         <NoDepartmentsPrompt />
       </ModalScreen>
     );

@@ -18,7 +18,7 @@ declare global {
 }
 
 export const registrationScreens: ScreenDefinition[] = [
-  { name: 'RegisterVisitor', component: RegisterVisitorScreen, isModal: true },
+  { name: 'RegisterVisitor', component: RegisterVisitorScreen, isModal: true, roles: DESK_ROLES },
   { name: 'EditVisit', component: EditVisitScreen, isModal: true },
   { name: 'CheckInVisitor', component: CheckInVisitorScreen, isModal: true, roles: DESK_ROLES },
   { name: 'RetakePhoto', component: RetakePhotoScreen, isModal: true, roles: DESK_ROLES },

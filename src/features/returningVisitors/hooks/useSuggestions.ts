@@ -32,7 +32,7 @@ export function useSuggestions({ name, phone }: VisitorSearch): Suggestion[] {
   }, [name, phone]);
 
   const isServerSearched = getVisitorQueries(search).length > 0 && !isOffline;
-  // `data` keeps the previous answer during a request, so that cards do not flicker while typing.
+  // `data` keeps the previous result during a request, so that cards do not flicker while typing.
   const local = useListMatchingVisitsQuery(search).data;
   const { data, isError } = useFindReturningVisitorsQuery(isServerSearched ? search : skipToken);
   if (!local) return [];

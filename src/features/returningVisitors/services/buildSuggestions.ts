@@ -10,7 +10,7 @@ import {
 } from '../../../shared/api/generated/searchRules';
 import type { Schemas, Visit } from '../../../shared/api/types';
 import { groupBy } from '../../../shared/utils/collections';
-import { isExpectedToday } from '../../passes/services/getScanOutcome';
+import { isExpectedToday } from '../../passes/services/isExpectedToday';
 
 type ReturningVisitor = Schemas['ReturningVisitor'];
 
@@ -23,6 +23,10 @@ export interface Suggestion extends ReturningVisitor {
   localPhotoId?: string | null;
   /** On site, waiting or expected today: a new visit would duplicate it. */
   currentVisit?: Visit;
+}
+
+export function getShownVisit({ currentVisit, lastVisit }: Suggestion): Visit {
+  return currentVisit ?? lastVisit;
 }
 
 /** Includes the name, because two people can share a phone. */

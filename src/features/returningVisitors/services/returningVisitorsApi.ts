@@ -52,7 +52,7 @@ export const { useFindReturningVisitorsQuery } = serverApi.injectEndpoints({
   endpoints: (build) => ({
     findReturningVisitors: build.query<{ items: Schemas['ReturningVisitor'][] }, VisitorSearch>({
       query: (params) => ({ url: 'returning-visitors', params }),
-      // A cached answer could name a visitor who has since been erased.
+      // A cached response could name a visitor who has since been erased.
       keepUnusedDataFor: 0,
     }),
   }),

@@ -39,12 +39,11 @@ export default function FixChangeScreen({ route }: StaticScreenProps<{ queued: Q
   if (getFixKind(queued) === 'photo') {
     return (
       <VisitPhotoForm
-        visitId={visit.id}
+        visit={visit}
         title={t('sync.fix.title')}
         submitLabel={t('sync.fix.submit')}
-        isPhotoRequired={() => true}
-        onSubmit={async (_visit, photoBase64) => {
-          if (photoBase64) await dispatch(submitPhoto(visit, photoBase64));
+        onSubmit={async (photoBase64) => {
+          await dispatch(submitPhoto(visit, photoBase64));
           await dispatch(retryMutation(queued.position, { hasPhoto: true }));
         }}
       />

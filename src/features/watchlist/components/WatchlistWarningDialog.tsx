@@ -11,13 +11,12 @@ import { radii, spacing } from '../../../shared/theme/tokens';
 import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import type { WatchlistDecision, WatchlistEntry } from '../services/watchlistApi';
 
-export type Decision = WatchlistDecision['decision'];
+export type WarningOutcome = WatchlistDecision['decision'] | 'dismissed';
 export type WatchlistMatch = ReturnType<typeof findWatchlistMatches<WatchlistEntry>>[number];
 
 interface WatchlistWarningDialogProps {
   matches: WatchlistMatch[];
-  /** Null when the guard dismisses the warning. */
-  onDecide(decision: Decision | null): void;
+  onClose(outcome: WarningOutcome): void;
 }
 
 function getMatchKey({ isSameName, isSamePhone }: WatchlistMatch) {
@@ -26,11 +25,11 @@ function getMatchKey({ isSameName, isSamePhone }: WatchlistMatch) {
 }
 
 /** The visitor may see this screen, so it names the watchlist only after the guard asks. */
-export default function WatchlistWarningDialog({ matches, onDecide }: WatchlistWarningDialogProps) {
+export default function WatchlistWarningDialog({ matches, onClose }: WatchlistWarningDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);
-  const dialogProps = { title: t('watchlist.warning.title'), onClose: () => onDecide(null) };
+  const dialogProps = { title: t('watchlist.warning.title'), onClose: () => onClose('dismissed') };
 
   if (!isRevealed) {
     return (
@@ -44,7 +43,7 @@ export default function WatchlistWarningDialog({ matches, onDecide }: WatchlistW
   return (
     <Dialog {...dialogProps} message={t('watchlist.warning.decide')}>
       {matches.map((match) => (
-        <Stack key={match.entry.id} gap="xs" style={styles.match}>
+        <Stack key={match.entry.id} accessible gap="xs" style={styles.match}>
           <AppText variant="label" color="warning">
             {t(getMatchKey(match))}
           </AppText>
@@ -58,13 +57,13 @@ export default function WatchlistWarningDialog({ matches, onDecide }: WatchlistW
         <Button
           variant="danger"
           label={t('watchlist.warning.refuse')}
-          onPress={() => onDecide('refused')}
+          onPress={() => onClose('refused')}
           style={styles.button}
         />
         <Button
           variant="secondary"
           label={t('watchlist.warning.admit')}
-          onPress={() => onDecide('admitted')}
+          onPress={() => onClose('admitted')}
           style={styles.button}
         />
       </Stack>

@@ -7,6 +7,7 @@ import PageScrollView from '../../../shared/components/PageScrollView';
 import ListSection from '../../../shared/components/ListSection';
 import { useRefetchOnSync } from '../../../store/useRefetchOnSync';
 import Screen from '../../shell/components/Screen';
+import { useRefreshControl } from '../../shell/hooks/useRefreshControl';
 import DecisionRow from '../components/DecisionRow';
 import { useListWatchlistDecisionsInfiniteQuery } from '../services/watchlistApi';
 
@@ -14,12 +15,13 @@ export default function WatchlistDecisionsScreen() {
   const { t } = useTranslation();
   const query = useListWatchlistDecisionsInfiniteQuery();
   useRefetchOnSync(query.refetch);
+  const refreshControl = useRefreshControl();
   const decisions = query.data?.pages.flatMap(({ items }) => items);
   return (
     <Screen title={t('watchlist.decisions.title')} isNarrow>
       <AsyncContent query={{ ...query, data: decisions }}>
         {(items) => (
-          <PageScrollView>
+          <PageScrollView refreshControl={refreshControl}>
             {items.length === 0 && (
               <EmptyState
                 icon="auditLog"

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { TEXT_RULES } from '../../../shared/api/generated/textRules';
 import AppText from '../../../shared/components/AppText';
+import Banner from '../../../shared/components/Banner';
 import Button from '../../../shared/components/Button';
 import Card from '../../../shared/components/Card';
 import DiscardGuard from '../../../shared/components/DiscardGuard';
@@ -19,6 +20,9 @@ import {
   createTextSchema,
 } from '../../../shared/utils/fieldSchemas';
 import { formatPhone } from '../../../shared/utils/phone';
+import { useAppSelector } from '../../../store/hooks';
+import { selectIsOffline } from '../../../store/sync/syncSlice';
+import { useWorkspace } from '../../../store/workspace';
 import ModalScreen from '../../shell/components/ModalScreen';
 import DeleteEntryDialog from '../components/DeleteEntryDialog';
 import { useSaveWatchlistEntryMutation, type WatchlistEntry } from '../services/watchlistApi';
@@ -36,6 +40,8 @@ export default function WatchlistEntryScreen({
 }: StaticScreenProps<{ entry?: WatchlistEntry }>) {
   const { t } = useTranslation();
   const { entry } = route.params;
+  const { isReadOnly } = useWorkspace();
+  const isOffline = useAppSelector(selectIsOffline);
   const [saveEntry] = useSaveWatchlistEntryMutation();
   const { isClosing, closeScreen } = useCloseScreen();
   const [isDeleting, setIsDeleting] = useState(false);
@@ -69,10 +75,22 @@ export default function WatchlistEntryScreen({
       isNarrow
       failure={save.failure}
       actions={[
-        { label: t('common.save'), icon: 'check', isLoading: save.isRunning, onPress: save.run },
+        {
+          label: t('common.save'),
+          icon: 'check',
+          isDisabled: isReadOnly,
+          isLoading: save.isRunning,
+          onPress: save.run,
+        },
       ]}
     >
       <FormScrollView>
+        {isReadOnly && (
+          <Banner tone="warning" icon="locked" message={t('watchlist.form.readOnly')} />
+        )}
+        {isOffline && !save.failure && (
+          <Banner tone="warning" icon="offline" message={t('watchlist.form.offline')} />
+        )}
         <Card gap="lg">
           <TextField
             {...contactProps}
@@ -94,8 +112,9 @@ export default function WatchlistEntryScreen({
             name="reason"
             label={t('watchlist.form.reason')}
             placeholder={t('watchlist.form.reasonPlaceholder')}
+            multiline
+            submitBehavior="blurAndSubmit"
             returnKeyType="done"
-            onSubmitEditing={() => save.run()}
           />
           <AppText variant="caption" color="textSecondary">
             {t('watchlist.form.hint')}

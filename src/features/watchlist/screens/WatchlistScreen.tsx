@@ -11,6 +11,7 @@ import ListSection from '../../../shared/components/ListSection';
 import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import { useWorkspace } from '../../../store/workspace';
 import Screen from '../../shell/components/Screen';
+import { useRefreshControl } from '../../shell/hooks/useRefreshControl';
 import { useListWatchlistEntriesQuery } from '../services/watchlistApi';
 
 export default function WatchlistScreen() {
@@ -18,6 +19,7 @@ export default function WatchlistScreen() {
   const navigation = useNavigation();
   const { isReadOnly } = useWorkspace();
   const query = useListWatchlistEntriesQuery();
+  const refreshControl = useRefreshControl();
   const addAction: ButtonProps = {
     label: t('watchlist.add'),
     icon: 'add',
@@ -34,7 +36,7 @@ export default function WatchlistScreen() {
     >
       <AsyncContent query={query}>
         {(entries) => (
-          <PageScrollView>
+          <PageScrollView refreshControl={refreshControl}>
             <ListSection>
               <ListRow
                 title={t('watchlist.decisions.title')}
