@@ -52,7 +52,12 @@ export async function createTestOrganization(testApp: TestApp, settings: object 
     };
   }
 
-  function buildMutation(type: string, visitId: string, payload: object, envelope: object = {}) {
+  function buildMutation<VisitId extends string | null>(
+    type: string,
+    visitId: VisitId,
+    payload: object,
+    envelope: object = {},
+  ) {
     return {
       id: randomUUID(),
       timestamp: testApp.clock.getTime().toISOString(),

@@ -6,6 +6,7 @@ import { consumeRateLimit, type RateLimitRule } from '../../database/rateLimit.t
 import { createValidationError } from '../../schemas.ts';
 import { HOUR_MS } from '../../time.ts';
 import { assertAdminRemains } from '../members/updateMember.ts';
+import { deleteInaccessibleNotifications } from '../notifications/deleteInaccessibleNotifications.ts';
 import { parseMemberFile } from './parseMemberFile.ts';
 import { planImport, type Directory, type ImportPlan } from './planImport.ts';
 import { savePlan } from './savePlan.ts';
@@ -25,6 +26,12 @@ async function loadDirectory(database: ScopedTransaction): Promise<Directory> {
     }),
     departments: await database.department.findMany(),
   };
+}
+
+function listUserIdsWithNewRole({ changedMembers }: ImportPlan): string[] {
+  return changedMembers
+    .filter(({ before, after }) => before.role !== after.role)
+    .map(({ membership }) => membership.userId);
 }
 
 export async function previewImport(context: MemberContext, bytes: Buffer): Promise<ImportPlan> {
@@ -50,6 +57,7 @@ export async function importMembers(
 
     const membershipIds = await savePlan(write, plan, context.actor.userId);
     await assertAdminRemains(write);
+    await deleteInaccessibleNotifications(write, listUserIdsWithNewRole(plan));
     if (sendInvitations && membershipIds.length > 0) {
       await consumeRateLimit(transaction, INVITING_IMPORT_LIMIT, orgId, now);
       await enqueueJobs(transaction, [
@@ -60,9 +68,7 @@ export async function importMembers(
   });
 
   // A reconnecting socket joins the rooms of the new role.
-  for (const { membership, after } of plan.changedMembers) {
-    if (membership.accepted && membership.role !== after.role)
-      context.realtime.disconnectMember(context.orgId, membership.userId);
-  }
+  for (const userId of listUserIdsWithNewRole(plan))
+    context.realtime.disconnectMember(context.orgId, userId);
   return plan;
 }

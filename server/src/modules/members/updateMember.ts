@@ -3,6 +3,7 @@ import { runOrganizationWrite, type OrganizationWrite } from '../../database/org
 import { ApiError, requireFound } from '../../errors.ts';
 import { recordAuditedUpdate } from '../audit/recordAuditEntry.ts';
 import { assertWritable } from '../billing/subscriptionRules.ts';
+import { deleteInaccessibleNotifications } from '../notifications/deleteInaccessibleNotifications.ts';
 import type { MemberChanges } from './schemas.ts';
 
 export async function assertAssignableDepartment(
@@ -53,6 +54,8 @@ export async function updateMember(
       data: { ...changes, changeSeq, ...(isAccessChanged && { accessChangeSeq: changeSeq }) },
     });
     await assertAdminRemains(write);
+    if (next.role !== previous.role)
+      await deleteInaccessibleNotifications(write, [previous.userId]);
     await recordAuditedUpdate(
       write,
       { actorId: context.actor.userId, action: 'member.update' },

@@ -6,18 +6,14 @@ import {
   NOTIFICATION_FILTER_CRITERIA,
   type NotificationFilter,
 } from '../../rules/notificationRules.ts';
-import { isDeskRole, type Actor } from '../../rules/visitRules.ts';
+import type { Actor } from '../../rules/visitRules.ts';
 import { formatNotification } from './templates.ts';
 
 type InboxContext = Pick<MemberContext, 'database'> & { actor: Actor };
 type NotificationChanges = { read: boolean } | { deleted: true };
 
 function getInboxFilter({ actor }: InboxContext) {
-  // A demoted admin still has the rows, and must no longer learn of the watchlist.
-  const roleFilter = isDeskRole(actor.role)
-    ? {}
-    : { NOT: { content: { path: ['template'], equals: 'watchlist_match' } } };
-  return { userId: actor.userId, deleted: false, ...roleFilter };
+  return { userId: actor.userId, deleted: false };
 }
 
 export async function listNotifications(
