@@ -46,6 +46,19 @@ test("the email states the host and the time in the organization's time zone", a
   );
 });
 
+test('the email names no host whose account is deleted', async () => {
+  const formerHost = await addMember('user');
+  const { requestEmail, deliverEmail } = await createPass(
+    { hostUserId: formerHost.userId },
+    security,
+  );
+  await formerHost.request('DELETE', '/me');
+
+  await requestEmail();
+
+  expect((await deliverEmail())?.text).not.toContain('Host:');
+});
+
 test('the calendar attachment starts at expectedAt', async () => {
   const { requestEmail, deliverEmail } = await createPass();
 

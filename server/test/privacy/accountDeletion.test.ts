@@ -27,6 +27,26 @@ test("removes the member's name, phone and email", async () => {
   ).toEqual([]);
 });
 
+test('lists the member as a deleted account', async () => {
+  const { admin, host } = await createTestOrganization(testApp);
+  const { changeSeq } = await admin.getChanges();
+
+  await host.request('DELETE', '/me');
+
+  expect((await admin.getChanges(changeSeq)).members).toMatchObject([
+    { displayName: 'Deleted account', invitedEmail: `${host.userId}@deleted.invalid` },
+  ]);
+});
+
+test('an admin cannot reactivate the membership', async () => {
+  const { admin, host } = await createTestOrganization(testApp);
+  await host.request('DELETE', '/me');
+
+  const response = await admin.request('PATCH', `members/${host.membershipId}`, { active: true });
+
+  expect(response.statusCode).toBe(404);
+});
+
 test('ends the sessions on other devices', async () => {
   const { host } = await createTestOrganization(testApp);
   const secondDevice = await createClient(testApp, host.email);

@@ -1,8 +1,18 @@
 import type { MemberContext } from '../../context.ts';
 import { requireFound } from '../../errors.ts';
-import type { Prisma } from '../../generated/prisma/client.ts';
+import type { Membership, Prisma } from '../../generated/prisma/client.ts';
+import { isDeletedAccount } from '../../rules/memberRules.ts';
 import { isDeskRole } from '../../rules/visitRules.ts';
 import type { Member } from './schemas.ts';
+
+/** The app shows its own translation wherever `isDeletedAccount` holds. */
+const DELETED_ACCOUNT_NAME = 'Deleted account';
+
+function getDisplayName(membership: Membership, profileName: string | null): string {
+  if (isDeletedAccount(membership)) return DELETED_ACCOUNT_NAME;
+  if (membership.accepted && profileName !== null) return profileName;
+  return membership.invitedName ?? membership.invitedEmail;
+}
 
 /** A profile stays private until its owner accepts the invitation. Only the desk sees phones. */
 export async function listMembers(
@@ -15,10 +25,7 @@ export async function listMembers(
   });
   return memberships.map(({ user, ...membership }) => ({
     ...membership,
-    displayName:
-      (membership.accepted ? user.displayName : null) ??
-      membership.invitedName ??
-      membership.invitedEmail,
+    displayName: getDisplayName(membership, user.displayName),
     phone: membership.accepted && isDeskRole(context.actor.role) ? user.phone : null,
   }));
 }

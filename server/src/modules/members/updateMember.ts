@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context.ts';
 import { runOrganizationWrite, type OrganizationWrite } from '../../database/organizationWrite.ts';
 import { ApiError, requireFound } from '../../errors.ts';
+import { isDeletedAccount } from '../../rules/memberRules.ts';
 import { recordAuditedUpdate } from '../audit/recordAuditEntry.ts';
 import { assertWritable } from '../billing/subscriptionRules.ts';
 import { deleteInaccessibleNotifications } from '../notifications/deleteInaccessibleNotifications.ts';
@@ -44,6 +45,8 @@ export async function updateMember(
       await transaction.membership.findFirst({ where: { id: membershipId } }),
       `member ${membershipId}`,
     );
+    if (isDeletedAccount(previous))
+      throw new ApiError('NOT_FOUND', `the account of member ${membershipId} is deleted`);
     const next = { ...previous, ...changes };
     const isAccessChanged = next.role !== previous.role || next.active !== previous.active;
     if (next.departmentId !== previous.departmentId)

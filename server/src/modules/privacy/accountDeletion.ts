@@ -1,8 +1,8 @@
 import type { AppContext } from '../../context.ts';
 import { ApiError } from '../../errors.ts';
 import type { Membership, Prisma } from '../../generated/prisma/client.ts';
+import { DELETED_ACCOUNT_EMAIL_SUFFIX } from '../../rules/memberRules.ts';
 
-const DELETED_ACCOUNT_NAME = 'Deleted account';
 const CURRENT_MEMBER = { active: true, accepted: true };
 
 /** The organizations in which `userId` is the only admin and other members remain. */
@@ -34,7 +34,7 @@ async function closeMembership(
     where: { orgId_id: { orgId, id } },
     data: {
       invitedEmail,
-      invitedName: DELETED_ACCOUNT_NAME,
+      invitedName: null,
       role: 'user',
       departmentId: null,
       active: false,
@@ -69,8 +69,7 @@ async function closeMembership(
 /** One transaction spans all of the user's organizations, so a refusal by one changes none. */
 export async function deleteAccount(context: AppContext, userId: string): Promise<void> {
   const now = context.services.getCurrentTime();
-  // The reserved top-level domain receives no mail, so nobody can sign in with this address.
-  const placeholderEmail = `${userId}@deleted.invalid`;
+  const placeholderEmail = userId + DELETED_ACCOUNT_EMAIL_SUFFIX;
 
   const memberships = await context.database.$transaction(async (transaction) => {
     // Locking in orgId order keeps two concurrent deletions from deadlocking.
