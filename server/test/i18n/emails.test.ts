@@ -38,3 +38,18 @@ test("an invitation to a new person is in the admin's language", async () => {
 
   expect(findEmail(email)?.subject).toBe('انضم إلى Northwind Labs على Gatebook');
 });
+
+test("an invitation by import is in the admin's language", async () => {
+  const { admin } = await createTestOrganization(testApp);
+  const email = createEmailAddress();
+  await admin.request('PATCH', '/me', { locale: 'ar' });
+  await admin.uploadFile(
+    'member-import?sendInvitations=true',
+    'file',
+    Buffer.from(`Email\n${email}`),
+  );
+
+  await testApp.runJobs();
+
+  expect(findEmail(email)?.subject).toBe('انضم إلى Northwind Labs على Gatebook');
+});

@@ -55,7 +55,7 @@ export async function importMembers(
     }
     if (plan.newMembers.length + plan.changedMembers.length === 0) return plan;
 
-    const membershipIds = await savePlan(write, plan, context.actor.userId);
+    const membershipIds = await savePlan(write, plan, context.actor);
     await assertAdminRemains(write);
     await deleteInaccessibleNotifications(write, listUserIdsWithNewRole(plan));
     if (sendInvitations && membershipIds.length > 0) {

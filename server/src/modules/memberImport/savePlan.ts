@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { MemberContext } from '../../context.ts';
 import type { OrganizationWrite } from '../../database/organizationWrite.ts';
 import type { Membership } from '../../generated/prisma/client.ts';
 import { recordAuditEntries, type AuditEntryInput } from '../audit/recordAuditEntry.ts';
@@ -10,12 +11,13 @@ type MemberFields = Pick<Membership, 'id' | 'role' | 'departmentId' | 'invitedNa
 async function insertMembers(
   { transaction, orgId, changeSeq }: OrganizationWrite,
   members: (MemberFields & { email: string })[],
+  locale: string,
 ): Promise<void> {
   const rows = JSON.stringify(members);
   // Inserting in email order keeps two organizations' concurrent imports from deadlocking.
   await transaction.$executeRaw`
-    INSERT INTO users (id, email)
-    SELECT gen_random_uuid(), email FROM json_to_recordset(${rows}::json) AS member(email text)
+    INSERT INTO users (id, email, locale)
+    SELECT gen_random_uuid(), email, ${locale} FROM json_to_recordset(${rows}::json) AS member(email text)
     ORDER BY email
     ON CONFLICT (email) DO NOTHING`;
   await transaction.$executeRaw`
@@ -59,7 +61,7 @@ function buildUpdateEntries(previous: Membership, next: MemberFields) {
 export async function savePlan(
   write: OrganizationWrite,
   plan: ImportPlan,
-  actorId: string,
+  actor: MemberContext['actor'],
 ): Promise<string[]> {
   const { transaction, orgId, changeSeq } = write;
   const newDepartments = await transaction.department.createManyAndReturn({
@@ -84,7 +86,7 @@ export async function savePlan(
       invitedName: membership.accepted ? membership.invitedName : after.name,
     },
   }));
-  await insertMembers(write, newMembers);
+  await insertMembers(write, newMembers, actor.locale);
   await updateMembers(
     write,
     changes.map(({ next }) => next),
@@ -113,7 +115,7 @@ export async function savePlan(
   ];
   await recordAuditEntries(
     write,
-    entries.map((entry) => ({ ...entry, actorId })),
+    entries.map((entry) => ({ ...entry, actorId: actor.userId })),
   );
   return newMembers.map(({ id }) => id);
 }
