@@ -37,7 +37,7 @@ interface ErrorDetails {
   actorId?: string;
 }
 
-/** A refusal that the client is told about. `message` must hold no personal data. */
+/** A refusal that the client receives. `message` must hold no personal data. `cause` is logged. */
 export class ApiError extends Error {
   readonly statusCode: number;
 
@@ -45,8 +45,9 @@ export class ApiError extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly details: ErrorDetails = {},
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
     this.statusCode = STATUS_BY_CODE[code];
   }
 

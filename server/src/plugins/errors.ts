@@ -41,6 +41,7 @@ export function reportServerError(error: unknown, log: FastifyBaseLogger): ApiEr
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const apiError = convertClientError(error) ?? reportServerError(error, request.log);
+  if (apiError.cause) request.log.warn({ err: apiError.cause }, apiError.message);
   if (apiError.code === 'SERVICE_UNAVAILABLE') reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply.code(apiError.statusCode).type('application/json').send(apiError.toJSON());
 }

@@ -1,4 +1,5 @@
-import { afterAll, expect, test } from 'vitest';
+import type { InjectOptions } from 'fastify';
+import { afterAll, expect, test, vi } from 'vitest';
 import { buildApp } from '../../src/app.ts';
 import { serializeError } from '../../src/serializeError.ts';
 import { createTestApp } from '../support/testApp.ts';
@@ -14,8 +15,8 @@ const app = await buildApp({ ...config, LOG_LEVEL: 'info' }, services, {
 app.get('/failing-query', () => database.$queryRaw`SELECT ${VISITOR_NAME}::text::uuid`);
 afterAll(() => app.close());
 
-async function getRequestLog(url: string): Promise<string> {
-  const { headers } = await app.inject(url);
+async function getRequestLog(request: string | InjectOptions): Promise<string> {
+  const { headers } = await app.inject(request);
   return logLines.filter((line) => line.includes(String(headers['x-request-id']))).join('');
 }
 
@@ -40,6 +41,19 @@ test.each([`/changes?search=${VISITOR_NAME}`, `/${VISITOR_NAME}`, '/failing-quer
 
 test('logs the SQLSTATE of a failed query', async () => {
   expect(await getRequestLog('/failing-query')).toContain('22P02');
+});
+
+test('logs the error code when a sign-in email cannot be sent', async () => {
+  const smtpError = Object.assign(new Error('Invalid login'), { code: 'EAUTH' });
+  vi.spyOn(services.mailer, 'send').mockRejectedValueOnce(smtpError);
+
+  const log = await getRequestLog({
+    method: 'POST',
+    url: '/auth/request-code',
+    payload: { email: 'dana@test.example' },
+  });
+
+  expect(log).toContain('EAUTH');
 });
 
 test('keeps the codes of an SMTP error and drops its recipient', () => {

@@ -57,8 +57,9 @@ export async function sendSignInCode(
         footnote: texts.signIn.footnote,
       }),
     );
-  } catch {
-    throw new ApiError('EMAIL_UNAVAILABLE', 'the SMTP server did not accept the sign-in email');
+  } catch (cause) {
+    const message = 'the SMTP server did not accept the sign-in email';
+    throw new ApiError('EMAIL_UNAVAILABLE', message, {}, { cause });
   }
 }
 
