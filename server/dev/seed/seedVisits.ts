@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../src/context.ts';
 import { requireFound } from '../../src/errors.ts';
 import { encodePhoto } from '../../src/modules/photos/encodePhoto.ts';
-import { storePhoto } from '../../src/modules/photos/photos.ts';
+import { storePhoto } from '../../src/modules/photos/photoFiles.ts';
 import { applyBatch } from '../../src/modules/sync/applyBatch.ts';
 import type { Mutation } from '../../src/modules/sync/schemas.ts';
 import { MAX_BATCH_SIZE } from '../../src/rules/visitRules.ts';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineJob } from '../../database/jobs.ts';
 import { createOrganizationContext } from '../../database/organizationWrite.ts';
-import { deletePhoto } from './photos.ts';
+import { deletePhoto } from './photoFiles.ts';
 
 /** A job, so that the deletion is retried while the photo store is unavailable. */
 export const deletePhotosJob = defineJob({

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import type { MemberContext, OrganizationContext } from '../../context.ts';
+import type { MemberContext } from '../../context.ts';
 import { runLockedWrite } from '../../database/organizationWrite.ts';
 import { ApiError, requireFound } from '../../errors.ts';
 import type { Visit } from '../../generated/prisma/client.ts';
@@ -10,38 +9,23 @@ import { createChangeSet } from '../sync/batch.ts';
 import { getFieldStamps, getWinningStamp } from '../sync/mutations/fieldStamps.ts';
 import { saveChangeSet } from '../sync/saveChangeSet.ts';
 import { getVisibilityFilter, getVisit } from '../visits/visitQueries.ts';
+import { deletePhotosJob } from './deletePhotosJob.ts';
 import { encodePhoto } from './encodePhoto.ts';
+import { loadPhoto, storePhoto, type PhotoSize } from './photoFiles.ts';
 
-export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
-type PhotoSize = (typeof PHOTO_SIZES)[number];
-
-function getStoreKey(orgId: string, photoKey: string, size: PhotoSize): string {
-  return `${orgId}/${photoKey}-${size}.jpg`;
+/** Returns null if `visit` is anonymized or has a photo that was captured later. */
+function replacePhoto(visit: Visit, photoKey: string, capturedAt: Date): Visit | null {
+  const fieldStamps = getFieldStamps(visit);
+  // An upload names no device, so its photoKey is the tie-break.
+  const stamp = getWinningStamp(fieldStamps.photoKey, {
+    timestamp: capturedAt.getTime(),
+    deviceId: photoKey,
+  });
+  if (!stamp || visit.anonymizedAt) return null;
+  return { ...visit, photoKey, hasPhoto: true, fieldStamps: { ...fieldStamps, photoKey: stamp } };
 }
 
-export async function storePhoto(
-  { services, orgId }: OrganizationContext,
-  images: Record<PhotoSize, Buffer>,
-): Promise<string> {
-  const photoKey = randomUUID();
-  await Promise.all(
-    PHOTO_SIZES.map((size) =>
-      services.photoStore.put(getStoreKey(orgId, photoKey, size), images[size]),
-    ),
-  );
-  return photoKey;
-}
-
-export async function deletePhoto(
-  { services, orgId }: OrganizationContext,
-  photoKey: string,
-): Promise<void> {
-  await Promise.all(
-    PHOTO_SIZES.map((size) => services.photoStore.delete(getStoreKey(orgId, photoKey, size))),
-  );
-}
-
-/** Attaches the photo unless the visit has one that was captured later. */
+/** The visit keeps the later capture, and a job deletes the other one's files. */
 export async function attachPhoto(
   context: MemberContext,
   visitId: string,
@@ -55,26 +39,18 @@ export async function attachPhoto(
   const photoKey = await storePhoto(context, await encodePhoto(bytes));
 
   const changeSet = createChangeSet();
-  const { visit, unusedPhotoKey } = await runLockedWrite(context, async (write) => {
-    const previous = await write.transaction.visit.findFirstOrThrow({ where: { id: visitId } });
-    const fieldStamps = getFieldStamps(previous);
-    const stamp = getWinningStamp(fieldStamps.photoKey, {
-      timestamp: timestamp.getTime(),
-      deviceId: photoKey,
-    });
-    if (!stamp || previous.anonymizedAt) return { visit: previous, unusedPhotoKey: photoKey };
-
-    const visit = stampVisit(
-      { ...previous, photoKey, hasPhoto: true, fieldStamps: { ...fieldStamps, photoKey: stamp } },
-      now,
-      write.changeSeq,
-    );
-    changeSet.visits.set(visitId, visit);
+  const visit = await runLockedWrite(context, async (write) => {
+    const { transaction, orgId, changeSeq } = write;
+    const previous = await transaction.visit.findFirstOrThrow({ where: { id: visitId } });
+    const updated = replacePhoto(previous, photoKey, timestamp);
+    if (updated) changeSet.visits.set(visitId, stampVisit(updated, now, changeSeq));
+    const unusedPhotoKey = updated ? previous.photoKey : photoKey;
+    if (unusedPhotoKey)
+      changeSet.jobs.push(deletePhotosJob.createRequest({ orgId, photoKeys: [unusedPhotoKey] }));
     await saveChangeSet(write, changeSet);
-    return { visit, unusedPhotoKey: previous.photoKey };
+    return changeSet.visits.get(visitId) ?? previous;
   });
   context.realtime.publishChangeSet(changeSet);
-  if (unusedPhotoKey) await deletePhoto(context, unusedPhotoKey);
   if (visit.anonymizedAt) throw new ApiError('VISIT_ANONYMIZED', `visit ${visitId} is anonymized`);
   return visit;
 }
@@ -87,9 +63,6 @@ export async function readPhoto(
   const visitCount = await context.database.visit.count({
     where: { photoKey, ...getVisibilityFilter(context.actor) },
   });
-  const bytes =
-    visitCount > 0
-      ? await context.services.photoStore.get(getStoreKey(context.orgId, photoKey, size))
-      : null;
+  const bytes = visitCount > 0 ? await loadPhoto(context, photoKey, size) : null;
   return requireFound(bytes, `photo ${photoKey}`);
 }

@@ -4,7 +4,8 @@ import { readUploadedFile } from '../../uploads.ts';
 import { DESK_ROLES, ROLES } from '../../rules/visitRules.ts';
 import { idSchema, instantSchema } from '../../schemas.ts';
 import { visitSchema } from '../visits/schemas.ts';
-import { attachPhoto, PHOTO_SIZES, readPhoto } from './photos.ts';
+import { PHOTO_SIZES } from './photoFiles.ts';
+import { attachPhoto, readPhoto } from './photos.ts';
 
 const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
 
