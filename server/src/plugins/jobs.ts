@@ -10,7 +10,7 @@ import {
   recordHeartbeat,
   unlockAbandonedJobs,
 } from '../database/jobWorkers.ts';
-import { JOBS } from '../modules/index.ts';
+import { JOBS } from '../modules/jobs.ts';
 import { serializeError } from '../serializeError.ts';
 
 const CONCURRENCY = 4;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { autoCheckoutJob } from '../../src/modules/autoCheckout/jobs.ts';
+import { autoCheckoutJob } from '../../src/modules/autoCheckout/autoCheckoutJob.ts';
 import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization } from '../support/testOrganization.ts';
 

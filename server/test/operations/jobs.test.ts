@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { enqueueJobs } from '../../src/database/jobs.ts';
 import { recordHeartbeat, unlockAbandonedJobs } from '../../src/database/jobWorkers.ts';
-import { deleteExpiredRecordsJob } from '../../src/modules/maintenance/jobs.ts';
+import { deleteExpiredRecordsJob } from '../../src/modules/maintenance/deleteExpiredRecordsJob.ts';
 import { DAY_MS, MINUTE_MS } from '../../src/time.ts';
 import { createClient, createEmailAddress } from '../support/clients.ts';
 import { createTestApp } from '../support/testApp.ts';

@@ -1,14 +1,17 @@
-import { expect, test } from 'vitest';
-import { applyRetention } from '../../src/modules/privacy/retention.ts';
+import { expect, onTestFinished, test } from 'vitest';
+import { retentionJob } from '../../src/modules/privacy/retention.ts';
 import { DAY_MS } from '../../src/time.ts';
 import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization } from '../support/testOrganization.ts';
 
 const testApp = await createTestApp();
+const runRetentionJob = () => retentionJob.run(testApp.app.context, {});
 
 /** Three visits that began 31 days ago: one ended then, one 29 days ago, and one is still open. */
 async function createRetentionFixture(retentionDays: number | null) {
-  const { admin, security, createVisit } = await createTestOrganization(testApp, { retentionDays });
+  const { orgId, admin, security, createVisit } = await createTestOrganization(testApp, {
+    retentionDays,
+  });
   const oldVisit = await createVisit({ name: 'Old Visitor' });
   const recentVisit = await createVisit({ name: 'Recent Visitor' });
   await createVisit({ name: 'Open Visitor' });
@@ -20,13 +23,13 @@ async function createRetentionFixture(retentionDays: number | null) {
   async function listVisitorNames(): Promise<string[]> {
     return (await admin.getItems('visits')).map(({ name }: { name: string }) => name).sort();
   }
-  return { admin, listVisitorNames };
+  return { orgId, admin, listVisitorNames };
 }
 
 test('anonymizes only the visits that finished more than retentionDays ago', async () => {
   const { listVisitorNames } = await createRetentionFixture(30);
 
-  await applyRetention(testApp.app.context);
+  await runRetentionJob();
 
   expect(await listVisitorNames()).toEqual(['', 'Open Visitor', 'Recent Visitor']);
 });
@@ -34,7 +37,7 @@ test('anonymizes only the visits that finished more than retentionDays ago', asy
 test('anonymizes nothing while retention is off', async () => {
   const { listVisitorNames } = await createRetentionFixture(null);
 
-  await applyRetention(testApp.app.context);
+  await runRetentionJob();
 
   expect(await listVisitorNames()).not.toContain('');
 });
@@ -60,7 +63,23 @@ test('one run works through more than one batch', async () => {
   await testApp.database.visit.updateMany({ where: { orgId }, data: { status: 'cancelled' } });
   testApp.clock.advance(2 * DAY_MS);
 
-  await applyRetention(testApp.app.context);
+  await runRetentionJob();
 
   expect(await testApp.database.visit.count({ where: { orgId, anonymizedAt: null } })).toBe(0);
+});
+
+test('a failure in one organization does not stop the others', async () => {
+  const { pool } = testApp.app.context;
+  const failing = await createRetentionFixture(30);
+  const { listVisitorNames } = await createRetentionFixture(30);
+  await pool.query(
+    `ALTER TABLE visits ADD CONSTRAINT test_failure CHECK ("orgId" <> '${failing.orgId}') NOT VALID`,
+  );
+  onTestFinished(
+    async () => void (await pool.query('ALTER TABLE visits DROP CONSTRAINT test_failure')),
+  );
+
+  await expect(runRetentionJob()).rejects.toThrow();
+
+  expect(await listVisitorNames()).toContain('');
 });

@@ -1,8 +1,8 @@
-import type { AppContext, OrganizationContext } from '../../context.ts';
-import {
-  createOrganizationContext,
-  runOrganizationWrite,
-} from '../../database/organizationWrite.ts';
+import { z } from 'zod';
+import type { OrganizationContext } from '../../context.ts';
+import { forEachOrganization } from '../../database/forEachOrganization.ts';
+import { defineJob } from '../../database/jobs.ts';
+import { runOrganizationWrite } from '../../database/organizationWrite.ts';
 import type { Prisma } from '../../generated/prisma/client.ts';
 import { OPEN_STATUSES, SYSTEM_ACTOR_ID } from '../../rules/visitRules.ts';
 import { addMilliseconds, DAY_MS } from '../../time.ts';
@@ -54,14 +54,21 @@ function anonymizeExpiredBatch(context: OrganizationContext): Promise<number> {
   });
 }
 
-export async function applyRetention(context: AppContext): Promise<void> {
-  const organizations = await context.database.organization.findMany({
-    where: { retentionDays: { not: null } },
-  });
-  for (const { id: orgId } of organizations) {
-    const organizationContext = createOrganizationContext(context, orgId);
-    let anonymizedCount: number;
-    do anonymizedCount = await anonymizeExpiredBatch(organizationContext);
-    while (anonymizedCount === BATCH_SIZE);
-  }
+async function anonymizeExpiredVisits(context: OrganizationContext): Promise<void> {
+  let anonymizedCount: number;
+  do anonymizedCount = await anonymizeExpiredBatch(context);
+  while (anonymizedCount === BATCH_SIZE);
 }
+
+export const retentionJob = defineJob({
+  name: 'apply_retention',
+  schedule: '40 3 * * *',
+  payloadSchema: z.object({}),
+  async run(context) {
+    const organizations = await context.database.organization.findMany({
+      where: { retentionDays: { not: null } },
+    });
+    const orgIds = organizations.map(({ id }) => id);
+    await forEachOrganization(context, orgIds, anonymizeExpiredVisits);
+  },
+});

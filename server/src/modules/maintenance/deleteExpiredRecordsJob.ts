@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineJob, type Job } from '../../database/jobs.ts';
+import { defineJob } from '../../database/jobs.ts';
 
 export const deleteExpiredRecordsJob = defineJob({
   name: 'delete_expired_records',
@@ -12,5 +12,3 @@ export const deleteExpiredRecordsJob = defineJob({
     await database.rateLimit.deleteMany({ where });
   },
 });
-
-export const maintenanceJobs: Job[] = [deleteExpiredRecordsJob];

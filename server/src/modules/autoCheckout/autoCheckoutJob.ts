@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { AppContext } from '../../context.ts';
-import { defineJob, type Job } from '../../database/jobs.ts';
-import { createOrganizationContext } from '../../database/organizationWrite.ts';
+import { forEachOrganization } from '../../database/forEachOrganization.ts';
+import { defineJob } from '../../database/jobs.ts';
 import { closeDueVisits } from './closeDueVisits.ts';
 import { findDueCutoff, type CutoffSettings } from './cutoffs.ts';
 
@@ -28,16 +28,6 @@ export const autoCheckoutJob = defineJob({
   schedule: '* * * * *',
   payloadSchema: z.object({}),
   async run(context) {
-    // A failure in one organization must not keep the others' visits open.
-    const errors: unknown[] = [];
-    for (const orgId of await listDueOrgIds(context)) {
-      await closeDueVisits(createOrganizationContext(context, orgId)).catch((error: unknown) =>
-        errors.push(error),
-      );
-    }
-    if (errors.length > 0)
-      throw new AggregateError(errors, `auto-checkout failed in ${errors.length} organizations`);
+    await forEachOrganization(context, await listDueOrgIds(context), closeDueVisits);
   },
 });
-
-export const autoCheckoutJobs: Job[] = [autoCheckoutJob];
