@@ -1,5 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { globalSetup: 'test/support/globalSetup.ts', testTimeout: 30_000, hookTimeout: 60_000 },
+  test: {
+    globalSetup: 'test/support/globalSetup.ts',
+    // Each file has its own app and database, so a worker can keep its loaded modules.
+    isolate: false,
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+  },
 });
