@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions } from 'react-native';
+import { createFileBody } from './createFileBody';
 
 export interface PickedDocument {
   name: string;
@@ -56,13 +57,8 @@ async function pickSpreadsheet(): Promise<PickedDocument | null> {
   return {
     name: asset.name,
     byteCount: asset.size,
-    createUploadBody() {
-      const body = new FormData();
-      // React Native's XMLHttpRequest, which axios uses, reads a part of this shape from disk.
-      const part = { uri: asset.uri, name: 'members', type: 'application/octet-stream' };
-      body.append('file', part as unknown as Blob);
-      return body;
-    },
+    createUploadBody: () =>
+      createFileBody('file', { uri: asset.uri, name: 'members', type: 'application/octet-stream' }),
     dispose: () => deleteIfExists(new File(asset.uri)),
   };
 }

@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
+import { createFileBody } from './createFileBody';
 
 export interface PhotoFiles {
   /** Builds a multipart body with the JPEG in field `photo`. Call `dispose` after the request. */
@@ -9,16 +9,11 @@ export interface PhotoFiles {
 
 export const devicePhotoFiles: PhotoFiles = {
   createUploadBody(base64) {
-    const file = new File(Paths.cache, `upload-${randomUUID()}.jpg`);
-    file.create();
+    // Uploads run one at a time, so one name suffices, and a file left by a crash is overwritten.
+    const file = new File(Paths.cache, 'upload.jpg');
+    file.create({ overwrite: true });
     file.write(base64, { encoding: 'base64' });
-    const body = new FormData();
-    // React Native's XMLHttpRequest, which axios uses, reads a part of this shape from disk.
-    body.append('photo', {
-      uri: file.uri,
-      name: 'photo.jpg',
-      type: 'image/jpeg',
-    } as unknown as Blob);
+    const body = createFileBody('photo', { uri: file.uri, name: 'photo.jpg', type: 'image/jpeg' });
     return { body, dispose: () => file.delete() };
   },
   deleteFile: (uri) => new File(uri).delete(),
