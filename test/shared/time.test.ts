@@ -28,3 +28,18 @@ test('the range of a day with a daylight-saving gap is 23 hours long', () => {
     end: '2027-03-15T04:00:00.000Z',
   });
 });
+
+test('uses an alias of a time zone that the system does not know', () => {
+  const { DateTimeFormat } = Intl;
+  const constructorSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, options) => {
+      if (options?.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid timezone name!');
+      return new DateTimeFormat(locale, options);
+    });
+
+  const time = formatInstant('2027-01-12T10:00:00Z', 'Europe/Kyiv', 'time');
+  constructorSpy.mockRestore();
+
+  expect(time).toBe('12:00');
+});

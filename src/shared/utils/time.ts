@@ -1,5 +1,6 @@
 // All time zone code of the app. Day.js's timezone plugin parses locale strings, which Hermes
 // cannot, so offsets come from Intl and Day.js only formats.
+import { rawTimeZones } from '@vvo/tzdb';
 import dayjs, { extend, locale as setLocale, type Dayjs } from 'dayjs';
 import 'dayjs/locale/ar';
 import utc from 'dayjs/plugin/utc';
@@ -28,19 +29,31 @@ type PatternName = keyof typeof PATTERNS;
 
 const formattersByTimezone = new Map<string, Intl.DateTimeFormat>();
 
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formattersByTimezone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-  formattersByTimezone.set(timeZone, formatter);
+const WALL_CLOCK_OPTIONS: Intl.DateTimeFormatOptions = {
+  hour12: false,
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+};
+
+/** Hermes uses the system's zone names: an older one has Europe/Kiev, but not Europe/Kyiv. */
+function createFormatter(timezone: string): Intl.DateTimeFormat {
+  const aliases = rawTimeZones.find(({ group }) => group.includes(timezone))?.group ?? [];
+  for (const timeZone of [timezone, ...aliases]) {
+    try {
+      return new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_OPTIONS, timeZone });
+    } catch {
+      continue;
+    }
+  }
+  throw new RangeError(`Intl supports neither timezone ${timezone} nor an alias of it`);
+}
+
+function getFormatter(timezone: string): Intl.DateTimeFormat {
+  const formatter = formattersByTimezone.get(timezone) ?? createFormatter(timezone);
+  formattersByTimezone.set(timezone, formatter);
   return formatter;
 }
 
