@@ -1,3 +1,4 @@
+import { parseDigits } from 'libphonenumber-js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import AppText from '../../../shared/components/AppText';
@@ -28,10 +29,11 @@ export default function CodeInput({ code, onChange }: CodeInputProps) {
           </View>
         ))}
       </Stack>
+      {/* An Arabic keypad types Arabic-Indic digits, which parseDigits converts. */}
       <TextInput
         aria-label={t('auth.code.label')}
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(parseDigits(text).slice(0, CODE_LENGTH))}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
