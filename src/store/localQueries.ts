@@ -7,13 +7,13 @@ import type {
   VisitorType,
 } from '../shared/api/types';
 import type { SqlConnection } from '../shared/platform/sqlConnection';
-import { countQueue } from './database/mutationTable';
+import { countQueue, type QueueCounts } from './database/mutationTable';
 import { listRecords } from './database/recordTable';
 import { getSetting } from './database/settingsTable';
 import { getSyncState, type SyncState } from './database/syncStateTable';
+import { refreshVisitList } from './database/refreshVisitList';
 import {
   countVisits,
-  listVisits,
   type LocalVisit,
   type VisitFilter,
   type VisitListRequest,
@@ -57,13 +57,7 @@ async function loadReferenceData(sql: SqlConnection, orgId: string): Promise<Ref
   return { organization, subscription, members, departments, types, purposes, namesById };
 }
 
-export const {
-  useGetReferenceDataQuery,
-  useGetSyncStateQuery,
-  useGetQueueCountsQuery,
-  useListLocalVisitsQuery,
-  useCountLocalVisitsQuery,
-} = localApi.injectEndpoints({
+export const localQueries = localApi.injectEndpoints({
   endpoints: (build) => ({
     /** Null until the organization's first sync. */
     getReferenceData: build.query<ReferenceData | null, void>({
@@ -77,12 +71,20 @@ export const {
       }),
       providesTags: ['SyncState'],
     }),
-    getQueueCounts: build.query<Awaited<ReturnType<typeof countQueue>>, void>({
+    getQueueCounts: build.query<QueueCounts, void>({
       query: () => countQueue,
       providesTags: ['Visits'],
     }),
     listLocalVisits: build.query<LocalVisit[], VisitListRequest>({
-      query: (request) => (sql, orgId) => listVisits(sql, orgId, request),
+      async queryFn(request, { getState }, _options, readDatabase) {
+        const previousList = selectVisitList(getState(), request);
+        const { data, error } = await readDatabase((sql, orgId) =>
+          refreshVisitList(sql, orgId, request, previousList),
+        );
+        return error ? { error } : { data: data as LocalVisit[] };
+      },
+      // Structural sharing would copy the list, which refreshVisitList identifies by reference.
+      structuralSharing: false,
       providesTags: ['Visits'],
     }),
     countLocalVisits: build.query<number, VisitFilter>({
@@ -91,3 +93,16 @@ export const {
     }),
   }),
 });
+
+function selectVisitList(state: unknown, request: VisitListRequest): LocalVisit[] | undefined {
+  const selectResult = localQueries.endpoints.listLocalVisits.select(request);
+  return selectResult(state as Parameters<typeof selectResult>[0]).data;
+}
+
+export const {
+  useGetReferenceDataQuery,
+  useGetSyncStateQuery,
+  useGetQueueCountsQuery,
+  useListLocalVisitsQuery,
+  useCountLocalVisitsQuery,
+} = localQueries;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { AxiosRequestConfig } from 'axios';
 import type { AppServices } from '../../src/shared/platform/services';
 import type { SqlConnection } from '../../src/shared/platform/sqlConnection';
 import { listMutations } from '../../src/store/database/mutationTable';
@@ -54,6 +55,16 @@ export async function createTestDevice(
     network,
     databaseDirectory,
     getSession,
+    readDatabase,
+    /** Awaits `onRequest` before each request of the sync code. A rejection fails that request. */
+    interceptRequests(onRequest: (config: AxiosRequestConfig) => unknown): void {
+      const session = getSession();
+      const { sendRequest } = session;
+      session.sendRequest = async (config) => {
+        await onRequest(config);
+        return sendRequest(config);
+      };
+    },
     listVisits: (listedOrgId = orgId) =>
       readDatabase((sql) => listVisits(sql, listedOrgId, { limit: 100 })),
     listMutations: () => readDatabase((sql) => listMutations(sql, orgId)),

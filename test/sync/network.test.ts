@@ -46,12 +46,10 @@ test('a batch that exceeds a body size limit is sent in parts', async () => {
   const { device, listServerVisits } = await createDeskFixture();
   await device.setNetwork('offline');
   for (let index = 0; index < 3; index++) await device.registerVisitor();
-  const session = device.getSession();
-  const { sendRequest } = session;
-  session.sendRequest = (config) =>
-    config.data?.mutations?.length > 1
-      ? Promise.reject(new FailureError({ code: 'PAYLOAD_TOO_LARGE', message: 'status 413' }))
-      : sendRequest(config);
+  device.interceptRequests(({ data }) => {
+    if (data?.mutations?.length > 1)
+      throw new FailureError({ code: 'PAYLOAD_TOO_LARGE', message: 'status 413' });
+  });
 
   await device.setNetwork('online');
 

@@ -1,3 +1,5 @@
+import type { AxiosRequestConfig } from 'axios';
+import { updateSyncState } from '../../src/store/database/syncStateTable';
 import { closeSession, flushQueues } from '../../src/store/session/closeSession';
 import { activateOrganization, refreshProfile } from '../../src/store/session/profileThunks';
 import { createTestOrganization, runSql } from '../support/apiFixtures';
@@ -111,4 +113,39 @@ test('after an offline switch, the queue syncs to its own organization', async (
   await device.setNetwork('online');
 
   expect(await listServerVisits()).toMatchObject([{ name: 'Łukasz Nowak' }]);
+});
+
+test('sign-out completes when the keychain cannot be read', async () => {
+  const { device } = await createDeskFixture();
+  jest.spyOn(device.services.secureStorage, 'getItem').mockRejectedValueOnce(new Error('locked'));
+
+  await device.store.dispatch(closeSession('requested')).catch(() => {});
+
+  expect(device.store.getState().session.status).toBe('signed_out');
+});
+
+test("a check-in is sent between the history pages of another organization's first sync", async () => {
+  const { device, security } = await createDeskFixture();
+  const other = await createTestOrganization({ name: 'Halden Robotics' });
+  await other.addMember({ ...security }, 'security');
+  await device.store.dispatch(refreshProfile());
+  await device.syncQueues();
+  const session = device.getSession();
+  await session.database.write((sql) =>
+    updateSyncState(sql, other.orgId, { historyCursor: 'first', lastSyncAt: null }),
+  );
+  const { sendRequest } = session;
+  const queueLengths: number[] = [];
+  session.sendRequest = async <Result>(config: AxiosRequestConfig) => {
+    if (config.url !== '/changes/history') return sendRequest<Result>(config);
+    const isFirstPage = config.params.cursor === 'first';
+    if (isFirstPage) await device.registerVisitor();
+    queueLengths.push((await device.listMutations()).length);
+    return { visits: [], historyCursor: isFirstPage ? 'second' : null } as Result;
+  };
+
+  await device.syncQueues();
+  await waitUntil(() => queueLengths.length === 2);
+
+  expect(queueLengths).toEqual([1, 0]);
 });

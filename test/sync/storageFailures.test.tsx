@@ -1,37 +1,46 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { renderApp, WAIT_OPTIONS } from '../support/renderApp';
+import { openLocalDatabase } from '../../src/store/database/localDatabase';
+import { PHOTO_BASE64 } from '../support/photoFixture';
+import { pressControl, renderApp, WAIT_OPTIONS } from '../support/renderApp';
 import { createDeskFixture } from '../support/testDevice';
+import { createTestServices } from '../support/testServices';
 
-async function pressControl(role: 'button' | 'radio', name: string): Promise<void> {
-  const [control] = await screen.findAllByRole(role, { name }, WAIT_OPTIONS);
-  if (control) await userEvent.press(control);
-}
-
-describe('a database that cannot be decrypted', () => {
-  async function renderWithWrongKey() {
-    const { device, security } = await createDeskFixture();
+describe('a database whose key is missing, as after a restore to another device', () => {
+  async function renderWithoutKey() {
+    const { device, security, createVisit } = await createDeskFixture();
+    await createVisit();
     await device.stopApp();
-    const { services } = device;
-    await services.secureStorage.setItem(
-      `database-key.${security.userId}`,
-      services.createDatabaseKey(),
-    );
-    renderApp(services);
+    await device.services.secureStorage.deleteItem(`database-key.${security.userId}`);
+    renderApp(device.services);
+    await screen.findByText('Your data on this device cannot be opened', {}, WAIT_OPTIONS);
+    return device;
   }
 
-  test('shows the recovery screen', async () => {
-    await renderWithWrongKey();
-
-    expect(
-      await screen.findByText('Your data on this device cannot be opened', {}, WAIT_OPTIONS),
-    ).toBeOnTheScreen();
-  });
-
-  test('leads to Sign-in after a confirmed reset', async () => {
-    await renderWithWrongKey();
-
+  async function confirmReset(): Promise<void> {
     await pressControl('button', 'Reset this device’s data');
     await pressControl('button', 'Reset');
+  }
+
+  test('says so when another attempt fails', async () => {
+    await renderWithoutKey();
+
+    await pressControl('button', 'Try again');
+
+    expect(await screen.findByText(/still cannot be opened/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  });
+
+  test('is downloaded again after a reset, without another sign-in', async () => {
+    await renderWithoutKey();
+
+    await confirmReset();
+
+    expect(await screen.findAllByText('Tomás Herrera', {}, WAIT_OPTIONS)).not.toEqual([]);
+  });
+
+  test('leads to Sign-in after a reset without a network', async () => {
+    (await renderWithoutKey()).network.setMode('offline');
+
+    await confirmReset();
 
     expect(
       await screen.findByRole('button', { name: 'Send code' }, WAIT_OPTIONS),
@@ -60,4 +69,31 @@ test('on a full disk, the registration form says so and keeps its content', asyn
     await screen.findByText(/could not be saved on the device/, {}, WAIT_OPTIONS),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Tomás Herrera');
+});
+
+test('on a full disk, a registration fails as a whole', async () => {
+  const { device } = await createDeskFixture();
+  // SQLite raises a limit below the current size to that size, so the file cannot grow.
+  await device.readDatabase((sql) => sql.execAsync('PRAGMA max_page_count = 1'));
+
+  const registration = device.registerVisitor({}, PHOTO_BASE64.repeat(1000));
+
+  await expect(registration).rejects.toThrow(/LOCAL_STORAGE_FAILED.*full/);
+  expect([await device.listVisits(), await device.listMutations()]).toEqual([[], []]);
+});
+
+test('a failed migration closes the database, so that it can be deleted', async () => {
+  const connection = {
+    execAsync: (sql: string) =>
+      sql === 'BEGIN IMMEDIATE' ? Promise.reject(new Error('disk is full')) : Promise.resolve(),
+    runAsync: jest.fn(),
+    getAllAsync: async () => [],
+    closeAsync: jest.fn(),
+  };
+  const databaseDriver = { open: async () => connection, delete: jest.fn() };
+  const { services } = createTestServices({ databaseDriver });
+
+  await expect(openLocalDatabase(services, 'user-1')).rejects.toThrow('disk is full');
+
+  expect(connection.closeAsync).toHaveBeenCalled();
 });

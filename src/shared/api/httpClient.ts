@@ -10,19 +10,18 @@ function getContentType(response: AxiosResponse): string {
   return String(response.headers['content-type'] ?? '');
 }
 
-function readErrorBody({ data }: AxiosResponse<unknown>): Partial<Schemas['Error']> | undefined {
-  if (typeof data === 'string') return undefined;
+function readErrorBody(response: AxiosResponse): Partial<Schemas['Error']> | undefined {
+  const { data } = response;
+  if (!getContentType(response).includes('json')) return undefined;
+  // axios leaves the body of an `arraybuffer` request unparsed, whatever its status.
   const isBinary = data instanceof ArrayBuffer || ArrayBuffer.isView(data);
-  return (isBinary ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data) as Partial<
-    Schemas['Error']
-  >;
+  return isBinary ? JSON.parse(new TextDecoder().decode(data)) : data;
 }
 
 /** Only the API's own error format counts as a refusal. Anything else came from the network. */
 function convertError(error: unknown): Failure {
   const response = isAxiosError(error) ? error.response : undefined;
-  const body =
-    response && getContentType(response).includes('json') ? readErrorBody(response) : undefined;
+  const body = response && readErrorBody(response);
   if (body?.code && body.statusCode) {
     return {
       code: body.code,

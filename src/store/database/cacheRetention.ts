@@ -1,7 +1,7 @@
 import { DEVICE_HISTORY_DAYS, OPEN_STATUSES } from '../../shared/api/generated/visitRules';
 import type { SqlConnection } from '../../shared/platform/sqlConnection';
 import { DAY_MS } from '../../shared/utils/time';
-import { listMutations } from './mutationTable';
+import { getVisitIds, listMutations } from './mutationTable';
 import { deleteUnusedThumbnails } from './photoTables';
 import { updateSyncState } from './syncStateTable';
 import { reprojectVisits } from './visitWrites';
@@ -16,12 +16,7 @@ export async function clearCachedRecords(sql: SqlConnection, orgId: string): Pro
     lastSyncAt: null,
     unreadCount: 0,
   });
-  const queue = await listMutations(sql, orgId);
-  await reprojectVisits(
-    sql,
-    orgId,
-    queue.flatMap(({ mutation }) => mutation.visitId ?? []),
-  );
+  await reprojectVisits(sql, orgId, getVisitIds(await listMutations(sql, orgId)));
 }
 
 /** Deletes what has aged out of the device's history. */

@@ -2,6 +2,7 @@ import { FailureError } from '../../shared/api/failures';
 import type { AppServices } from '../../shared/platform/services';
 import type { SqlConnection } from '../../shared/platform/sqlConnection';
 import { MIGRATIONS } from './migrations';
+import { startVisitChangeLog } from './visitChangeLog';
 
 type Task<Result> = (sql: SqlConnection) => Promise<Result>;
 type DatabaseServices = Pick<AppServices, 'secureStorage' | 'databaseDriver' | 'createDatabaseKey'>;
@@ -59,7 +60,15 @@ export async function openLocalDatabase(
     .catch((error: unknown) => {
       throw new FailureError({ code: 'DATABASE_UNREADABLE', message: String(error) });
     });
-  await sql.execAsync('PRAGMA secure_delete = ON');
+  try {
+    await sql.execAsync('PRAGMA secure_delete = ON');
+    await migrateDatabase(sql);
+    await startVisitChangeLog(sql);
+  } catch (error) {
+    // expo-sqlite refuses to delete an open database, which recovery needs to do.
+    await sql.closeAsync();
+    throw error;
+  }
 
   let lastTask: Promise<unknown> = Promise.resolve();
   function enqueueTask<Result>(task: Task<Result>): Promise<Result> {
@@ -74,7 +83,6 @@ export async function openLocalDatabase(
     return result;
   }
 
-  await enqueueTask(migrateDatabase);
   return {
     read: enqueueTask,
     write: (task) => enqueueTask(() => runTransaction(sql, task)),

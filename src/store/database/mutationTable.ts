@@ -1,8 +1,9 @@
 import { MAX_BATCH_SIZE, type VisitStatus } from '../../shared/api/generated/visitRules';
 import type { Mutation, MutationResult } from '../../shared/api/types';
 import type { SqlConnection, SqlValue } from '../../shared/platform/sqlConnection';
+import { isDependentOn } from './mutationDependencies';
 
-export interface QueueEntry {
+interface QueueEntry {
   mutation: Mutation;
   actorId: string;
   /** Names the change on the Sync screen, also after the visit is gone. Empty without a visitId. */
@@ -16,11 +17,23 @@ export interface QueuedMutation extends QueueEntry {
   rejection: MutationResult | null;
 }
 
+export interface QueueCounts {
+  pendingCount: number;
+  rejectedCount: number;
+}
+
+/** SQLite reads a negative LIMIT as none. */
+const NO_LIMIT = -1;
+
+export function getVisitIds(queue: QueuedMutation[]): string[] {
+  return queue.flatMap(({ mutation }) => mutation.visitId ?? []);
+}
+
 async function selectMutations(
   sql: SqlConnection,
   condition: string,
   values: SqlValue[],
-  limit = -1,
+  limit = NO_LIMIT,
 ): Promise<QueuedMutation[]> {
   const rows = await sql.getAllAsync<{ position: number; entry: string; rejection: string | null }>(
     `SELECT position, entry, rejection FROM mutations WHERE ${condition} ORDER BY position LIMIT ${limit}`,
@@ -53,17 +66,26 @@ export function listSafetyMutations(sql: SqlConnection, orgId: string): Promise<
   return selectMutations(sql, 'orgId = ? AND visitId IS NULL', [orgId]);
 }
 
-/** The next batch. Mutations that depend on a rejected `visit.create` wait with it. */
-export function listSendableMutations(
+export function listRejectedMutations(
   sql: SqlConnection,
   orgId: string,
 ): Promise<QueuedMutation[]> {
-  // The unary plus makes SQLite walk the primary key instead of sorting the whole queue.
-  const condition = `+orgId = ? AND rejection IS NULL AND NOT EXISTS (
-    SELECT 1 FROM mutations AS creation
-    WHERE creation.orgId = mutations.orgId AND creation.visitId = mutations.visitId
-      AND creation.type = 'visit.create' AND creation.rejection IS NOT NULL)`;
-  return selectMutations(sql, condition, [orgId], MAX_BATCH_SIZE);
+  return selectMutations(sql, 'orgId = ? AND rejection IS NOT NULL', [orgId]);
+}
+
+/** The next batch. It leaves out rejected mutations and those that depend on them. */
+export async function listSendableMutations(
+  sql: SqlConnection,
+  orgId: string,
+): Promise<QueuedMutation[]> {
+  const rejectedMutations = await listRejectedMutations(sql, orgId);
+  const heldPositions = (await listVisitMutations(sql, orgId, getVisitIds(rejectedMutations)))
+    .filter((queued) => rejectedMutations.some((rejected) => isDependentOn(queued, rejected)))
+    .map(({ position }) => position);
+  // The unary plus makes SQLite scan the primary key instead of sorting the whole queue.
+  const condition =
+    '+orgId = ? AND rejection IS NULL AND position NOT IN (SELECT value FROM json_each(?))';
+  return selectMutations(sql, condition, [orgId, JSON.stringify(heldPositions)], MAX_BATCH_SIZE);
 }
 
 export async function insertMutation(
@@ -109,16 +131,18 @@ export async function getLatestQueuedTime(sql: SqlConnection): Promise<number> {
 }
 
 /**
- * Counts changes as a user does: a photo belongs to its visit's queued change, and a provisional
- * badge to its check-in. With `orgId` null, it counts every organization.
+ * Counts changes as a user does: unless it is rejected, a photo belongs to its visit's queued
+ * change, and a provisional badge to its check-in. With `orgId` null, it counts every
+ * organization.
  */
-export async function countQueue(sql: SqlConnection, orgId: string | null) {
-  const [counts] = await sql.getAllAsync<{ pendingCount: number; rejectedCount: number }>(
+export async function countQueue(sql: SqlConnection, orgId: string | null): Promise<QueueCounts> {
+  const [counts] = await sql.getAllAsync<QueueCounts>(
     `SELECT count(*) - count(failure) AS pendingCount, count(failure) AS rejectedCount FROM (
        SELECT orgId, rejection AS failure FROM mutations WHERE type <> 'visit.assign_badge' OR rejection IS NOT NULL
        UNION ALL
-       SELECT orgId, failureCode FROM photos WHERE NOT EXISTS (
-         SELECT 1 FROM mutations WHERE mutations.orgId = photos.orgId AND mutations.visitId = photos.visitId)
+       SELECT orgId, failureCode FROM photos WHERE failureCode IS NOT NULL OR NOT EXISTS (
+         SELECT 1 FROM mutations
+         WHERE mutations.orgId = photos.orgId AND mutations.visitId = photos.visitId AND type <> 'visit.assign_badge')
      ) WHERE orgId = coalesce(?, orgId)`,
     [orgId],
   );

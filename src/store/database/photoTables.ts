@@ -8,7 +8,7 @@ export interface QueuedPhoto {
   visitId: string;
   visitorName: string;
   capturedAt: string;
-  /** Set when the server refused the photo for good. */
+  /** Set when the server rejected the photo permanently. */
   failureCode: FailureCode | null;
 }
 
@@ -35,7 +35,7 @@ export function listPhotos(sql: SqlConnection, orgId: string): Promise<QueuedPho
   );
 }
 
-/** A photo waits until the server has its visit. One that keeps failing yields to the others. */
+/** A photo waits until the server has its visit. Photos with fewer attempts come first. */
 export async function findUploadablePhoto(sql: SqlConnection, orgId: string) {
   const [photo] = await sql.getAllAsync<QueuedPhoto & { base64: string }>(
     `SELECT ${PHOTO_COLUMNS}, base64 FROM photos
@@ -61,6 +61,17 @@ export async function recordPhotoAttempt(
 
 export async function deletePhoto(sql: SqlConnection, photoId: string): Promise<void> {
   await sql.runAsync('DELETE FROM photos WHERE id = ?', [photoId]);
+}
+
+export async function deleteVisitPhotos(
+  sql: SqlConnection,
+  orgId: string,
+  visitIds: string[],
+): Promise<void> {
+  await sql.runAsync(
+    'DELETE FROM photos WHERE orgId = ? AND visitId IN (SELECT value FROM json_each(?))',
+    [orgId, JSON.stringify(visitIds)],
+  );
 }
 
 export async function saveThumbnail(

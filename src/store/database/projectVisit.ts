@@ -1,5 +1,6 @@
 import { VISIT_TRANSITIONS } from '../../shared/api/generated/visitRules';
-import type { Visit } from '../../shared/api/types';
+import type { Mutation, Visit } from '../../shared/api/types';
+import { isAdmission } from './mutationDependencies';
 import type { QueuedMutation } from './mutationTable';
 
 export interface ProjectedVisit extends Visit {
@@ -28,48 +29,53 @@ function applyTargetStatus(
   };
 }
 
+/** The visit that the server will create, before any check-in. */
+function buildNewVisit(
+  orgId: string,
+  { visitId, timestamp, payload }: Extract<Mutation, { type: 'visit.create' }>,
+  actorId: string,
+): Visit {
+  const { initialStatus, ...fields } = payload;
+  return {
+    company: null,
+    hostUserId: null,
+    note: null,
+    expectedAt: null,
+    photoKey: null,
+    visitorEmail: null,
+    passToken: null,
+    anonymizedAt: null,
+    hasPhoto: false,
+    badgeNo: null,
+    badgeDate: null,
+    provisionalBadge: null,
+    otherProvisionalBadges: [],
+    waitingSince: null,
+    checkedInAt: null,
+    checkedOutAt: null,
+    autoCheckedOut: false,
+    changeSeq: 0,
+    ...fields,
+    id: visitId,
+    orgId,
+    status: initialStatus,
+    createdBy: actorId,
+    statusChangedBy: actorId,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  };
+}
+
 function applyQueuedMutation(
   orgId: string,
   visit: Visit | null,
   queued: QueuedMutation,
 ): Visit | null {
-  const { mutation, actorId } = queued;
-  if (mutation.type === 'visit.create') {
-    const { initialStatus, ...fields } = mutation.payload;
-    const defaults = {
-      company: null,
-      hostUserId: null,
-      note: null,
-      expectedAt: null,
-      photoKey: null,
-      visitorEmail: null,
-      passToken: null,
-      anonymizedAt: null,
-      hasPhoto: false,
-      badgeNo: null,
-      badgeDate: null,
-      provisionalBadge: null,
-      otherProvisionalBadges: [],
-      waitingSince: null,
-      checkedInAt: null,
-      checkedOutAt: null,
-      autoCheckedOut: false,
-      changeSeq: 0,
-    };
-    const origin = {
-      id: mutation.visitId,
-      orgId,
-      createdBy: actorId,
-      statusChangedBy: actorId,
-      createdAt: mutation.timestamp,
-      updatedAt: mutation.timestamp,
-    };
-    return (
-      visit ??
-      applyTargetStatus({ ...defaults, ...fields, ...origin, status: initialStatus }, queued)
-    );
-  }
-  if (!visit || queued.rejection || mutation.visitId === null) return visit;
+  const { mutation, actorId, rejection } = queued;
+  if (mutation.type === 'visit.create')
+    return visit ?? applyTargetStatus(buildNewVisit(orgId, mutation, actorId), queued);
+  if (!visit || mutation.visitId === null) return visit;
+  if (rejection && !isAdmission(mutation)) return visit;
 
   switch (mutation.type) {
     case 'visit.update':
@@ -77,10 +83,10 @@ function applyQueuedMutation(
     case 'visit.assign_badge':
       return addProvisionalBadge(visit, mutation.payload.provisionalBadge);
     case 'visit.transition': {
-      const { fromStatus, toStatus } = VISIT_TRANSITIONS[mutation.payload.action];
+      const { fromStatus } = VISIT_TRANSITIONS[mutation.payload.action];
       // The server lets an admission stand over a cancellation that the device had not seen.
       const isOverride =
-        toStatus === 'checked_in' && (visit.status === 'cancelled' || visit.status === 'declined');
+        isAdmission(mutation) && (visit.status === 'cancelled' || visit.status === 'declined');
       const nextVisit =
         visit.status === fromStatus || isOverride ? applyTargetStatus(visit, queued) : visit;
       return addProvisionalBadge(nextVisit, mutation.payload.provisionalBadge);
@@ -92,7 +98,7 @@ function applyQueuedMutation(
 
 /**
  * The server's version of a visit with the device's queued mutations applied on top. A rejected
- * `visit.create` still counts, because that visitor is on site.
+ * `visit.create` or admission still applies, because that visitor is on site.
  */
 export function projectVisit(
   orgId: string,

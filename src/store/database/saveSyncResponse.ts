@@ -1,6 +1,6 @@
 import type { Schemas } from '../../shared/api/types';
 import type { SqlConnection } from '../../shared/platform/sqlConnection';
-import type { QueuedMutation } from './mutationTable';
+import { getVisitIds, type QueuedMutation } from './mutationTable';
 import { saveRollCalls } from './rollCallTable';
 import { reprojectVisits, saveConfirmedVisits } from './visitWrites';
 
@@ -14,11 +14,6 @@ export async function saveSyncResponse(
   await saveRollCalls(sql, orgId, response.rollCalls);
   await saveConfirmedVisits(sql, orgId, response, 'additional');
   const returnedVisitIds = new Set(response.visits.map(({ id }) => id));
-  await reprojectVisits(
-    sql,
-    orgId,
-    batch
-      .flatMap(({ mutation }) => mutation.visitId ?? [])
-      .filter((id) => !returnedVisitIds.has(id)),
-  );
+  const otherVisitIds = getVisitIds(batch).filter((id) => !returnedVisitIds.has(id));
+  await reprojectVisits(sql, orgId, otherVisitIds);
 }

@@ -39,10 +39,14 @@ export async function updateSyncState(
   ]);
 }
 
+/** Advances the device's counter, and returns a badge such as `T1-4`. */
+export async function issueProvisionalBadge(sql: SqlConnection, orgId: string): Promise<string> {
+  const { deviceNumber, badgeCounter } = await getSyncState(sql, orgId);
+  await updateSyncState(sql, orgId, { badgeCounter: badgeCounter + 1 });
+  return `T${deviceNumber}-${badgeCounter + 1}`;
+}
+
 export async function listSyncedOrgIds(sql: SqlConnection): Promise<string[]> {
-  const rows = await sql.getAllAsync<{ orgId: string }>(
-    'SELECT orgId FROM sync_states WHERE changeSeq > 0',
-    [],
-  );
+  const rows = await sql.getAllAsync<{ orgId: string }>('SELECT orgId FROM sync_states', []);
   return rows.map(({ orgId }) => orgId);
 }

@@ -1,5 +1,5 @@
 import { getSearchTerms } from '../../shared/api/generated/searchRules';
-import type { VisitStatus } from '../../shared/api/generated/visitRules';
+import { getVisitAt, type VisitStatus } from '../../shared/api/generated/visitRules';
 import type { SqlConnection, SqlValue } from '../../shared/platform/sqlConnection';
 import type { ProjectedVisit } from './projectVisit';
 
@@ -28,13 +28,22 @@ export interface VisitFilter {
 export interface VisitListRequest extends VisitFilter {
   limit: number;
   isOldestFirst?: boolean;
+  /** Starts the list after this visit, which may since have changed or been deleted. */
+  after?: LocalVisit;
 }
 
-function buildCondition(
+type SqlClause = [sql: string, ...values: SqlValue[]];
+
+/** A list is ordered by this instant, then by id. */
+export function getSortInstant(visit: LocalVisit, { checkOutRange }: VisitFilter): string {
+  return (checkOutRange && visit.checkedOutAt) ?? getVisitAt(visit);
+}
+
+function listFilterClauses(
   orgId: string,
   { id, ids, statuses, visitRange, checkOutRange, departmentId, search }: VisitFilter,
-) {
-  const clauses: [sql: string, ...values: SqlValue[]][] = [['visits.orgId = ?', orgId]];
+): SqlClause[] {
+  const clauses: SqlClause[] = [['visits.orgId = ?', orgId]];
   if (id) clauses.push(['visits.id = ?', id]);
   if (ids) clauses.push(['visits.id IN (SELECT value FROM json_each(?))', JSON.stringify(ids)]);
   if (statuses) clauses.push([`status IN (${statuses.map(() => '?').join(', ')})`, ...statuses]);
@@ -51,6 +60,10 @@ function buildCondition(
     if (terms.length === 0) clauses.push(['false']);
     for (const term of terms) clauses.push(['instr(searchKey, ?) > 0', term]);
   }
+  return clauses;
+}
+
+function joinClauses(clauses: SqlClause[]) {
   return {
     condition: clauses.map(([clause]) => clause).join(' AND '),
     values: clauses.flatMap(([, ...values]) => values),
@@ -62,8 +75,15 @@ export async function listVisits(
   orgId: string,
   request: VisitListRequest,
 ): Promise<LocalVisit[]> {
-  const { condition, values } = buildCondition(orgId, request);
-  const orderColumn = request.checkOutRange ? 'checkedOutAt' : 'visitAt';
+  const { checkOutRange, isOldestFirst, after } = request;
+  const sortColumn = checkOutRange ? 'checkedOutAt' : 'visitAt';
+  const [direction, operator] = isOldestFirst ? ['ASC', '>'] : ['DESC', '<'];
+  const clauses = listFilterClauses(orgId, request);
+  if (after) {
+    const clause = `(${sortColumn}, visits.id) ${operator} (?, ?)`;
+    clauses.push([clause, getSortInstant(after, request), after.id]);
+  }
+  const { condition, values } = joinClauses(clauses);
   const rows = await sql.getAllAsync<{
     projected: string;
     localPhotoId: string | null;
@@ -71,7 +91,7 @@ export async function listVisits(
   }>(
     `SELECT projected, photos.id AS localPhotoId, failureCode
      FROM visits LEFT JOIN photos ON photos.orgId = visits.orgId AND photos.visitId = visits.id
-     WHERE ${condition} ORDER BY ${orderColumn} ${request.isOldestFirst ? 'ASC' : 'DESC'} LIMIT ?`,
+     WHERE ${condition} ORDER BY ${sortColumn} ${direction}, visits.id ${direction} LIMIT ?`,
     [...values, request.limit],
   );
   return rows.map(({ projected, localPhotoId, failureCode }) => ({
@@ -95,7 +115,7 @@ export async function countVisits(
   orgId: string,
   filter: VisitFilter,
 ): Promise<number> {
-  const { condition, values } = buildCondition(orgId, filter);
+  const { condition, values } = joinClauses(listFilterClauses(orgId, filter));
   const [row] = await sql.getAllAsync<{ rowCount: number }>(
     `SELECT count(*) AS rowCount FROM visits WHERE ${condition}`,
     values,

@@ -3,7 +3,8 @@ import { getVisitAt } from '../../shared/api/generated/visitRules';
 import type { Message, Visit, VisitEvent } from '../../shared/api/types';
 import type { SqlConnection } from '../../shared/platform/sqlConnection';
 import { groupBy, mergeById } from '../../shared/utils/collections';
-import { listVisitMutations } from './mutationTable';
+import { deleteMutations, listVisitMutations } from './mutationTable';
+import { deleteVisitPhotos } from './photoTables';
 import { projectVisit } from './projectVisit';
 
 /** A visit as the server last sent it. */
@@ -46,21 +47,8 @@ async function writeVisitRows(
   const rows = [...new Set(visitIds)].flatMap((id) => {
     const confirmed = confirmedVisits.get(id) ?? null;
     const visit = projectVisit(orgId, confirmed?.visit ?? null, queues.get(id) ?? []);
-    return visit
-      ? [
-          [
-            id,
-            visit.status,
-            getVisitAt(visit),
-            visit.checkedOutAt,
-            visit.departmentId,
-            visit.photoKey,
-            buildSearchKey(visit),
-            visit,
-            confirmed,
-          ],
-        ]
-      : [];
+    if (!visit) return [];
+    return { visit, confirmed, visitAt: getVisitAt(visit), searchKey: buildSearchKey(visit) };
   });
   await sql.runAsync(
     'DELETE FROM visits WHERE orgId = ? AND id IN (SELECT value FROM json_each(?))',
@@ -68,7 +56,9 @@ async function writeVisitRows(
   );
   await sql.runAsync(
     `INSERT INTO visits (orgId, id, status, visitAt, checkedOutAt, departmentId, photoKey, searchKey, projected, confirmed)
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7, value ->> 8
+     SELECT ?, value ->> '$.visit.id', value ->> '$.visit.status', value ->> 'visitAt',
+       value ->> '$.visit.checkedOutAt', value ->> '$.visit.departmentId', value ->> '$.visit.photoKey',
+       value ->> 'searchKey', value ->> 'visit', value ->> 'confirmed'
      FROM json_each(?)`,
     [orgId, JSON.stringify(rows)],
   );
@@ -87,12 +77,8 @@ export async function reprojectVisits(
 async function deleteAnonymizedQueues(sql: SqlConnection, orgId: string, visits: Visit[]) {
   const visitIds = visits.filter(({ anonymizedAt }) => anonymizedAt).map(({ id }) => id);
   if (visitIds.length === 0) return;
-  for (const table of ['mutations', 'photos']) {
-    await sql.runAsync(
-      `DELETE FROM ${table} WHERE orgId = ? AND visitId IN (SELECT value FROM json_each(?))`,
-      [orgId, JSON.stringify(visitIds)],
-    );
-  }
+  await deleteMutations(sql, await listVisitMutations(sql, orgId, visitIds));
+  await deleteVisitPhotos(sql, orgId, visitIds);
 }
 
 /**
@@ -124,7 +110,7 @@ export async function saveConfirmedVisits(
   await writeVisitRows(sql, orgId, visitIds, confirmedVisits);
 }
 
-/** Forgets the confirmed versions. A visit whose `visit.create` is still queued stays. */
+/** Deletes the confirmed versions. A visit whose `visit.create` is still queued stays. */
 export function removeConfirmedVisits(
   sql: SqlConnection,
   orgId: string,

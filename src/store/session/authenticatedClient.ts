@@ -15,7 +15,7 @@ interface ClientOptions {
   sendPublicRequest: SendRequest;
   tokens: TokenPair;
   saveTokens(tokens: TokenPair): Promise<void>;
-  /** Called for every request that fails for good, before its caller sees the error. */
+  /** Called for every request that fails after any token refresh, before its caller sees the error. */
   onFailure(failure: Failure): void;
 }
 
@@ -57,8 +57,11 @@ export function createAuthenticatedClient({
       return await sendWithToken<Result>(config);
     } catch (error) {
       if (getFailure(error).code !== 'UNAUTHENTICATED') throw error;
-      if (tokens === usedTokens)
-        await (pendingRefresh ??= refreshTokens().finally(() => (pendingRefresh = null)));
+      // Other tokens mean that a concurrent request has already refreshed them.
+      if (tokens === usedTokens) {
+        pendingRefresh ??= refreshTokens().finally(() => (pendingRefresh = null));
+        await pendingRefresh;
+      }
       return sendWithToken<Result>(config);
     }
   }

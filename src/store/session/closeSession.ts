@@ -37,13 +37,12 @@ export const closeSession =
     session.abortRequests();
     await Promise.all([session.recordSync.stop(), session.photoSync.stop()]);
 
-    const otherEmails = ((await readStoredItem(services, 'unsentEmails')) ?? []).filter(
-      (other) => other !== email,
-    );
-    const unsentEmails =
-      (await countUnsentChanges(session)) > 0 ? [...otherEmails, email] : otherEmails;
+    let unsentEmails: string[] = [];
     try {
       await writeStoredItem(services, 'credentials', null);
+      const storedEmails = (await readStoredItem(services, 'unsentEmails')) ?? [];
+      unsentEmails = storedEmails.filter((other) => other !== email);
+      if ((await countUnsentChanges(session)) > 0) unsentEmails.push(email);
       await writeStoredItem(services, 'unsentEmails', unsentEmails);
       await session.database.write(async (sql) => {
         for (const orgId of await listSyncedOrgIds(sql)) await clearCachedRecords(sql, orgId);

@@ -1,65 +1,16 @@
 import i18next from 'i18next';
-import type { Failure } from '../../shared/api/failures';
+import type { SendRequest } from '../../shared/api/httpClient';
 import type { Profile, TokenPair } from '../../shared/api/types';
-import {
-  deleteLocalDatabase,
-  openLocalDatabase,
-  type LocalDatabase,
-} from '../database/localDatabase';
+import { deleteLocalDatabase, openLocalDatabase } from '../database/localDatabase';
 import { getSetting, saveSetting } from '../database/settingsTable';
-import { localApi } from '../localApi';
-import type { AppThunk, UserSession } from '../runtime';
-import { createRetryingTask } from '../sync/createRetryingTask';
-import { noticeReceived } from '../sync/syncSlice';
-import { syncImages, syncRecords } from '../sync/syncThunks';
-import { createAuthenticatedClient } from './authenticatedClient';
-import { closeSession } from './closeSession';
-import { refreshProfile } from './profileThunks';
+import type { AppThunk } from '../runtime';
+import { createUserSession } from './createUserSession';
 import { databaseOpenFailed, signedIn, signedOut } from './sessionSlice';
 import { readStoredItem, writeStoredItem, type Credentials } from './storedItems';
 
-const createUserSession =
-  (
-    { userId, ...tokens }: Credentials,
-    database: LocalDatabase,
-    deviceId: string,
-  ): AppThunk<UserSession> =>
-  (dispatch, _getState, runtime) => {
-    const { services, sendPublicRequest } = runtime;
-
-    // The profile holds each role and organization name. Offline, the cached one stays in use.
-    const startProfileRefresh = () => void dispatch(refreshProfile()).catch(() => {});
-
-    function handleFailure({ code }: Failure): void {
-      if (runtime.session !== session) return;
-      // closeSession signs out even when a full disk keeps it from clearing the cache.
-      if (code === 'UNAUTHENTICATED') dispatch(closeSession('session_expired')).catch(() => {});
-      // The new profile shows which organization it was, and signs out if that is the active one.
-      if (code === 'MEMBER_DEACTIVATED') startProfileRefresh();
-    }
-
-    const session: UserSession = {
-      ...createAuthenticatedClient({
-        sendPublicRequest,
-        tokens,
-        saveTokens: (nextTokens) =>
-          writeStoredItem(services, 'credentials', { ...nextTokens, userId }),
-        onFailure: handleFailure,
-      }),
-      userId,
-      deviceId,
-      database,
-      services,
-      recordSync: createRetryingTask(() => dispatch(syncRecords(session))),
-      photoSync: createRetryingTask(() => dispatch(syncImages(session))),
-      onNotice: (notice) => dispatch(noticeReceived(notice)),
-      onLocalChange(tags) {
-        dispatch(localApi.util.invalidateTags(tags));
-        if (tags.includes('ReferenceData')) startProfileRefresh();
-      },
-    };
-    return session;
-  };
+function fetchProfile(sendRequest: SendRequest, { accessToken }: TokenPair): Promise<Profile> {
+  return sendRequest({ url: '/me', headers: { Authorization: `Bearer ${accessToken}` } });
+}
 
 function chooseOrganization(profile: Profile, storedOrgId: string | null): string | null {
   const storedMembership = profile.memberships.find(
@@ -85,10 +36,8 @@ const openSession =
   (credentials: Credentials, newProfile?: Profile): AppThunk<Promise<void>> =>
   async (dispatch, _getState, runtime) => {
     const { services } = runtime;
-    let database: LocalDatabase;
-    try {
-      database = await openLocalDatabase(services, credentials.userId);
-    } catch {
+    const database = await openLocalDatabase(services, credentials.userId).catch(() => null);
+    if (!database) {
       dispatch(databaseOpenFailed());
       return;
     }
@@ -140,21 +89,30 @@ export const signIn =
       url: '/auth/verify',
       data: { email, code },
     });
-    const profile = await sendPublicRequest<Profile>({
-      url: '/me',
-      headers: { Authorization: `Bearer ${tokens.accessToken}` },
-    });
+    const profile = await fetchProfile(sendPublicRequest, tokens);
     const credentials = { ...tokens, userId: profile.userId };
     await writeStoredItem(services, 'credentials', credentials);
     await dispatch(openSession(credentials, profile));
   };
 
-/** Leaves a database that cannot be opened. With `isDeleted`, its unsent changes are lost. */
-export const abandonDatabase =
-  ({ isDeleted }: { isDeleted: boolean }): AppThunk<Promise<void>> =>
+/** Returns to Sign-in, and keeps the database that cannot be opened. */
+export const discardCredentials =
+  (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, { services }) => {
-    const credentials = await readStoredItem(services, 'credentials');
-    if (credentials && isDeleted) await deleteLocalDatabase(services, credentials.userId);
     await writeStoredItem(services, 'credentials', null);
     await dispatch(showSignIn());
+  };
+
+/**
+ * Replaces a database that cannot be opened, and its unsent changes, with an empty one. The session
+ * continues if the server still accepts its access token.
+ */
+export const resetDatabase =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { services, sendPublicRequest }) => {
+    const credentials = await readStoredItem(services, 'credentials');
+    if (!credentials) return dispatch(showSignIn());
+    await deleteLocalDatabase(services, credentials.userId);
+    const profile = await fetchProfile(sendPublicRequest, credentials).catch(() => null);
+    await dispatch(profile ? openSession(credentials, profile) : discardCredentials());
   };

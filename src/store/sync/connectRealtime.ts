@@ -28,7 +28,7 @@ export function connectRealtime({
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   // Socket.IO reconnects by itself unless the server refused or closed the socket. The sync in
-  // between refreshes an expired access token, or finds out that access has ended.
+  // between refreshes an expired access token, or detects that access has ended.
   function handleServerRefusal(): void {
     onSyncNeeded();
     reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
@@ -38,7 +38,9 @@ export function connectRealtime({
   socket.on('connect', onSyncNeeded);
   socket.on('notification:new', onNotification);
   socket.on('disconnect', () => (socket.active ? onSyncNeeded() : handleServerRefusal()));
-  socket.on('connect_error', () => socket.active || handleServerRefusal());
+  socket.on('connect_error', () => {
+    if (!socket.active) handleServerRefusal();
+  });
 
   return {
     socket,

@@ -10,7 +10,7 @@ export interface RetryingTask {
 
 /** Single-flight: calls during a run share one further run. A failed run is retried with backoff. */
 export function createRetryingTask(performTask: () => Promise<void>): RetryingTask {
-  let currentRun = Promise.resolve();
+  let lastRun = Promise.resolve();
   let nextRun: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -25,20 +25,23 @@ export function createRetryingTask(performTask: () => Promise<void>): RetryingTa
       failureCount = 0;
     } catch {
       const delayMs = Math.min(MAX_DELAY_MS, BASE_DELAY_MS * 2 ** failureCount++);
-      // Jitter keeps the desks of one site from retrying in step.
+      // Jitter keeps the desks of one site from retrying simultaneously.
       if (!isStopped) retryTimer = setTimeout(run, delayMs * (0.5 + Math.random() / 2));
     }
   }
 
   function run(): Promise<void> {
-    nextRun ??= currentRun = currentRun.then(attemptTask);
+    if (!nextRun) {
+      nextRun = lastRun.then(attemptTask);
+      lastRun = nextRun;
+    }
     return nextRun;
   }
 
   function stop(): Promise<void> {
     isStopped = true;
     clearTimeout(retryTimer);
-    return currentRun;
+    return lastRun;
   }
 
   return { run, stop };

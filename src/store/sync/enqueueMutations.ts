@@ -6,10 +6,10 @@ import {
 } from '../../shared/api/generated/visitRules';
 import type { Mutation } from '../../shared/api/types';
 import type { SqlConnection } from '../../shared/platform/sqlConnection';
-import { insertMutation, listMutations } from '../database/mutationTable';
+import { insertMutation } from '../database/mutationTable';
 import { insertPhoto } from '../database/photoTables';
 import { listRecords } from '../database/recordTable';
-import { getSyncState, updateSyncState } from '../database/syncStateTable';
+import { getSyncState, issueProvisionalBadge } from '../database/syncStateTable';
 import { findVisit, type LocalVisit } from '../database/visitQueries';
 import { reprojectVisits } from '../database/visitWrites';
 import { createTimestamp } from './serverClock';
@@ -22,16 +22,10 @@ export type MutationDraft = DraftOf<Mutation>;
 
 type VisitDraft = Extract<MutationDraft, { visitId: string }>;
 
-export interface EnqueueOptions {
+interface EnqueueOptions {
   photoBase64?: string | null;
   /** An offline check-in gets its provisional badge at once. */
   isOffline?: boolean;
-}
-
-async function issueProvisionalBadge(sql: SqlConnection, orgId: string): Promise<string> {
-  const { deviceNumber, badgeCounter } = await getSyncState(sql, orgId);
-  await updateSyncState(sql, orgId, { badgeCounter: badgeCounter + 1 });
-  return `T${deviceNumber}-${badgeCounter + 1}`;
 }
 
 async function getDraftTargetStatus(
@@ -75,12 +69,13 @@ async function createMutation(
   };
 }
 
-async function insertVisitDraft(
+/** Call inside a transaction. */
+export async function insertVisitDraft(
   context: SyncContext,
   sql: SqlConnection,
   orgId: string,
   draft: VisitDraft,
-  options: EnqueueOptions,
+  options: EnqueueOptions = {},
 ): Promise<void> {
   const { visitId } = draft;
   const visit = await findVisit(sql, orgId, visitId);
@@ -164,40 +159,4 @@ export async function enqueuePhoto(
     );
   });
   context.onLocalChange(['Visits']);
-}
-
-/**
- * Gives a provisional badge to each queued check-in that has no badge. Its own mutation may have
- * reached the server already, so the badge travels in a separate one.
- */
-export async function assignProvisionalBadges(context: SyncContext, orgId: string): Promise<void> {
-  const assignedCount = await context.database.write(async (sql) => {
-    const visitIds = (await listMutations(sql, orgId))
-      .filter(
-        ({ targetStatus, mutation }) =>
-          targetStatus === 'checked_in' && !('provisionalBadge' in mutation.payload),
-      )
-      .flatMap(({ mutation }) => mutation.visitId ?? []);
-    let count = 0;
-    for (const visitId of visitIds) {
-      const visit = await findVisit(sql, orgId, visitId);
-      if (
-        visit?.status !== 'checked_in' ||
-        visit.badgeNo !== null ||
-        visit.provisionalBadge !== null
-      )
-        continue;
-      const payload = { provisionalBadge: await issueProvisionalBadge(sql, orgId) };
-      await insertVisitDraft(
-        context,
-        sql,
-        orgId,
-        { type: 'visit.assign_badge', visitId, payload },
-        {},
-      );
-      count++;
-    }
-    return count;
-  });
-  if (assignedCount > 0) context.onLocalChange(['Visits']);
 }

@@ -2,6 +2,7 @@ import type { Socket } from 'socket.io-client';
 import { getFailure } from '../../shared/api/failures';
 import type { Schemas } from '../../shared/api/types';
 import type { SqlConnection } from '../../shared/platform/sqlConnection';
+import { isDependentOn } from '../database/mutationDependencies';
 import {
   deleteMutations,
   listSendableMutations,
@@ -10,7 +11,6 @@ import {
 } from '../database/mutationTable';
 import { saveSyncResponse } from '../database/saveSyncResponse';
 import { getSyncState, updateSyncState } from '../database/syncStateTable';
-import { deleteQueuedChanges, getVisitIds } from './resolveRejections';
 import { sendSocketMessages } from './sendSocketMessages';
 import { recordServerTime } from './serverClock';
 import { getOrganizationHeaders, type SyncContext } from './syncContext';
@@ -24,20 +24,20 @@ async function saveResults(
   response: SyncResponse,
 ): Promise<void> {
   const resultsById = new Map(response.results.map((result) => [result.id, result]));
-  const uncreatedVisitIds = new Set<string | null>();
+  const rejectedMutations: QueuedMutation[] = [];
   for (const queued of batch) {
     const { mutation } = queued;
     const result = resultsById.get(mutation.id);
     if (result?.status !== 'rejected') continue;
-    if (uncreatedVisitIds.has(mutation.visitId)) {
-      // It failed only because its visit.create did. The server remembers that result by id.
+    if (rejectedMutations.some((rejected) => isDependentOn(queued, rejected))) {
+      // It goes on hold under a new id, because the server stores this result for the old one.
       await updateMutation(sql, {
         ...queued,
         mutation: { ...mutation, id: context.services.createId() },
       });
     } else {
       await updateMutation(sql, { ...queued, rejection: result });
-      if (mutation.type === 'visit.create') uncreatedVisitIds.add(mutation.visitId);
+      rejectedMutations.push(queued);
     }
   }
   await deleteMutations(
@@ -63,10 +63,6 @@ async function pushBatch(
     await recordServerTime(sql, response.serverTime, receivedAt);
     await updateSyncState(sql, orgId, { deviceNumber: response.deviceNumber });
     await saveResults(context, sql, batch, response);
-    const anonymized = batch.filter(({ mutation }) =>
-      response.results.some(({ id, code }) => code === 'VISIT_ANONYMIZED' && id === mutation.id),
-    );
-    await deleteQueuedChanges(sql, orgId, getVisitIds(anonymized));
     await saveSyncResponse(sql, orgId, batch, response);
   });
   context.onLocalChange(['Visits']);
@@ -77,7 +73,7 @@ async function pushBatch(
   }
 }
 
-/** Halves a batch that exceeds a body size limit, which would otherwise block the queue for good. */
+/** Halves a batch that exceeds a body size limit, which would otherwise block the queue forever. */
 async function pushBatchPrefix(
   context: SyncContext,
   orgId: string,

@@ -10,6 +10,7 @@ import {
   saveThumbnail,
   type QueuedPhoto,
 } from '../database/photoTables';
+import { findVisit } from '../database/visitQueries';
 import { saveConfirmedVisits } from '../database/visitWrites';
 import { getOrganizationHeaders, type SyncContext } from './syncContext';
 
@@ -56,9 +57,12 @@ async function uploadPhoto(
       timeout: UPLOAD_TIMEOUT_MS,
     });
     await context.database.write(async (sql) => {
+      // The key is unchanged when the server keeps a later photo instead of this one.
+      const previousKey = (await findVisit(sql, orgId, visitId))?.photoKey;
       await saveConfirmedVisits(sql, orgId, { visits: [visit] }, 'additional');
       // The row keeps its picture even if the connection drops before a thumbnail is downloaded.
-      if (visit.photoKey) await saveThumbnail(sql, orgId, visit.photoKey, base64);
+      if (visit.photoKey && visit.photoKey !== previousKey)
+        await saveThumbnail(sql, orgId, visit.photoKey, base64);
       await deletePhoto(sql, id);
     });
   } catch (error) {

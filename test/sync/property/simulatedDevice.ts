@@ -6,11 +6,11 @@ import { deleteLocalDatabase, openLocalDatabase } from '../../../src/store/datab
 import { listMutations } from '../../../src/store/database/mutationTable';
 import { listRollCalls } from '../../../src/store/database/rollCallTable';
 import { listVisits } from '../../../src/store/database/visitQueries';
+import { enqueueMutation, type MutationDraft } from '../../../src/store/sync/enqueueMutations';
 import {
   assignProvisionalBadges,
-  enqueueMutation,
-  type MutationDraft,
-} from '../../../src/store/sync/enqueueMutations';
+  listUnbadgedVisitIds,
+} from '../../../src/store/sync/provisionalBadges';
 import type { SyncContext } from '../../../src/store/sync/syncContext';
 import { syncOrganization } from '../../../src/store/sync/syncOrganization';
 import { createTestServices } from '../../support/testServices';
@@ -115,7 +115,8 @@ export async function createSimulatedDevice(
         if (!(error instanceof FailureError) || error.failure.code !== 'NETWORK_UNAVAILABLE')
           throw error;
       }
-      await assignProvisionalBadges(context, orgId);
+      const visitIds = await context.database.read((sql) => listUnbadgedVisitIds(sql, orgId));
+      await assignProvisionalBadges(context, orgId, visitIds);
     },
     async restartApp(): Promise<void> {
       await context.database.close();

@@ -1,22 +1,38 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Banner from '../../../shared/components/Banner';
 import Button from '../../../shared/components/Button';
 import Dialog from '../../../shared/components/Dialog';
+import FailureBanner from '../../../shared/components/FailureBanner';
 import Stack from '../../../shared/components/Stack';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useAppDispatch } from '../../../store/hooks';
-import { abandonDatabase, restoreSession } from '../../../store/session/openSession';
+import {
+  discardCredentials,
+  resetDatabase,
+  restoreSession,
+} from '../../../store/session/openSession';
 import WelcomeLayout from '../../shell/components/WelcomeLayout';
 
 export default function DatabaseRecoveryScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  const retry = useAsyncAction(() => dispatch(restoreSession()));
-  const abandon = useAsyncAction((isDeleted: boolean) => dispatch(abandonDatabase({ isDeleted })));
+  const [hasRetryFailed, setHasRetryFailed] = useState(false);
+  const retry = useAsyncAction(async () => {
+    await dispatch(restoreSession());
+    // A successful attempt has replaced this screen.
+    setHasRetryFailed(true);
+  });
+  const reset = useAsyncAction(() => dispatch(resetDatabase()));
+  const changeAccount = useAsyncAction(() => dispatch(discardCredentials()));
 
   return (
     <WelcomeLayout title={t('auth.recovery.title')} message={t('auth.recovery.message')}>
+      {(hasRetryFailed || retry.failure) && (
+        <Banner tone="danger" icon="error" message={t('auth.recovery.retryFailed')} />
+      )}
+      <FailureBanner failure={changeAccount.failure} />
       <Stack gap="sm">
         <Button
           icon="retry"
@@ -32,7 +48,7 @@ export default function DatabaseRecoveryScreen() {
         <Button
           variant="text"
           label={t('auth.recovery.otherAccount')}
-          onPress={() => abandon.run(false)}
+          onPress={changeAccount.run}
         />
       </Stack>
       {isConfirming && (
@@ -42,10 +58,10 @@ export default function DatabaseRecoveryScreen() {
           confirm={{
             label: t('auth.recovery.confirm'),
             variant: 'danger',
-            isLoading: abandon.isRunning,
-            onPress: () => abandon.run(true),
+            isLoading: reset.isRunning,
+            onPress: reset.run,
           }}
-          failure={abandon.failure}
+          failure={reset.failure}
           onClose={() => setIsConfirming(false)}
         />
       )}

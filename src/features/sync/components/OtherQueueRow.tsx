@@ -13,11 +13,8 @@ import { discardOrganizationQueues } from '../services/queueThunks';
 import DiscardButton from './DiscardButton';
 
 /** Shows only counts, so that no visitor appears under another organization. */
-export default function OtherQueueRow({
-  queue: { orgId, pendingCount, rejectedCount },
-}: {
-  queue: OrganizationQueue;
-}) {
+export default function OtherQueueRow({ queue }: { queue: OrganizationQueue }) {
+  const { orgId, pendingCount, rejectedCount } = queue;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const membership = useAppSelector(selectAcceptedMemberships).find(
@@ -35,6 +32,10 @@ export default function OtherQueueRow({
           <DiscardButton
             title={t('sync.discard.organizationTitle')}
             message={t('sync.discard.organization')}
+            accessibilityLabel={t('sync.actions.label', {
+              action: t('sync.actions.discard'),
+              name: t('sync.otherOrganizations.former'),
+            })}
             onDiscard={() => dispatch(discardOrganizationQueues(orgId))}
           />
         }
@@ -55,6 +56,10 @@ export default function OtherQueueRow({
             variant="secondary"
             size="small"
             label={t('sync.otherOrganizations.switch')}
+            accessibilityLabel={t('sync.actions.label', {
+              action: t('sync.otherOrganizations.switch'),
+              name: membership.orgName,
+            })}
             onPress={switchOrganization.run}
           />
         }

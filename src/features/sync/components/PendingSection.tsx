@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Tag from '../../../shared/components/Tag';
-import { getVisitIds } from '../../../store/sync/resolveRejections';
+import { isDependentOn } from '../../../store/database/mutationDependencies';
+import { getVisitIds } from '../../../store/database/mutationTable';
 import { describeMutation, describePhoto } from '../services/describeChange';
 import type { Queues } from '../services/queueApi';
 import ChangeRow from './ChangeRow';
@@ -9,21 +10,20 @@ import PagedSection from './PagedSection';
 /** Lists what `countQueue` counts: a badge or a photo is part of its visit's queued change. */
 export default function PendingSection({ queues: { mutations, photos } }: { queues: Queues }) {
   const { t } = useTranslation();
-  const queuedVisitIds = new Set(getVisitIds(mutations));
-  const rejectedVisitIds = new Set(
-    getVisitIds(
-      mutations.filter(({ mutation, rejection }) => rejection && mutation.type === 'visit.create'),
-    ),
+  const countedMutations = mutations.filter(
+    ({ mutation }) => mutation.type !== 'visit.assign_badge',
   );
+  const queuedVisitIds = new Set(getVisitIds(countedMutations));
+  const rejectedMutations = mutations.filter(({ rejection }) => rejection);
 
-  const mutationRows = mutations
-    .filter(({ mutation, rejection }) => !rejection && mutation.type !== 'visit.assign_badge')
+  const mutationRows = countedMutations
+    .filter(({ rejection }) => !rejection)
     .map((queued) => (
       <ChangeRow
         key={queued.position}
         change={describeMutation(queued)}
         trailing={
-          getVisitIds([queued]).some((visitId) => rejectedVisitIds.has(visitId)) && (
+          rejectedMutations.some((rejected) => isDependentOn(queued, rejected)) && (
             <Tag tone="warning" icon="waiting" label={t('sync.onHold')} />
           )
         }

@@ -5,7 +5,12 @@ import type { QueuedMutation } from '../../../store/database/mutationTable';
 import type { QueuedPhoto } from '../../../store/database/photoTables';
 import { useAppDispatch } from '../../../store/hooks';
 import { useWorkspace } from '../../../store/workspace';
-import { describeMutation, describePhoto, describeRejection } from '../services/describeChange';
+import {
+  describeDiscard,
+  describeMutation,
+  describePhoto,
+  describeRejection,
+} from '../services/describeChange';
 import { getFixKind } from '../services/fixRules';
 import type { Queues } from '../services/queueApi';
 import { discardMutation, discardPhoto, retryMutation, retryPhoto } from '../services/queueThunks';
@@ -19,7 +24,7 @@ export default function RejectedSection({ queues }: { queues: Queues }) {
   const { actor, namesById } = useWorkspace();
 
   function renderMutation(queued: QueuedMutation) {
-    const { position, mutation, rejection, visitorName: name } = queued;
+    const { position, rejection } = queued;
     const fixAction = {
       label: t('sync.actions.fix'),
       onPress: () => navigation.navigate('FixChange', { queued }),
@@ -29,10 +34,7 @@ export default function RejectedSection({ queues }: { queues: Queues }) {
         key={position}
         change={describeMutation(queued)}
         reason={describeRejection(rejection?.code, namesById[rejection?.actorId ?? ''])}
-        discardMessage={t(
-          mutation.type === 'visit.create' ? 'sync.discard.visit' : 'sync.discard.change',
-          { name },
-        )}
+        discardMessage={describeDiscard(queued)}
         fixAction={getFixKind(queued) ? fixAction : undefined}
         onRetry={() => dispatch(retryMutation(position))}
         onDiscard={() => dispatch(discardMutation(position))}

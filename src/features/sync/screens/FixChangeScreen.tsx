@@ -1,14 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import EmptyState from '../../../shared/components/EmptyState';
 import type { QueuedMutation } from '../../../store/database/mutationTable';
 import { useAppDispatch } from '../../../store/hooks';
-import { useListLocalVisitsQuery } from '../../../store/localQueries';
-import { getVisitIds } from '../../../store/sync/resolveRejections';
 import { submitPhoto } from '../../../store/sync/syncThunks';
 import VisitPhotoForm from '../../registration/components/VisitPhotoForm';
 import ModalScreen from '../../shell/components/ModalScreen';
+import { useGetLocalVisitQuery } from '../../visits/services/visitsApi';
 import FixFieldsForm from '../components/FixFieldsForm';
 import { getFixKind } from '../services/fixRules';
 import { retryMutation } from '../services/queueThunks';
@@ -17,9 +17,8 @@ export default function FixChangeScreen({ route }: StaticScreenProps<{ queued: Q
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { queued } = route.params;
-  const [visitId] = getVisitIds([queued]);
-  const query = useListLocalVisitsQuery({ id: visitId, limit: 1 });
-  const visit = query.data?.[0];
+  const query = useGetLocalVisitQuery(queued.mutation.visitId ?? skipToken);
+  const visit = query.data?.visit;
 
   if (!visit) {
     return (

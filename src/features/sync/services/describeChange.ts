@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import type { FailureCode } from '../../../shared/api/failures';
 import type { Mutation } from '../../../shared/api/types';
 import type { IconName } from '../../../shared/theme/icons';
+import { isAdmission } from '../../../store/database/mutationDependencies';
 import type { QueuedMutation } from '../../../store/database/mutationTable';
 import type { QueuedPhoto } from '../../../store/database/photoTables';
 
@@ -49,6 +50,12 @@ export function describePhoto({ visitorName, capturedAt }: QueuedPhoto): ChangeD
   return { icon: 'camera', label: t('sync.changes.photo'), visitorName, timestamp: capturedAt };
 }
 
+/** What discarding a rejected mutation deletes. */
+export function describeDiscard({ mutation, visitorName: name }: QueuedMutation): string {
+  if (mutation.type === 'visit.create') return t('sync.discard.visit', { name });
+  return isAdmission(mutation) ? t('sync.discard.admission', { name }) : t('sync.discard.change');
+}
+
 /** `actorName` names who made the conflicting change. */
 export function describeRejection(
   code: FailureCode = 'INTERNAL_ERROR',
@@ -57,6 +64,7 @@ export function describeRejection(
   if (code === 'INVALID_TRANSITION' && actorName)
     return t('sync.reasons.statusChangedBy', { name: actorName });
   if (code === 'SUBSCRIPTION_READ_ONLY') return t('sync.reasons.readOnly');
+  if (code === 'PHOTO_REQUIRED') return t('sync.reasons.photoRequired');
   if (code === 'PAYLOAD_TOO_LARGE') return t('sync.reasons.photoTooLarge');
   if (code === 'UNSUPPORTED_MEDIA_TYPE') return t('sync.reasons.photoUnreadable');
   return t(`errors.${code}`);

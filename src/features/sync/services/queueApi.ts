@@ -1,12 +1,10 @@
 import type { SqlConnection } from '../../../shared/platform/sqlConnection';
-import { countQueue, listMutations } from '../../../store/database/mutationTable';
+import { countQueue, listMutations, type QueueCounts } from '../../../store/database/mutationTable';
 import { listPhotos } from '../../../store/database/photoTables';
 import { localApi } from '../../../store/localApi';
 
-export interface OrganizationQueue {
+export interface OrganizationQueue extends QueueCounts {
   orgId: string;
-  pendingCount: number;
-  rejectedCount: number;
 }
 
 async function listOtherQueues(

@@ -1,13 +1,9 @@
 import type { Mutation } from '../../../shared/api/types';
-import { deleteMutations, listMutations } from '../../../store/database/mutationTable';
+import { deleteMutations, getVisitIds, listMutations } from '../../../store/database/mutationTable';
 import { deletePhoto, listPhotos, recordPhotoAttempt } from '../../../store/database/photoTables';
 import { reprojectVisits } from '../../../store/database/visitWrites';
 import { requireActiveSession, requireSession, type AppThunk } from '../../../store/runtime';
-import {
-  deleteRejectedMutation,
-  getVisitIds,
-  requeueMutation,
-} from '../../../store/sync/resolveRejections';
+import { deleteRejectedMutation, requeueMutation } from '../../../store/sync/resolveRejections';
 
 /** Sends the rejected mutation at `position` again, with `corrections` merged into its payload. */
 export const retryMutation =
