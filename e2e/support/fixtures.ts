@@ -1,4 +1,5 @@
 import {
+  expect,
   test as baseTest,
   type BrowserContextOptions,
   type ConsoleMessage,
@@ -34,7 +35,7 @@ export const test = baseTest.extend<{
 }>({
   async openDevice({ browser }, provideFixture) {
     const cleanups: (() => unknown)[] = [];
-    const pageErrors: Error[] = [];
+    const pageErrors = new Set<string>();
 
     await provideFixture(async (options) => {
       const network = await startNetworkProxy(getServerAddresses().apiUrl);
@@ -52,9 +53,9 @@ export const test = baseTest.extend<{
       // A print dialog would block the page.
       await context.addInitScript(() => (window.print = () => {}));
       const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error));
+      page.on('pageerror', (error) => pageErrors.add(error.stack ?? error.message));
       page.on('console', (message) => {
-        if (isAppWarning(message)) pageErrors.push(new Error(`console: ${message.text()}`));
+        if (isAppWarning(message)) pageErrors.add(message.text());
       });
       await page.goto(process.env.PREVIEW_URL ?? '');
 
@@ -67,8 +68,8 @@ export const test = baseTest.extend<{
     });
 
     for (const cleanUp of cleanups) await cleanUp();
-    if (pageErrors[0]) throw pageErrors[0];
+    expect([...pageErrors], 'errors and warnings on a device').toEqual([]);
   },
 });
 
-export { expect } from '@playwright/test';
+export { expect };

@@ -59,7 +59,11 @@ export default function Sidebar({ state, navigation, insets, screens, unreadCoun
       role="navigation"
       style={[
         styles.sidebar,
-        { width, paddingTop: insets.top + spacing.xxl, paddingBottom: insets.bottom + spacing.md },
+        {
+          width,
+          paddingTop: Math.max(insets.top + spacing.md, spacing.xxl),
+          paddingBottom: Math.max(insets.bottom, spacing.md),
+        },
       ]}
     >
       <SidebarItem
@@ -99,7 +103,13 @@ export default function Sidebar({ state, navigation, insets, screens, unreadCoun
 }
 
 const useStyles = createStyles((colors) => ({
-  sidebar: { gap: spacing.md, paddingHorizontal: spacing.md, backgroundColor: colors.headerEnd },
+  sidebar: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderEndWidth: 1,
+    borderColor: colors.headerTile,
+    backgroundColor: colors.headerEnd,
+  },
   // The border marks where a menu that is taller than the window scrolls.
   items: { borderBottomWidth: 1, borderColor: colors.headerTileSelected },
   sectionTitle: {

@@ -30,18 +30,24 @@ export default function CounterCard({
   onPress,
 }: CounterCardProps) {
   const styles = useStyles();
-  const isLong = useLayout().isCompact && String(value).length > MAX_COMPACT_VALUE_LENGTH;
+  const { isCompact, isExpanded } = useLayout();
+  const isLong = isCompact && String(value).length > MAX_COMPACT_VALUE_LENGTH;
+  const iconTile = <IconTile icon={icon} tone={tone} size={isExpanded ? 40 : 36} />;
+  // In a narrow card the label needs the whole width, so the icon stands beside the value only.
   const content = (
     <>
-      <Stack isRow gap="sm">
-        <AppText variant={isLong ? 'heading' : 'counter'} style={styles.value}>
-          {value}
+      <Stack isFlexible>
+        <Stack isRow gap="sm">
+          <AppText variant={isLong ? 'heading' : 'counter'} style={styles.value}>
+            {value}
+          </AppText>
+          {!isExpanded && iconTile}
+        </Stack>
+        <AppText variant="label" color="textSecondary">
+          {label}
         </AppText>
-        <IconTile icon={icon} tone={tone} size={36} />
       </Stack>
-      <AppText variant="label" color="textSecondary">
-        {label}
-      </AppText>
+      {isExpanded && <View style={styles.icon}>{iconTile}</View>}
     </>
   );
   if (!onPress)
@@ -67,6 +73,7 @@ const useStyles = createStyles((colors) => ({
   card: {
     flex: 1,
     alignSelf: 'stretch',
+    flexDirection: 'row',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
@@ -77,4 +84,5 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { borderColor: colors.primary },
   value: { flex: 1 },
+  icon: { alignSelf: 'center' },
 }));
