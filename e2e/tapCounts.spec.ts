@@ -38,11 +38,15 @@ for (const isOnline of [true, false]) {
     }
 
     /** Restores the network, and checks the newest visit on the server. */
-    async function expectSyncedVisit(device: Device, security: TestAccount, expected: object) {
+    async function expectSyncedVisit(
+      device: Device,
+      security: TestAccount,
+      expected: Record<string, unknown>,
+    ) {
       await device.setOnline(true);
       await expect
         .poll(async () => (await security.request('GET', 'visits')).items[0])
-        .toMatchObject({ ...expected });
+        .toMatchObject(expected);
     }
 
     test('a new walk-in with photo and host takes at most 8 taps', async ({ openDevice }) => {
@@ -114,6 +118,19 @@ for (const isOnline of [true, false]) {
         status: 'checked_in',
         photoKey: expect.any(String),
       });
+    });
+
+    test('starting a roll call takes at most 2 taps', async ({ openDevice }) => {
+      const { security } = await createTestOrganization();
+      const { page } = await openDesk(await openDevice(), security);
+
+      const tapCount = await countTaps(page, async () => {
+        await getButton(page, 'Roll call').last().click();
+        await getButton(page.getByRole('dialog'), 'Start roll call').click();
+        await getButton(page, 'End').waitFor();
+      });
+
+      expect(tapCount).toBeLessThanOrEqual(2);
     });
 
     for (const method of ['row', 'scan']) {

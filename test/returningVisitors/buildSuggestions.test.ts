@@ -57,7 +57,7 @@ test('a visit that is expected on another day is not the current visit', () => {
 test.each([
   ['tomas', true],
   ['priya', false],
-])('a server answer for Tomás Herrera matches the search "%s": %s', (name, expected) => {
+])('isSearchMatch of Tomás Herrera and the search "%s" is %s', (name, expected) => {
   expect(isSearchMatch({ name: 'Tomás Herrera', phone: '+12025550177' }, { name, phone: '' })).toBe(
     expected,
   );
