@@ -1,13 +1,11 @@
-import {
-  createEmailAddress,
-  createTestOrganization,
-  readSignInCode,
-} from '../../test/support/apiFixtures';
-import { fillRegistration, getButton, signIn, takePhoto } from '../support/steps';
+import { createTestOrganization } from '../../test/support/apiFixtures';
+import { fillRegistration, getButton, getVisitRow, signIn } from '../support/steps';
+import { goOffline, openSyncedDesk } from '../support/syncSteps';
+import { LONG_DEPARTMENT_NAME, LONG_VISITOR_NAME } from './deskSteps';
 import { test } from './fixtures';
-import { captureScreen, openMenuScreen, signInAsDemo } from './support';
+import { captureScreen, signInAsDemo } from './support';
 
-test('front desk and registration', async ({ openDevice, viewport }) => {
+test('front desk lists', async ({ openDevice, viewport }) => {
   const { page } = await openDevice({ viewport });
   await signInAsDemo(page, 'Security');
   await page.getByTestId('visits.row').first().locator('img').waitFor();
@@ -17,58 +15,41 @@ test('front desk and registration', async ({ openDevice, viewport }) => {
     .click();
   await captureScreen(page, 'frontDesk-checkOut');
   await getButton(page, 'Not now').click();
-  await fillRegistration(page);
-  await takePhoto(page);
-  await captureScreen(page, 'registration');
-  await page.getByTestId('registration.host').click();
-  await captureScreen(page, 'registration-hostPicker');
-  await page.getByLabel('Omar Haddad', { exact: true }).click();
-  await getButton(page, 'Save as expected').click();
-  await captureScreen(page, 'registration-expectedTime');
+  await page.getByRole('radio', { name: /^Expected/ }).click();
+  await captureScreen(page, 'frontDesk-expected');
+  await page.getByRole('radio', { name: /^Waiting/ }).click();
+  await captureScreen(page, 'frontDesk-waiting');
+  await page.getByRole('searchbox').fill('Priya');
+  await captureScreen(page, 'frontDesk-search');
+  await page.getByRole('searchbox').fill('Zebedee');
+  await page.getByText('No matches').waitFor();
+  await captureScreen(page, 'frontDesk-noMatches');
 });
 
-test('visitor detail', async ({ openDevice, viewport }) => {
-  const { page } = await openDevice({ viewport });
-  await signInAsDemo(page, 'Security');
-  await page.getByTestId('visits.row').nth(2).getByRole('button').first().click();
-  await captureScreen(page, 'visitDetail');
-});
-
-test('sign-in and a new organization', async ({ openDevice, viewport }) => {
-  const { page } = await openDevice({ viewport });
-  await captureScreen(page, 'signIn');
-  const email = createEmailAddress();
-  await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Email').press('Enter');
-  await page.getByLabel('6-digit code').fill('4817');
-  await captureScreen(page, 'signIn-code');
-  await page.getByLabel('6-digit code').fill(await readSignInCode(email));
-  await page.getByLabel('Your name').fill('Noor Rahman');
-  await captureScreen(page, 'signIn-name');
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Create organization').waitFor();
-  await captureScreen(page, 'organizations-none');
-  await getButton(page, 'Create organization').click();
-  await page.getByLabel('Organization name').fill('Halden Robotics');
-  await captureScreen(page, 'organizations-create');
-  await getButton(page, 'Start trial').click();
-  await getButton(page, /switch organization/).waitFor();
-  await openMenuScreen(page, 'Front desk');
-  await captureScreen(page, 'frontDesk-empty');
-  await getButton(page, 'Register visitor').first().click();
-  await captureScreen(page, 'registration-noDepartments');
-});
-
-test('visitors who wait for their host', async ({ openDevice, viewport }) => {
-  const { security, host, createVisit } = await createTestOrganization({
-    settings: { requireHostApproval: true },
+test('front desk with the longest names', async ({ openDevice, viewport }) => {
+  const { admin, security, createVisit } = await createTestOrganization();
+  const department = await admin.request('POST', 'departments', { name: LONG_DEPARTMENT_NAME });
+  await createVisit({ name: 'Bo Li' });
+  await createVisit({
+    name: LONG_VISITOR_NAME,
+    company: LONG_VISITOR_NAME,
+    departmentId: department.id,
   });
-  await createVisit({ hostUserId: host.userId, company: 'Brightline Freight' });
   const { page } = await openDevice({ viewport });
   await signIn(page, security);
-  await page.getByRole('radio', { name: /Waiting for host/ }).click();
-  await captureScreen(page, 'frontDesk-waiting');
-  await getButton(page, 'Register visitor').first().click();
-  await getButton(page, 'Check in now').click();
-  await captureScreen(page, 'registration-errors');
+  await getVisitRow(page, 'Bo Li').waitFor();
+  await captureScreen(page, 'frontDesk-longNames');
+});
+
+test('front desk after an offline check-in', async ({ openDevice, viewport }) => {
+  const { security } = await createTestOrganization();
+  const device = await openSyncedDesk(() => openDevice({ viewport }), security);
+  await goOffline(device);
+  await fillRegistration(device.page);
+  await getButton(device.page, 'Check in now').click();
+  await getVisitRow(device.page, 'T1-1').waitFor();
+  await captureScreen(device.page, 'frontDesk-provisionalBadge');
+  await device.setOnline(true);
+  await getVisitRow(device.page, '→').waitFor();
+  await captureScreen(device.page, 'frontDesk-renumberedBadge');
 });

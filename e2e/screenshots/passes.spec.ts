@@ -1,111 +1,101 @@
 import { randomUUID } from 'node:crypto';
-import { formatScanCode } from '../../src/shared/api/generated/passRules';
+import type { Page } from '@playwright/test';
+import { formatScanCode, type ScanCode } from '../../src/shared/api/generated/passRules';
 import { createTestOrganization } from '../../test/support/apiFixtures';
 import { showCodeToCamera } from '../support/camera';
 import { openPrintedPage } from '../support/printing';
-import { fillRegistration, getButton, getVisitRow, signIn, takePhoto } from '../support/steps';
+import { getButton, getVisitRow, signIn } from '../support/steps';
+import { openSyncedDesk } from '../support/syncSteps';
+import { expireSubscription, LONG_VISITOR_NAME, openFirstVisit } from './deskSteps';
 import { test } from './fixtures';
-import { captureScreen, openMenuScreen } from './support';
+import { failRequests } from './serverFaults';
+import { captureScreen } from './support';
 
-const LONG_NAME =
-  'Maximiliana Wolfeschlegelsteinhausenbergerdorff de la Concepción Featherstonehaw';
+const FUTURE_INSTANT = '2077-01-15T19:00:00.000Z';
+
+/** Scans `code` from the front desk, captures the result, and returns to the front desk. */
+async function captureScanResult(page: Page, state: string, code: ScanCode): Promise<void> {
+  await showCodeToCamera(page, formatScanCode(code));
+  await getButton(page, 'Scan pass').click();
+  await page.getByTestId('passes.scanResult').waitFor();
+  await captureScreen(page, `scan-${state}`);
+  await getButton(page, 'Close').click();
+}
 
 test('visitor pass', async ({ openDevice, viewport }) => {
-  const { security, host, createVisit } = await createTestOrganization();
-  await createVisit({
+  const { admin, security, host, createVisit } = await createTestOrganization();
+  const { id } = await createVisit({
     initialStatus: 'expected',
     name: 'Jonas Weber',
     company: 'Weber & Sohn',
     hostUserId: host.userId,
-    expectedAt: '2077-01-15T19:00:00.000Z',
+    expectedAt: FUTURE_INSTANT,
   });
   const { page, setOnline } = await openDevice({ viewport });
   await signIn(page, security);
   await page.getByRole('searchbox').fill('Weber');
-  await getVisitRow(page, 'Jonas Weber').getByRole('button').first().click();
+  await getVisitRow(page, 'Jonas Weber').waitFor();
+  await openFirstVisit(page);
   await getButton(page, 'Visitor pass').click();
   await captureScreen(page, 'pass');
   await getButton(page, 'Send by email').click();
   await captureScreen(page, 'pass-email');
   await getButton(page, 'Cancel').click();
+  await getButton(page, 'Share pass').click();
+  const printedPage = await openPrintedPage(page);
+  await printedPage.pdf({ path: 'screenshots/pass.pdf', preferCSSPageSize: true });
+  await printedPage.close();
+
+  await admin.request('PATCH', `visits/${id}`, { name: LONG_VISITOR_NAME });
+  await page.getByRole('heading', { name: LONG_VISITOR_NAME }).waitFor();
   await setOnline(false);
   await captureScreen(page, 'pass-offline');
-  await getButton(page, 'Share pass').click();
-  await (
-    await openPrintedPage(page)
-  ).pdf({ path: 'screenshots/pass.pdf', preferCSSPageSize: true });
+  await admin.request('POST', `visits/${id}/transitions`, { action: 'cancel' });
+  await setOnline(true);
+  await page.getByText('no longer valid').waitFor();
+  await captureScreen(page, 'pass-invalid');
 });
 
-test('scanning', async ({ openDevice, viewport }) => {
-  const { orgId, security, createVisit } = await createTestOrganization();
-  const onSite = await createVisit({ company: 'Brightline Freight' });
-  const later = await createVisit({
+test('scanning the codes of visits', async ({ openDevice, viewport }) => {
+  const { orgId, admin, security, createVisit } = await createTestOrganization();
+  const onSiteVisit = await createVisit({ company: 'Brightline Freight' });
+  const futureVisit = await createVisit({
     initialStatus: 'expected',
-    name: LONG_NAME,
-    expectedAt: '2077-01-15T19:00:00.000Z',
+    name: LONG_VISITOR_NAME,
+    expectedAt: FUTURE_INSTANT,
   });
-  const codes = {
-    badge: formatScanCode({ kind: 'badge', orgId, token: onSite.id }),
-    otherDay: formatScanCode({ kind: 'pass', orgId, token: later.passToken }),
-    otherOrganization: formatScanCode({ kind: 'pass', orgId: randomUUID(), token: randomUUID() }),
-  };
-  const { page } = await openDevice({ viewport });
-  await signIn(page, security);
+  const cancelledVisit = await createVisit({ initialStatus: 'expected', name: 'Jonas Weber' });
+  await admin.request('POST', `visits/${cancelledVisit.id}/transitions`, { action: 'cancel' });
+  const { page } = await openSyncedDesk(() => openDevice({ viewport }), security);
+
   await getButton(page, 'Scan pass').click();
   await captureScreen(page, 'scan');
-  for (const [name, code] of Object.entries(codes)) {
-    await getButton(page, 'Close').click();
-    await showCodeToCamera(page, code);
-    await getButton(page, 'Scan pass').click();
-    await page.getByTestId('passes.scanResult').waitFor();
-    await captureScreen(page, `scan-${name}`);
-  }
-});
-
-test('returning visitors', async ({ openDevice, viewport }) => {
-  const { security, createVisit } = await createTestOrganization();
-  await createVisit({ name: 'Tomoko Sato', phone: '+12025550143' });
-  const { page } = await openDevice({ viewport });
-  await signIn(page, security);
-  await fillRegistration(page);
-  await takePhoto(page);
-  await getButton(page, 'Check in now').click();
-  await getButton(page, 'Check out: Tomás Herrera').click();
-  await getButton(page.getByRole('dialog'), 'Check out').click();
-  await getButton(page, 'Register visitor').first().click();
-  await page.getByLabel('Full name').fill('Tom');
-  await getButton(page, 'Use these details: Tomás Herrera').waitFor();
-  await captureScreen(page, 'returningVisitors');
-  await getButton(page, 'Use these details: Tomás Herrera').click();
-  await captureScreen(page, 'returningVisitors-applied');
-});
-
-for (const [labelName, labelSize] of Object.entries({ roll: '62 mm roll', sheet: '4 × 3 in' })) {
-  test(`badges on a ${labelSize} label`, async ({ openDevice }) => {
-    test.skip(
-      test.info().project.name !== 'ipadLandscape',
-      'A badge does not depend on the screen',
-    );
-    const { security } = await createTestOrganization();
-    const { page } = await openDevice();
-    await signIn(page, security);
-    await getButton(page, /Profile/).click();
-    await page.getByRole('radio', { name: labelSize }).click();
-    await page.getByRole('switch', { name: 'Print at check-in' }).click();
-    if (labelName === 'roll') await captureScreen(page, 'badgeSettings');
-    await openMenuScreen(page, 'Front desk');
-    for (const [fileName, name] of Object.entries({ long: LONG_NAME, markup: 'Eve <b>&" Moss' })) {
-      await fillRegistration(page, { name });
-      await page.getByLabel('Company (optional)').fill(name === LONG_NAME ? name : 'Corvid Legal');
-      await takePhoto(page);
-      await getButton(page, 'Check in now').click();
-      const badge = await openPrintedPage(page);
-      await badge.pdf({
-        path: `screenshots/badge-${labelName}-${fileName}.pdf`,
-        preferCSSPageSize: true,
-      });
-      await badge.close();
-      await page.locator('#printed-page').evaluate((frame) => frame.remove());
-    }
+  await getButton(page, 'Close').click();
+  await captureScanResult(page, 'badge', { kind: 'badge', orgId, token: onSiteVisit.id });
+  await captureScanResult(page, 'otherDay', { kind: 'pass', orgId, token: futureVisit.passToken });
+  await captureScanResult(page, 'cancelled', {
+    kind: 'pass',
+    orgId,
+    token: cancelledVisit.passToken,
   });
-}
+});
+
+test('scanning codes that allow no check-in', async ({ openDevice, viewport }) => {
+  const { orgId, security, createVisit } = await createTestOrganization();
+  const { passToken } = await createVisit({ initialStatus: 'expected' });
+  const { page, setOnline } = await openSyncedDesk(() => openDevice({ viewport }), security);
+  const unknownCode: ScanCode = { kind: 'pass', orgId, token: randomUUID() };
+
+  await captureScanResult(page, 'otherOrganization', { ...unknownCode, orgId: randomUUID() });
+  await failRequests(page);
+  await captureScanResult(page, 'error', unknownCode);
+  await setOnline(false);
+  await captureScanResult(page, 'offline', unknownCode);
+  await expireSubscription(orgId);
+  await setOnline(true);
+  await page
+    .getByText(/subscription has ended|trial has ended/i)
+    .first()
+    .waitFor();
+  await captureScanResult(page, 'readOnly', { kind: 'pass', orgId, token: passToken });
+});
