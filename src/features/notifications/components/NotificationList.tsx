@@ -1,13 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Notification } from '../../../shared/api/types';
 import AppText from '../../../shared/components/AppText';
 import Divider from '../../../shared/components/Divider';
+import { useAnimatedRows } from '../../../shared/hooks/useAnimatedRows';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import { formatDay } from '../../../shared/i18n/formatting';
 import { radii, spacing } from '../../../shared/theme/tokens';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
+import { useRefreshControl } from '../../shell/hooks/useRefreshControl';
 import { buildListItems } from '../services/buildListItems';
 import NotificationRow, { type NotificationHandlers } from './NotificationRow';
 
@@ -30,11 +32,15 @@ export default function NotificationList({
   const { timezone } = useWorkspace().organization;
   const now = useCurrentTime();
   const paddingBottom = useBottomInset();
+  const refreshControl = useRefreshControl();
+  const items = useMemo(() => buildListItems(notifications, timezone), [notifications, timezone]);
+  const { ref, data } = useAnimatedRows(items);
   return (
     <FlashList
-      testID="notifications.list"
-      data={buildListItems(notifications, timezone)}
-      keyExtractor={({ notification }) => notification.id}
+      ref={ref}
+      data={data}
+      keyExtractor={({ id }) => id}
+      refreshControl={refreshControl}
       renderItem={({ item: { notification, isFirstOfDay, isLastOfDay } }) => (
         <View>
           {isFirstOfDay ? (

@@ -3,6 +3,7 @@ import { groupBy } from '../../../shared/utils/collections';
 import { getLocalDate } from '../../../shared/utils/time';
 
 export interface NotificationListItem {
+  id: string;
   notification: Notification;
   isFirstOfDay: boolean;
   isLastOfDay: boolean;
@@ -16,6 +17,7 @@ export function buildListItems(
   const days = groupBy(notifications, ({ createdAt }) => getLocalDate(createdAt, timezone));
   return [...days.values()].flatMap((day) =>
     day.map((notification, index) => ({
+      id: notification.id,
       notification,
       isFirstOfDay: index === 0,
       isLastOfDay: index === day.length - 1,

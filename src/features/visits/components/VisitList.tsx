@@ -2,8 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import Divider from '../../../shared/components/Divider';
 import ListCardRow from '../../../shared/components/ListCardRow';
+import { useAnimatedRows } from '../../../shared/hooks/useAnimatedRows';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import type { LocalVisit } from '../../../store/database/visitQueries';
+import { useRefreshControl } from '../../shell/hooks/useRefreshControl';
 
 interface VisitListProps {
   visits: LocalVisit[];
@@ -26,13 +28,17 @@ export default function VisitList({
   onEndReached,
 }: VisitListProps) {
   const paddingBottom = useBottomInset();
+  const refreshControl = useRefreshControl();
+  const { ref, data } = useAnimatedRows(visits);
   return (
     <FlashList
-      data={visits}
+      ref={ref}
+      data={data}
+      refreshControl={refreshControl}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) =>
         isCard ? (
-          <ListCardRow index={index} rowCount={visits.length}>
+          <ListCardRow index={index} rowCount={data.length}>
             {renderRow(item)}
           </ListCardRow>
         ) : (
