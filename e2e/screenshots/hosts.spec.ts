@@ -1,110 +1,105 @@
-import { DAY_MS } from '../../src/shared/utils/time';
+import { ar } from '../../src/shared/i18n/ar';
 import { createTestOrganization, runSql } from '../../test/support/apiFixtures';
-import { getButton, getVisitRow, signIn } from '../support/steps';
+import { getButton, signIn } from '../support/steps';
+import { goOffline } from '../support/syncSteps';
+import { doubleTextSize } from './doubleTextSize';
 import { test } from './fixtures';
 import { captureScreen, openMenuScreen, signInAsDemo } from './support';
+import { createHostWithVisits, LONG_NAME, openVisit } from './visitFixtures';
 
-/** A host with a phone number, one waiting visitor, one on site and two expected. */
-async function createHostWithVisitors() {
-  const organization = await createTestOrganization();
-  const { admin, host, createVisit } = organization;
-  const hostUserId = host.userId;
-  await host.request('PATCH', '/me', { phone: '+12025550112' });
-  await createVisit({ hostUserId, company: 'Brightline Freight' });
-  await admin.request('PATCH', 'settings', { requireHostApproval: true });
-  await createVisit({ hostUserId, name: 'Mei-Ling Zhou', company: 'Corvid Legal' });
-  for (const [index, name] of ['Jonas Weber', 'Amara Mensah'].entries()) {
-    const expectedAt = new Date(Date.now() + (index + 1) * DAY_MS).toISOString();
-    await createVisit({ hostUserId, name, expectedAt, initialStatus: 'expected' });
-  }
-  return organization;
-}
+const LONG_MESSAGE = 'She has two crates of equipment that must be signed in. '
+  .repeat(9)
+  .slice(0, 500);
 
-test('host dashboard with the demo data', async ({ openDevice, viewport }) => {
+test('a first request', async ({ openDevice, viewport }) => {
+  const { host } = await createTestOrganization();
   const { page } = await openDevice({ viewport });
-  await signInAsDemo(page, 'Host');
-  await page.getByTestId('approvals.card').first().waitFor();
-  await captureScreen(page, 'home');
-});
-
-test('new request, profile and an offline host', async ({ openDevice, viewport }) => {
-  const { host } = await createHostWithVisitors();
-  const { page, setOnline } = await openDevice({ viewport });
   await signIn(page, host);
   await getButton(page, 'New request').click();
-  await captureScreen(page, 'home-newRequest');
-  await getButton(page, 'Close').click();
-  await openMenuScreen(page, 'Profile');
-  await captureScreen(page, 'profile');
-  await openMenuScreen(page, 'Home');
-  await setOnline(false);
-  await getButton(page, '5 minutes').click();
-  await page.getByText('Sends when you’re online').waitFor();
-  await captureScreen(page, 'home-offline');
+  await captureScreen(page, 'newRequest');
+  await page.getByLabel('Full name').fill('Jonas Weber');
+  await page.getByLabel('Phone', { exact: true }).fill('(202) 555-0150');
+  await page.getByRole('radio', { name: 'Meeting' }).click();
+  await getButton(page, 'Save').click();
+  await page.getByTestId('toast').waitFor();
+  await captureScreen(page, 'home-requestSaved');
 });
 
-test('visitor list and a waiting visitor', async ({ openDevice, viewport }) => {
-  const { security } = await createHostWithVisitors();
-  const { page, setOnline } = await openDevice({ viewport });
-  await signIn(page, security);
-  await page
-    .getByRole('radio', { name: /^Waiting/ })
-    .or(getButton(page, /waiting for (a )?host/i))
-    .first()
-    .click();
-  await getButton(page, /^Follow up:/).click();
-  await getButton(page.getByRole('dialog'), 'Remind').click();
-  await captureScreen(page, 'approvals-followUp');
-  await getButton(page.getByRole('dialog'), 'Reassign').click();
-  await captureScreen(page, 'approvals-reassign');
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Close').click();
-  await openMenuScreen(page, 'Visitors');
-  await getButton(page, 'Dates: Today').click();
-  await captureScreen(page, 'history-dates');
-  await page.getByRole('radio', { name: 'All dates' }).click();
-  await captureScreen(page, 'history');
-  await setOnline(false);
-  await getButton(page, 'Status').click();
-  await page.getByRole('radio', { name: 'Declined' }).click();
-  await captureScreen(page, 'history-offlineEmpty');
-  await getButton(page, 'Status: Declined').click();
-  await page.getByRole('dialog').getByRole('radio', { name: 'Waiting for host' }).click();
-  await getVisitRow(page, 'Waiting for host').click();
-  await captureScreen(page, 'approvals-detail');
+test('the request form at 200% text', async ({ openDevice, viewport }) => {
+  const { page } = await openDevice({ viewport });
+  await signInAsDemo(page, 'Host');
+  await getButton(page, 'New request').click();
+  await doubleTextSize(page);
+  await captureScreen(page, 'newRequest-largeText');
 });
 
-test('messages, read-only state and an erased visitor', async ({ openDevice, viewport }) => {
-  const { orgId, admin, security, host, createVisit } = await createTestOrganization();
-  const visit = await createVisit({ hostUserId: host.userId, company: 'Brightline Freight' });
-  await security.request('POST', `visits/${visit.id}/messages`, {
-    body: 'He has two pallets for you.',
-  });
-  await host.request('POST', `visits/${visit.id}/messages`, { body: 'Coming down in 5 minutes.' });
-  const erasedVisit = await createVisit({ hostUserId: host.userId, name: 'Clara Vogt' });
-  await admin.request('POST', `visits/${erasedVisit.id}/transitions`, { action: 'check_out' });
-  await runSql(`UPDATE visits SET name = '', phone = '', "anonymizedAt" = now() WHERE id = $1`, [
-    erasedVisit.id,
-  ]);
-  const { page, setOnline } = await openDevice({ viewport });
+test('the request form in Arabic', async ({ openDevice, viewport }) => {
+  const { page } = await openDevice({ viewport, locale: 'ar-AE' });
+  await signInAsDemo(page, 'Host');
+  await getButton(page, ar.home.request.title).click();
+  await captureScreen(page, 'newRequest-arabic');
+});
+
+test('an expected visit, and cancelling it offline', async ({ openDevice, viewport }) => {
+  const { host } = await createHostWithVisits();
+  const device = await openDevice({ viewport });
+  const { page } = device;
   await signIn(page, host);
-  await getButton(page, 'New request').waitFor();
-  await captureScreen(page, 'home-empty');
-  await page.getByRole('radio', { name: 'Past' }).click();
-  await getVisitRow(page, 'Erased visitor').click();
-  await captureScreen(page, 'visitDetail-erased');
-  await page.reload();
+  await openVisit(page, 'Jonas Weber');
+  await captureScreen(page, 'visitDetail-expected');
+  await goOffline(device);
+  await getButton(page, 'Cancel visit').click();
+  await captureScreen(page, 'visitDetail-cancelOffline');
+});
+
+test('a waiting visitor with a long name and message', async ({ openDevice, viewport }) => {
+  const settings = { requireHostApproval: true };
+  const { security, host, createVisit } = await createTestOrganization({ settings });
+  const { id } = await createVisit({ name: LONG_NAME, hostUserId: host.userId });
+  await security.request('POST', `visits/${id}/messages`, { body: LONG_MESSAGE });
+  const { page } = await openDevice({ viewport });
+  await signIn(page, host);
+  await page.getByTestId('approvals.card').waitFor();
+  await captureScreen(page, 'home-longText');
+
+  await openMenuScreen(page, 'Notifications');
+  await getButton(page, /^Unread: Victor Reyes wrote/).click();
+  await page.getByTestId('messages.input').filter({ visible: true }).fill(`${LONG_MESSAGE}!`);
+  await captureScreen(page, 'messages-longText');
+});
+
+test('a message that is queued, and then rejected', async ({ openDevice, viewport }) => {
+  const { orgId, security, host, createVisit } = await createTestOrganization();
+  const { id, name } = await createVisit({ hostUserId: host.userId });
+  await security.request('POST', `visits/${id}/messages`, { body: 'He has two pallets for you.' });
+  await host.request('POST', `visits/${id}/messages`, { body: 'Coming down in 5 minutes.' });
+  const device = await openDevice({ viewport });
+  const { page } = device;
+  await signIn(page, host);
   await page.getByRole('radio', { name: 'On site 1' }).click();
-  await getVisitRow(page, 'Tomás Herrera').click();
-  await setOnline(false);
+  await openVisit(page, name);
+  await goOffline(device);
   await getButton(page, 'Send up').click();
   await page.getByText('Sends when you’re online').waitFor();
-  await captureScreen(page, 'messages');
+  await captureScreen(page, 'messages-queued');
+
   await runSql(
     `UPDATE subscriptions SET "trialEndsAt" = now() - interval '1 day' WHERE "orgId" = $1`,
     [orgId],
   );
-  await setOnline(true);
-  await page.getByText('You · Not sent').waitFor();
+  await device.setOnline(true);
+  await getButton(page, 'Discard').scrollIntoViewIfNeeded();
   await captureScreen(page, 'messages-readOnly');
+});
+
+test('a host’s Profile', async ({ openDevice, viewport }) => {
+  const { page } = await openDevice({ viewport });
+  await signInAsDemo(page, 'Host');
+  await openMenuScreen(page, 'Profile');
+  await page.getByLabel('Phone (optional)').fill('12ab');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'profile-invalid');
+  await getButton(page, /^Delete/).scrollIntoViewIfNeeded();
+  await page.mouse.wheel(0, 1000);
+  await captureScreen(page, 'profile-end');
 });
