@@ -1,3 +1,5 @@
+import { t } from 'i18next';
+import { isDeletedAccount } from '../shared/api/generated/memberRules';
 import type {
   Department,
   Member,
@@ -32,15 +34,20 @@ export interface ReferenceData {
   namesById: Record<string, string>;
 }
 
+/** The server names a deleted account in English. */
+function translateDeletedAccount(member: Member): Member {
+  return isDeletedAccount(member) ? { ...member, displayName: t('sync.deletedAccount') } : member;
+}
+
 async function loadReferenceData(sql: SqlConnection, orgId: string): Promise<ReferenceData | null> {
   const [organization] = await listRecords(sql, orgId, 'organization');
   const [subscription] = await listRecords(sql, orgId, 'subscription');
   if (!organization || !subscription) return null;
 
   const { compare } = new Intl.Collator();
-  const members = (await listRecords(sql, orgId, 'member')).sort((first, second) =>
-    compare(first.displayName, second.displayName),
-  );
+  const members = (await listRecords(sql, orgId, 'member'))
+    .map(translateDeletedAccount)
+    .sort((first, second) => compare(first.displayName, second.displayName));
   const departments = (await listRecords(sql, orgId, 'department')).sort((first, second) =>
     compare(first.name, second.name),
   );

@@ -7,6 +7,8 @@ export type LabelSize = (typeof LABEL_SIZES)[number];
 export interface Preferences {
   appearance: 'system' | 'light' | 'dark';
   language: 'system' | 'en' | 'ar';
+  /** The camera that photographs visitors and scans codes. */
+  cameraFacing: 'back' | 'front';
   labelSize: LabelSize;
   isPrintAtCheckInEnabled: boolean;
 }
@@ -14,6 +16,7 @@ export interface Preferences {
 const initialState: Preferences = {
   appearance: 'system',
   language: 'system',
+  cameraFacing: 'back',
   labelSize: 'roll62mm',
   isPrintAtCheckInEnabled: false,
 };

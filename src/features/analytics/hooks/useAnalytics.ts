@@ -9,6 +9,6 @@ export function useAnalytics(dayCount: number, departmentId?: string) {
   const to = getLocalDate(useCurrentTime(), timezone);
   const from = addDays(to, 1 - dayCount);
   const { currentData, error, refetch } = useGetAnalyticsQuery({ from, to, departmentId });
-  useRefetchOnSync(refetch);
+  useRefetchOnSync({ refetch });
   return { from, to, query: { data: currentData, error, refetch } };
 }

@@ -3,10 +3,10 @@ import { DEVICE_HISTORY_DAYS, getVisitAt } from '../../../shared/api/generated/v
 import { addDays, getDateRange, getLocalDate } from '../../../shared/utils/time';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsOffline } from '../../../store/sync/syncSlice';
+import { useRefetchOnSync } from '../../../store/useRefetchOnSync';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import type { ExportFilter } from '../../logExport/hooks/useLogExport';
 import { usePagedLocalVisits } from '../../visits/hooks/usePagedLocalVisits';
-import { useRefetchOnSync } from '../../visits/hooks/useRefetchOnSync';
 import { convertToLocalVisit } from '../../visits/services/visitsApi';
 import { useListServerVisitsInfiniteQuery } from '../services/historyApi';
 import { mergeVisitHistory } from '../services/mergeVisitHistory';

@@ -14,7 +14,7 @@ export default function SubscriptionScreen() {
   const { t } = useTranslation();
   const cachedSubscription = useWorkspace().subscription;
   const { data, error, refetch } = useGetBillingQuery();
-  useRefetchOnSync(refetch);
+  useRefetchOnSync({ refetch });
 
   const failureCode = error && getFailure(error).code;
   const isUnreachable = failureCode === 'NETWORK_UNAVAILABLE';

@@ -5,15 +5,37 @@ import { useAppSelector } from '../../../store/hooks';
 import { useGetQueueCountsQuery } from '../../../store/localQueries';
 import { selectHasStorageFailed, selectIsOffline } from '../../../store/sync/syncSlice';
 
+/** These screens read from or write to the server directly, so nothing on them is queued. */
+const ONLINE_ONLY_ROUTES: (keyof ReactNavigation.RootParamList)[] = [
+  'Analytics',
+  'AuditLog',
+  'Departments',
+  'FindVisitorToErase',
+  'Members',
+  'Privacy',
+  'Settings',
+  'Subscription',
+  'VisitOptions',
+  'Watchlist',
+  'WatchlistDecisions',
+];
+
 /** Shows nothing while the device is online and the server accepts its changes. */
 export default function SyncBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSyncScreen = useRoute().name === 'Sync';
+  const routeName = useRoute().name;
   const isOffline = useAppSelector(selectIsOffline);
   const hasStorageFailed = useAppSelector(selectHasStorageFailed);
   const { pendingCount = 0, rejectedCount = 0 } = useGetQueueCountsQuery().data ?? {};
-  if (isSyncScreen) return null;
+  if (routeName === 'Sync') return null;
+
+  function getOfflineMessage(): string {
+    if (ONLINE_ONLY_ROUTES.some((name) => name === routeName)) return t('sync.banner.onlineOnly');
+    return pendingCount > 0
+      ? t('sync.banner.pending', { count: pendingCount })
+      : t('sync.banner.nothingPending');
+  }
 
   const openSync = () => navigation.navigate('Sync');
   const detailsAction = { label: t('sync.banner.details'), onPress: openSync };
@@ -42,11 +64,7 @@ export default function SyncBanner() {
           tone="warning"
           icon="offline"
           title={t('sync.banner.offline')}
-          message={
-            pendingCount > 0
-              ? t('sync.banner.pending', { count: pendingCount })
-              : t('sync.banner.nothingPending')
-          }
+          message={getOfflineMessage()}
           action={detailsAction}
         />
       )}

@@ -20,7 +20,7 @@ export const syncScreens: ScreenDefinition[] = [
     roles: DESK_ROLES,
     menu: { icon: 'sync', labelKey: 'sync.title', section: 'manage' },
   },
-  // A menu entry would add a More tab to a host's phone. Hosts open it from the banner.
+  // A menu entry would add a More tab to a host's phone. Hosts open it from Profile or the banner.
   { name: 'Sync', component: SyncScreen, roles: ['user'] },
   { name: 'FixChange', component: FixChangeScreen, isModal: true },
 ];

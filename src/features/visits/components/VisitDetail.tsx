@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getFailure } from '../../../shared/api/failures';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import EmptyState from '../../../shared/components/EmptyState';
-import { useRefetchOnSync } from '../hooks/useRefetchOnSync';
+import { useRefetchOnSync } from '../../../store/useRefetchOnSync';
 import { useGetLocalVisitQuery, useGetServerVisitQuery } from '../services/visitsApi';
 import VisitDetailContent, { type ThreadProps } from './VisitDetailContent';
 import VisitDetailSkeleton from './VisitDetailSkeleton';

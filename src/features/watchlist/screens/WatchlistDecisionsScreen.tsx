@@ -14,7 +14,7 @@ import { useListWatchlistDecisionsInfiniteQuery } from '../services/watchlistApi
 export default function WatchlistDecisionsScreen() {
   const { t } = useTranslation();
   const query = useListWatchlistDecisionsInfiniteQuery();
-  useRefetchOnSync(query.refetch);
+  useRefetchOnSync(query);
   const refreshControl = useRefreshControl();
   const decisions = query.data?.pages.flatMap(({ items }) => items);
   return (
