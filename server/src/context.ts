@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import type { Config } from './config.ts';
-import type { Database, ScopedDatabase } from './database/client.ts';
+import { scopeDatabase, type Database, type ScopedDatabase } from './database/client.ts';
 import type { Organization, Subscription } from './generated/prisma/client.ts';
 import type { Realtime } from './modules/realtime/rooms.ts';
 import type { Actor } from './rules/visitRules.ts';
@@ -27,4 +27,8 @@ export interface MemberContext extends OrganizationContext {
   actor: Actor & { displayName: string; locale: string; accessChangeSeq: number };
   organization: Organization;
   subscription: Subscription;
+}
+
+export function createOrganizationContext(context: AppContext, orgId: string): OrganizationContext {
+  return { ...context, orgId, database: scopeDatabase(context.database, orgId) };
 }

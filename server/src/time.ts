@@ -39,3 +39,12 @@ export function getLocalHourStart(localDate: string, hour: number, timezone: str
     Math.min(...localTime.getPossibleOffsets().map((candidate) => candidate.toMillis())),
   );
 }
+
+export function getLocalDayStart(localDate: string, timezone: string): Date {
+  return getLocalHourStart(localDate, 0, timezone);
+}
+
+/** Exclusive: the first instant of the next date. */
+export function getLocalDayEnd(localDate: string, timezone: string): Date {
+  return getLocalDayStart(addDays(localDate, 1), timezone);
+}

@@ -6,10 +6,8 @@ import { createSession } from '../../src/modules/auth/sessions.ts';
 import { verifyAccessToken } from '../../src/modules/auth/tokens.ts';
 import { createOrganization } from '../../src/modules/organizations/createOrganization.ts';
 import { updateSettings } from '../../src/modules/organizations/updateSettings.ts';
-import {
-  createReferenceItem,
-  departmentTable,
-} from '../../src/modules/referenceData/referenceItems.ts';
+import { createReferenceItem } from '../../src/modules/referenceData/referenceItems.ts';
+import { departmentTable } from '../../src/modules/referenceData/referenceTables.ts';
 import { DEMO_ORGANIZATIONS, type DemoMember, type DemoOrganization } from './demoData.ts';
 import { planVisits } from './planVisits.ts';
 import { seedRollCall, seedWatchlist } from './seedSafety.ts';

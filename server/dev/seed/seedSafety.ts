@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../src/context.ts';
 import { applyBatch } from '../../src/modules/sync/applyBatch.ts';
-import { createEntry } from '../../src/modules/watchlist/watchlistEntries.ts';
+import { createWatchlistEntry } from '../../src/modules/watchlist/watchlistEntries.ts';
 import { addMilliseconds, DAY_MS } from '../../src/time.ts';
 
 const MARK_INTERVAL_MS = 50_000;
 const DRILL_AGE_DAYS = 5;
 
 export async function seedWatchlist(admin: MemberContext): Promise<void> {
-  await createEntry(admin, {
+  await createWatchlistEntry(admin, {
     name: 'Gareth Locke',
     phone: '+12025550199',
     reason: 'Former contractor whose access was revoked. Call Dana before admitting.',

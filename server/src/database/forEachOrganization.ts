@@ -1,5 +1,8 @@
-import type { AppContext, OrganizationContext } from '../context.ts';
-import { createOrganizationContext } from './organizationWrite.ts';
+import {
+  createOrganizationContext,
+  type AppContext,
+  type OrganizationContext,
+} from '../context.ts';
 
 /** Runs `performTask` for each of `orgIds` in turn. A failure is thrown after the others have run. */
 export async function forEachOrganization(

@@ -1,6 +1,6 @@
-import type { AppContext, OrganizationContext } from '../context.ts';
+import type { OrganizationContext } from '../context.ts';
 import { Prisma, type Organization } from '../generated/prisma/client.ts';
-import { scopeDatabase, type ScopedTransaction } from './client.ts';
+import type { ScopedTransaction } from './client.ts';
 import { ORGANIZATION_COLUMNS } from './columns.ts';
 
 export interface OrganizationWrite {
@@ -11,10 +11,6 @@ export interface OrganizationWrite {
   /** Stamp every written row with it, so that `/changes` returns the row. */
   changeSeq: number;
   now: Date;
-}
-
-export function createOrganizationContext(context: AppContext, orgId: string): OrganizationContext {
-  return { ...context, orgId, database: scopeDatabase(context.database, orgId) };
 }
 
 /**

@@ -8,11 +8,11 @@ const DURATION_BUCKETS_SECONDS = [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2
 function createJobGauge(database: Database): Gauge {
   return new Gauge({
     name: 'gatebook_jobs',
-    help: 'Jobs of all processes that are due, retrying or failed for good',
+    help: 'Jobs of all processes that are due, retrying or out of attempts',
     labelNames: ['state'],
     registers: [],
     async collect() {
-      // The other metrics matter most while PostgreSQL is down.
+      // A failed query omits this gauge, so that the other metrics survive a PostgreSQL outage.
       const [counts = {}] = await database.$queryRaw<Record<string, number>[]>`
         SELECT count(*) FILTER (WHERE attempts = 0 AND run_at <= now())::integer AS due,
           count(*) FILTER (WHERE last_error IS NOT NULL AND attempts < max_attempts)::integer AS retrying,

@@ -23,14 +23,14 @@ export function registerSocketAdapter(
    * connecting, so a pooled client would leak on every PostgreSQL restart.
    */
   async function connectListener() {
-    // A rejection would make the adapter retry for good.
+    // A rejection would make the adapter retry indefinitely.
     if (isClosed) return new Promise(() => {});
     const isReconnection = listener !== undefined;
     void closeListener();
     const client = new pg.Client(pool.options).on('error', onError);
     listener = client;
     await client.connect();
-    // Events were missed, a deactivation perhaps. A client that reconnects is authorized and syncs.
+    // A missed event can be a deactivation, so every client must authorize and sync again.
     if (isReconnection) io.sockets.sockets.forEach((socket) => socket.conn.close());
     return Object.assign(client, { release() {} });
   }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { createOrganizationContext, runLockedWrite } from '../../src/database/organizationWrite.ts';
+import { createOrganizationContext } from '../../src/context.ts';
+import { runLockedWrite } from '../../src/database/organizationWrite.ts';
 import { DAY_MS } from '../../src/time.ts';
 import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization, type TestOrganization } from '../support/testOrganization.ts';

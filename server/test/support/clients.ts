@@ -40,9 +40,9 @@ export async function createClient({ app }: TestApp, email = createEmailAddress(
       client.request('POST', `visits/${visitId}/transitions`, { action, ...fields }),
     sync: async (...mutations: object[]) =>
       (await client.request('POST', '/sync', { deviceId: client.deviceId, mutations })).json(),
-    uploadFile(path: string, fieldName: string, bytes: Buffer, fileName = 'upload') {
+    uploadFile(path: string, fieldName: string, bytes: Buffer) {
       const form = new FormData();
-      form.append(fieldName, new Blob([new Uint8Array(bytes)]), fileName);
+      form.append(fieldName, new Blob([new Uint8Array(bytes)]), 'upload');
       return client.request('POST', path, form);
     },
   };

@@ -1,7 +1,6 @@
 import type { MemberContext } from '../../context.ts';
-import { requireFound } from '../../errors.ts';
 import { createValidationError } from '../../schemas.ts';
-import { addDays, DAY_MS, getLocalDate, getLocalHourStart } from '../../time.ts';
+import { addDays, DAY_MS, getLocalDate, getLocalDayEnd, getLocalDayStart } from '../../time.ts';
 import { aggregateVisits, type VisitAggregate } from './aggregateVisits.ts';
 import type { Analytics, AnalyticsQuery } from './schemas.ts';
 
@@ -28,8 +27,8 @@ export async function getAnalytics(
   const dates = listDates(from, to);
 
   const aggregates = await aggregateVisits(context, {
-    start: getLocalHourStart(from, 0, timezone),
-    end: getLocalHourStart(addDays(to, 1), 0, timezone),
+    start: getLocalDayStart(from, timezone),
+    end: getLocalDayEnd(to, timezone),
     departmentId: query.departmentId,
   });
   const getRows = (dimension: VisitAggregate['dimension']) =>
@@ -37,7 +36,8 @@ export async function getAnalytics(
   const getBreakdown = (dimension: 'department' | 'type') =>
     getRows(dimension).map(({ key, visitorCount }) => ({ id: key, visitorCount }));
 
-  const total = requireFound(getRows('total')[0], 'the total row');
+  const [total] = getRows('total');
+  if (!total) throw new Error('aggregateVisits returned no row with dimension total');
   const [busiestHourRow] = getRows('hour');
   const countsByDate = new Map(getRows('day').map((row) => [row.key, row.visitorCount]));
   return {

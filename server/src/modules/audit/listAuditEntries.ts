@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.ts';
 import { createPage, getCursorFilter, PAGE_SIZE } from '../../database/pagination.ts';
-import { addDays, getLocalHourStart } from '../../time.ts';
+import { getLocalDayEnd, getLocalDayStart } from '../../time.ts';
 import { auditValuesSchema, type AuditQuery } from './schemas.ts';
 
 /** One page of entries, newest first. */
@@ -13,8 +13,8 @@ export async function listAuditEntries(
       ...(subject && { action: { startsWith: `${subject}.` } }),
       ...(actorId && { actorId }),
       at: {
-        ...(from && { gte: getLocalHourStart(from, 0, timezone) }),
-        ...(to && { lt: getLocalHourStart(addDays(to, 1), 0, timezone) }),
+        ...(from && { gte: getLocalDayStart(from, timezone) }),
+        ...(to && { lt: getLocalDayEnd(to, timezone) }),
       },
       AND: getCursorFilter('at', cursor),
     },

@@ -28,21 +28,29 @@ export function recordAuditEntry(write: OrganizationWrite, entry: AuditEntryInpu
   return recordAuditEntries(write, [entry]);
 }
 
-/** Records the fields of `changes` that differ from `row`, and nothing when none does. */
+/** The fields of `changes` that differ from `row`, or null when none does. */
+export function findChangedValues<Changes extends Partial<AuditValues>>(
+  row: Record<keyof Changes, AuditValues[string]>,
+  changes: Changes,
+): { before: AuditValues; after: AuditValues } | null {
+  const changedFields = (Object.keys(changes) as (keyof Changes)[]).filter(
+    (field) => changes[field] !== row[field],
+  );
+  if (changedFields.length === 0) return null;
+  return {
+    before: Object.fromEntries(changedFields.map((field) => [field, row[field]])),
+    after: Object.fromEntries(changedFields.map((field) => [field, changes[field] ?? null])),
+  };
+}
+
+/** Records nothing when `changes` equal the values of `row`. */
 export async function recordAuditedUpdate<Changes extends Partial<AuditValues>>(
   write: OrganizationWrite,
   entry: Pick<AuditEntryInput, 'actorId' | 'action'>,
   row: { id: string } & Record<keyof Changes, AuditValues[string]>,
   changes: Changes,
 ): Promise<void> {
-  const changedFields = (Object.keys(changes) as (keyof Changes)[]).filter(
-    (field) => !Object.is(changes[field], row[field]),
-  );
-  if (changedFields.length === 0) return;
-  await recordAuditEntry(write, {
-    ...entry,
-    targetId: row.id,
-    before: Object.fromEntries(changedFields.map((field) => [field, row[field]])),
-    after: Object.fromEntries(changedFields.map((field) => [field, changes[field] ?? null])),
-  });
+  const changedValues = findChangedValues(row, changes);
+  if (changedValues)
+    await recordAuditEntry(write, { ...entry, ...changedValues, targetId: row.id });
 }

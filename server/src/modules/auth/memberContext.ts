@@ -1,6 +1,5 @@
-import type { AppContext, MemberContext } from '../../context.ts';
+import { createOrganizationContext, type AppContext, type MemberContext } from '../../context.ts';
 import { ORGANIZATION_COLUMNS, SUBSCRIPTION_COLUMNS } from '../../database/columns.ts';
-import { createOrganizationContext } from '../../database/organizationWrite.ts';
 import { ApiError } from '../../errors.ts';
 import type { Membership, Organization, Subscription } from '../../generated/prisma/client.ts';
 import type { SessionIdentity } from './tokens.ts';
@@ -56,6 +55,7 @@ export async function loadMemberContext(
   return {
     ...createOrganizationContext(context, orgId),
     actor: { userId: identity.userId, role, displayName, locale, accessChangeSeq },
+    // The row holds the columns of both tables.
     organization: row,
     subscription: row,
   };

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { OrganizationContext } from '../../context.ts';
 import { runLockedWrite } from '../../database/organizationWrite.ts';
 import { SYSTEM_ACTOR_ID } from '../../rules/visitRules.ts';
-import { createEvent, stampVisit } from '../sync/applyMutation.ts';
-import { createChangeSet } from '../sync/batch.ts';
-import { saveChangeSet } from '../sync/saveChangeSet.ts';
+import { createChangeSet, saveChangeSet } from '../sync/changeSet.ts';
+import { createEvent, stampVisit } from '../sync/visitRows.ts';
 import { findDueCutoff } from './cutoffs.ts';
 
 /** Bounds how long the desks wait for the organization lock. */

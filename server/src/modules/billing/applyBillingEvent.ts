@@ -1,8 +1,5 @@
-import type { AppContext } from '../../context.ts';
-import {
-  createOrganizationContext,
-  runOrganizationWrite,
-} from '../../database/organizationWrite.ts';
+import { createOrganizationContext, type AppContext } from '../../context.ts';
+import { runOrganizationWrite } from '../../database/organizationWrite.ts';
 import { requireFound } from '../../errors.ts';
 import { createValidationError } from '../../schemas.ts';
 import { addMilliseconds } from '../../time.ts';

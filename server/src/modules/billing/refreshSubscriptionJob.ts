@@ -1,9 +1,7 @@
 import { z } from 'zod';
+import { createOrganizationContext } from '../../context.ts';
 import { defineJob } from '../../database/jobs.ts';
-import {
-  createOrganizationContext,
-  runOrganizationWrite,
-} from '../../database/organizationWrite.ts';
+import { runOrganizationWrite } from '../../database/organizationWrite.ts';
 import { refreshSubscription } from './refreshSubscription.ts';
 
 /** Applies a change that the operator command stored. Only a server process reaches the sockets. */

@@ -6,7 +6,7 @@ import { enqueueJobs } from '../../database/jobs.ts';
 import { requireFound } from '../../errors.ts';
 import type { Organization, Subscription } from '../../generated/prisma/client.ts';
 import { idSchema, localDateSchema, parseInput } from '../../schemas.ts';
-import { addMilliseconds, getLaterInstant, getLocalHourStart } from '../../time.ts';
+import { addMilliseconds, getLaterInstant, getLocalDayStart } from '../../time.ts';
 import { refreshSubscriptionJob } from './refreshSubscriptionJob.ts';
 import { subscriptionStateSchema, type SubscriptionState } from './schemas.ts';
 import { formatSubscription } from './subscriptionRules.ts';
@@ -26,7 +26,7 @@ async function describeOrganizations(database: Database, now: Date): Promise<str
   return [USAGE, ...lines].join('\n');
 }
 
-function queueChange(database: Database, orgId: string, state: SubscriptionState, now: Date) {
+function enqueueChange(database: Database, orgId: string, state: SubscriptionState, now: Date) {
   return scopeDatabase(database, orgId).$transaction(async (transaction) => {
     const latest = await transaction.subscriptionChange.findFirst({
       orderBy: { occurredAt: 'desc' },
@@ -68,9 +68,9 @@ export async function runSubscriptionCommand(
     plan: values.plan,
     status: values.status,
     [isTrial ? 'trialEndsAt' : 'currentPeriodEnd']:
-      until && getLocalHourStart(until, 0, timezone).toISOString(),
+      until && getLocalDayStart(until, timezone).toISOString(),
   });
 
-  await queueChange(database, orgId, state, now);
+  await enqueueChange(database, orgId, state, now);
   return `Queued plan ${state.plan} and status ${state.status} for ${name}. A running server applies it at once.`;
 }

@@ -20,7 +20,7 @@ const visitRecordsSchema = z.object({
     .describe('Continues the finished visits of a reset at /changes/history'),
 });
 
-export const historyPageSchema = visitRecordsSchema.extend({}).meta({ id: 'HistoryPage' });
+export const historyPageSchema = visitRecordsSchema.meta({ id: 'HistoryPage' });
 
 const deskChangesSchema = z.object({
   rollCalls: z.array(rollCallSchema),

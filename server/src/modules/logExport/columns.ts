@@ -1,8 +1,8 @@
 import type { MemberContext } from '../../context.ts';
-import type { ApiVisit } from '../visits/schemas.ts';
 import type { VisitStatus } from '../../rules/visitRules.ts';
 import { MINUTE_MS } from '../../time.ts';
 import { listMembers } from '../members/listMembers.ts';
+import type { ApiVisit } from '../visits/schemas.ts';
 
 export type Column = [heading: string, getValue: (visit: ApiVisit) => string | number | null];
 

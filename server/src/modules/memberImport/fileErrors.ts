@@ -5,8 +5,6 @@ import {
   type FileProblem,
 } from '../../rules/importRules.ts';
 
-export const MEGABYTE = 1024 * 1024;
-
 const FILE_ERRORS: Record<FileProblem, [ErrorCode, string]> = {
   too_many_rows: ['PAYLOAD_TOO_LARGE', `has more than ${MAX_IMPORT_ROW_COUNT} rows`],
   too_large_unpacked: ['PAYLOAD_TOO_LARGE', `unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB`],

@@ -5,7 +5,7 @@ import { runOrganizationWrite } from '../../database/organizationWrite.ts';
 import { consumeRateLimit, type RateLimitRule } from '../../database/rateLimit.ts';
 import { createValidationError } from '../../schemas.ts';
 import { HOUR_MS } from '../../time.ts';
-import { assertAdminRemains } from '../members/updateMember.ts';
+import { assertAdminRemains } from '../members/memberChecks.ts';
 import { deleteInaccessibleNotifications } from '../notifications/deleteInaccessibleNotifications.ts';
 import { parseMemberFile } from './parseMemberFile.ts';
 import { planImport, type Directory, type ImportPlan } from './planImport.ts';

@@ -55,7 +55,7 @@ export function parseRow(
 ): MemberRow | RowProblem {
   const getCell = (columnName: ColumnName) =>
     cleanCell(cells[columnIndexes[columnName] ?? -1] ?? '');
-  const reject = (cause: RowProblem['cause'], value: string) =>
+  const createProblem = (cause: RowProblem['cause'], value: string) =>
     createRowProblem(rowNumber, cause, value);
   const name = getPersonName(getCell);
   const departmentName = getCell('department');
@@ -64,15 +64,17 @@ export function parseRow(
 
   // An unquoted delimiter has shifted the cells, so none of them can be trusted.
   if (cells.slice(cellCount).some((cell) => cell.trim() !== ''))
-    return reject('extra_cells', cleanCell(cells.join(', ')));
-  if (getCell('email') === '') return reject('email_missing', name || cleanCell(cells.join(' ')));
-  if (!email.success) return reject('email_invalid', getCell('email'));
+    return createProblem('extra_cells', cleanCell(cells.join(', ')));
+  if (getCell('email') === '')
+    return createProblem('email_missing', name || cleanCell(cells.join(' ')));
+  if (!email.success) return createProblem('email_invalid', getCell('email'));
   const garbledText = [name, departmentName].find((text) => GARBLED_TEXT.test(text));
-  if (garbledText) return reject('text_garbled', garbledText);
-  if (name && findTextViolation(name, TEXT_RULES.personName)) return reject('name_invalid', name);
-  if (getCell('role') && !role) return reject('role_unknown', getCell('role'));
+  if (garbledText) return createProblem('text_garbled', garbledText);
+  if (name && findTextViolation(name, TEXT_RULES.personName))
+    return createProblem('name_invalid', name);
+  if (getCell('role') && !role) return createProblem('role_unknown', getCell('role'));
   if (departmentName && findTextViolation(departmentName, TEXT_RULES.referenceName))
-    return reject('department_invalid', departmentName);
+    return createProblem('department_invalid', departmentName);
 
   return {
     rowNumber,

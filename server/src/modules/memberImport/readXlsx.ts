@@ -3,7 +3,8 @@ import readXlsxFile from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { ApiError } from '../../errors.ts';
 import { MAX_UNPACKED_MEGABYTES } from '../../rules/importRules.ts';
-import { createFileError, MEGABYTE } from './fileErrors.ts';
+import { MEGABYTE } from '../../uploads.ts';
+import { createFileError } from './fileErrors.ts';
 
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);
 const BYTES_PER_CELL = 8;

@@ -2,15 +2,14 @@ import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '../../rules/importRules.ts';
 import { organizationParamsSchema as params } from '../../schemas.ts';
-import { readUploadedFile } from '../../uploads.ts';
-import { MEGABYTE } from './fileErrors.ts';
+import { MEGABYTE, readUploadedFile } from '../../uploads.ts';
 import { importMembers, previewImport } from './importMembers.ts';
 import { importOptionsSchema, importResultSchema } from './schemas.ts';
 
 const description = `Takes a CSV or XLSX file of at most ${MAX_IMPORT_MEGABYTES} MB and ${MAX_IMPORT_ROW_COUNT} rows in the multipart field \`file\`.`;
 
-async function readMemberFile(request: FastifyRequest): Promise<Buffer> {
-  return (await readUploadedFile(request, 'file', MAX_IMPORT_MEGABYTES * MEGABYTE)).bytes;
+function readMemberFile(request: FastifyRequest): Promise<Buffer> {
+  return readUploadedFile(request, 'file', MAX_IMPORT_MEGABYTES * MEGABYTE);
 }
 
 export const memberImportRoutes: FastifyPluginAsyncZod = async (app) => {

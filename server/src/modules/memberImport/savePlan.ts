@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { MemberContext } from '../../context.ts';
 import type { OrganizationWrite } from '../../database/organizationWrite.ts';
 import type { Membership } from '../../generated/prisma/client.ts';
-import { recordAuditEntries, type AuditEntryInput } from '../audit/recordAuditEntry.ts';
+import {
+  findChangedValues,
+  recordAuditEntries,
+  type AuditEntryInput,
+} from '../audit/recordAuditEntry.ts';
 import type { ImportPlan } from './planImport.ts';
 
 type DepartmentIds = Map<string | null, string>;
@@ -44,17 +48,6 @@ async function updateMembers(
     FROM json_to_recordset(${JSON.stringify(members)}::json)
       AS member(id uuid, role member_role, "departmentId" uuid, "invitedName" text)
     WHERE memberships."orgId" = ${orgId}::uuid AND memberships.id = member.id`;
-}
-
-function buildUpdateEntries(previous: Membership, next: MemberFields) {
-  const fields = (['role', 'departmentId'] as const).filter((key) => previous[key] !== next[key]);
-  if (fields.length === 0) return [];
-  return {
-    action: 'member.update',
-    targetId: previous.id,
-    before: Object.fromEntries(fields.map((field) => [field, previous[field]])),
-    after: Object.fromEntries(fields.map((field) => [field, next[field]])),
-  };
 }
 
 /** Writes `plan` with a fixed number of statements. Returns the ids of the new memberships. */
@@ -103,7 +96,7 @@ export async function savePlan(
       targetId: id,
       after: { name },
     })),
-    // New hosts are only counted, so that they do not bury the grants of desk access.
+    // New hosts are only counted, so that the entries for desk roles stay easy to find.
     ...newMembers
       .filter(({ role }) => role !== 'user')
       .map(({ id, role, departmentId }) => ({
@@ -111,7 +104,12 @@ export async function savePlan(
         targetId: id,
         after: { role, departmentId },
       })),
-    ...changes.flatMap(({ previous, next }) => buildUpdateEntries(previous, next)),
+    ...changes.flatMap(({ previous, next: { role, departmentId } }) => {
+      const changedValues = findChangedValues(previous, { role, departmentId });
+      return changedValues
+        ? [{ action: 'member.update', targetId: previous.id, ...changedValues }]
+        : [];
+    }),
   ];
   await recordAuditEntries(
     write,

@@ -1,16 +1,13 @@
-import type { AppContext, MemberContext } from '../../context.ts';
+import { createOrganizationContext, type AppContext, type MemberContext } from '../../context.ts';
 import { enqueueJobs } from '../../database/jobs.ts';
-import {
-  createOrganizationContext,
-  runOrganizationWrite,
-} from '../../database/organizationWrite.ts';
+import { runOrganizationWrite } from '../../database/organizationWrite.ts';
 import { consumeRateLimit, type RateLimitRule } from '../../database/rateLimit.ts';
 import { ApiError, requireFound } from '../../errors.ts';
 import { HOUR_MS } from '../../time.ts';
 import { recordAuditEntry } from '../audit/recordAuditEntry.ts';
 import { invitationEmailJob } from './invitationEmailJob.ts';
+import { assertAssignableDepartment } from './memberChecks.ts';
 import type { Invitation } from './schemas.ts';
-import { assertAssignableDepartment } from './updateMember.ts';
 
 const ORGANIZATION_LIMIT: RateLimitRule = {
   name: 'invitation_organization',

@@ -1,12 +1,11 @@
 import { addMilliseconds } from '../../time.ts';
-import type { Batch, ChangeSet } from '../sync/batch.ts';
+import type { Batch } from '../sync/batch.ts';
+import type { ChangeSet } from '../sync/changeSet.ts';
 import { formerHostJob } from './formerHostJob.ts';
 import { addNotificationsWithDelivery, createNotification } from './outbox.ts';
 import { getTemplateForMember, type VisitChange } from './recipients.ts';
 import { REMINDER_DELAY_MS, reminderJob } from './reminders.ts';
 import type { NotificationContent, NotificationTemplate } from './schemas.ts';
-
-export { addNotificationsWithDelivery, createNotification };
 
 function buildContent(
   batch: Batch,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { createOrganizationContext } from '../../context.ts';
 import { defineJob, enqueueJobs } from '../../database/jobs.ts';
-import { createOrganizationContext } from '../../database/organizationWrite.ts';
 import type { Visit } from '../../generated/prisma/client.ts';
 import { getTexts } from '../../i18n/texts.ts';
 import { canViewVisit, isOpenStatus, type Actor } from '../../rules/visitRules.ts';

@@ -7,7 +7,7 @@ import type {
 } from '../../generated/prisma/client.ts';
 import { addMilliseconds, HOUR_MS } from '../../time.ts';
 
-/** Retries end here: after a longer outage, the in-app list is all that is left. */
+/** An older notification gets no push or email, which ends the retries of its job. */
 const MAX_DELIVERY_AGE_MS = HOUR_MS;
 
 interface PendingDelivery extends Notification {

@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { createOrganizationContext } from '../../context.ts';
 import { defineJob } from '../../database/jobs.ts';
-import { createOrganizationContext, runLockedWrite } from '../../database/organizationWrite.ts';
+import { runLockedWrite } from '../../database/organizationWrite.ts';
 import { deleteInaccessibleNotifications } from './deleteInaccessibleNotifications.ts';
 
-/** A notification names the visitor, so a host who loses the visit loses these too. */
+/** Notifications name the visitor, so they are deleted for a host who was replaced. */
 export const formerHostJob = defineJob({
   name: 'delete_former_host_notifications',
   payloadSchema: z.object({ orgId: z.string(), visitId: z.string() }),

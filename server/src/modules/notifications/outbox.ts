@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Notification } from '../../generated/prisma/client.ts';
-import type { ChangeSet } from '../sync/batch.ts';
+import type { ChangeSet } from '../sync/changeSet.ts';
 import { deliveryFanOutJob, deliveryJob } from './deliveryJobs.ts';
 import type { NotificationContent } from './schemas.ts';
 import { TEMPLATES } from './templates.ts';

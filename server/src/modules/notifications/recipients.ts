@@ -49,9 +49,9 @@ function getEventTemplate(
   relations: Relations,
 ): NotificationTemplate | null {
   const { isActor, isHost, isCreator, isDesk } = relations;
-  const isHostAsked =
+  const isApprovalRequest =
     event.toStatus === 'pending_approval' || event.changedFields.includes('hostUserId');
-  if (isHost && isHostAsked && visit.status === 'pending_approval') return 'approval_needed';
+  if (isHost && isApprovalRequest && visit.status === 'pending_approval') return 'approval_needed';
 
   const isOverride = event.fromStatus === 'cancelled' || event.fromStatus === 'declined';
   if (isOverride && (isHost || isDesk)) return 'admission_conflict';

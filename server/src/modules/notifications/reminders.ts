@@ -1,21 +1,20 @@
 import { z } from 'zod';
-import type { MemberContext } from '../../context.ts';
+import { createOrganizationContext, type MemberContext } from '../../context.ts';
 import { defineJob } from '../../database/jobs.ts';
-import {
-  createOrganizationContext,
-  runLockedWrite,
-  type OrganizationWrite,
-} from '../../database/organizationWrite.ts';
-import { consumeRateLimit } from '../../database/rateLimit.ts';
+import { runLockedWrite, type OrganizationWrite } from '../../database/organizationWrite.ts';
+import { consumeRateLimit, type RateLimitRule } from '../../database/rateLimit.ts';
 import { ApiError, requireFound } from '../../errors.ts';
 import type { Visit } from '../../generated/prisma/client.ts';
 import { MINUTE_MS } from '../../time.ts';
-import { createChangeSet, type ChangeSet } from '../sync/batch.ts';
-import { saveChangeSet } from '../sync/saveChangeSet.ts';
+import { createChangeSet, saveChangeSet, type ChangeSet } from '../sync/changeSet.ts';
 import { addNotificationsWithDelivery, createNotification } from './outbox.ts';
 
 export const REMINDER_DELAY_MS = 2 * MINUTE_MS;
-const DESK_REMINDER_LIMIT = { name: 'host_reminder', maxCount: 1, windowMs: MINUTE_MS };
+const DESK_REMINDER_LIMIT: RateLimitRule = {
+  name: 'host_reminder',
+  maxCount: 1,
+  windowMs: MINUTE_MS,
+};
 
 async function saveReminder(
   write: OrganizationWrite,

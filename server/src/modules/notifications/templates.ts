@@ -1,5 +1,5 @@
-import { en } from '../../i18n/en.ts';
 import type { Notification, NotificationKind } from '../../generated/prisma/client.ts';
+import { en } from '../../i18n/en.ts';
 import {
   notificationContentSchema,
   type FormattedNotification,
@@ -29,7 +29,7 @@ export const TEMPLATES: Record<NotificationTemplate, Template> = {
   message: { kind: 'message', deliveryCondition: 'open' },
 };
 
-/** `title` is English. The app and the delivery jobs word `content` in the user's language. */
+/** `title` is English. The app and the delivery jobs translate `content` themselves. */
 export function formatNotification(notification: Notification): FormattedNotification {
   const content = notificationContentSchema.parse(notification.content);
   return { ...notification, content, title: en.titles[content.template](content) };

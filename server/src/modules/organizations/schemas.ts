@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { TEXT_RULES } from '../../rules/textRules.ts';
 import { createTextSchema, instantSchema } from '../../schemas.ts';
 
+export const MAX_RETENTION_DAYS = 3650;
+
 export const organizationSchema = z
   .object({
     id: z.string(),
@@ -37,7 +39,7 @@ export const settingsChangesSchema = newOrganizationSchema
     securityCanApprove: z.boolean(),
     photoRequired: z.boolean(),
     autoCheckoutHour: z.int().min(0).max(23).nullable(),
-    retentionDays: z.int().min(1).max(3650).nullable(),
+    retentionDays: z.int().min(1).max(MAX_RETENTION_DAYS).nullable(),
   })
   .partial()
   .meta({ id: 'SettingsChanges' });

@@ -1,14 +1,22 @@
 import type { MemberContext } from '../../context.ts';
 import { enqueueJobs } from '../../database/jobs.ts';
-import { consumeRateLimit } from '../../database/rateLimit.ts';
+import { consumeRateLimit, type RateLimitRule } from '../../database/rateLimit.ts';
 import { ApiError } from '../../errors.ts';
 import { HOUR_MS } from '../../time.ts';
 import { applyDirectMutation } from '../sync/directMutations.ts';
 import { getVisit } from '../visits/visitQueries.ts';
 import { passEmailJob } from './passEmailJob.ts';
 
-export const VISIT_RATE_LIMIT = { name: 'pass_email_by_visit', maxCount: 5, windowMs: HOUR_MS };
-export const SENDER_RATE_LIMIT = { name: 'pass_email_by_sender', maxCount: 60, windowMs: HOUR_MS };
+export const VISIT_RATE_LIMIT: RateLimitRule = {
+  name: 'pass_email_by_visit',
+  maxCount: 5,
+  windowMs: HOUR_MS,
+};
+export const SENDER_RATE_LIMIT: RateLimitRule = {
+  name: 'pass_email_by_sender',
+  maxCount: 60,
+  windowMs: HOUR_MS,
+};
 
 /** Stores `visitorEmail` on the visit, where the job reads it, and enqueues the email. */
 export async function requestPassEmail(

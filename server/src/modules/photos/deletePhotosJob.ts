@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { createOrganizationContext } from '../../context.ts';
 import { defineJob } from '../../database/jobs.ts';
-import { createOrganizationContext } from '../../database/organizationWrite.ts';
 import { deletePhoto } from './photoFiles.ts';
 
 /** A job, so that the deletion is retried while the photo store is unavailable. */

@@ -1,13 +1,13 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { readUploadedFile } from '../../uploads.ts';
 import { DESK_ROLES, ROLES } from '../../rules/visitRules.ts';
 import { idSchema, instantSchema } from '../../schemas.ts';
+import { MEGABYTE, readUploadedFile } from '../../uploads.ts';
 import { visitSchema } from '../visits/schemas.ts';
 import { PHOTO_SIZES } from './photoFiles.ts';
 import { attachPhoto, readPhoto } from './photos.ts';
 
-const MAX_PHOTO_BYTES = 5 * 1024 * 1024;
+const MAX_PHOTO_BYTES = 5 * MEGABYTE;
 
 export const photoRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
@@ -26,7 +26,7 @@ export const photoRoutes: FastifyPluginAsyncZod = async (app) => {
       },
     },
     async (request) => {
-      const { bytes } = await readUploadedFile(request, 'photo', MAX_PHOTO_BYTES);
+      const bytes = await readUploadedFile(request, 'photo', MAX_PHOTO_BYTES);
       const visit = await attachPhoto(
         request.member,
         request.params.visitId,

@@ -1,9 +1,8 @@
 import type { OrganizationWrite } from '../../database/organizationWrite.ts';
 import type { Visit } from '../../generated/prisma/client.ts';
 import { deletePhotosJob } from '../photos/deletePhotosJob.ts';
-import { stampVisit } from '../sync/applyMutation.ts';
-import { createChangeSet } from '../sync/batch.ts';
-import { saveChangeSet } from '../sync/saveChangeSet.ts';
+import { createChangeSet, saveChangeSet } from '../sync/changeSet.ts';
+import { stampVisit } from '../sync/visitRows.ts';
 
 const ANONYMIZED_FIELDS = {
   name: '',

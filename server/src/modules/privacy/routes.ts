@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { emptyResponseSchema, organizationParamsSchema as params } from '../../schemas.ts';
+import { MAX_RETENTION_DAYS } from '../organizations/schemas.ts';
 import { visitParamsSchema } from '../visits/schemas.ts';
 import { deleteAccount, listBlockingOrganizations } from './accountDeletion.ts';
 import { eraseVisits, findErasureCandidates } from './erasure.ts';
@@ -20,7 +21,9 @@ export const privacyRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         description: 'Counts the visits that this `retentionDays` would anonymize now.',
         params,
-        querystring: z.object({ retentionDays: z.coerce.number().int().min(1).max(3650) }),
+        querystring: z.object({
+          retentionDays: z.coerce.number().int().min(1).max(MAX_RETENTION_DAYS),
+        }),
         response: { 200: visitCountSchema },
       },
     },

@@ -1,9 +1,6 @@
-import type { AppContext, MemberContext } from '../../context.ts';
-import {
-  createOrganizationContext,
-  runOrganizationWrite,
-} from '../../database/organizationWrite.ts';
-import { assertAssignableDepartment } from '../members/updateMember.ts';
+import { createOrganizationContext, type AppContext, type MemberContext } from '../../context.ts';
+import { runOrganizationWrite } from '../../database/organizationWrite.ts';
+import { assertAssignableDepartment } from '../members/memberChecks.ts';
 import type { Profile, ProfileChanges } from './schemas.ts';
 
 export async function getProfile(context: AppContext, userId: string): Promise<Profile> {

@@ -4,7 +4,7 @@ import { isDeskRole, type Actor } from '../../rules/visitRules.ts';
 import type { SessionIdentity } from '../auth/tokens.ts';
 import { notificationSchema } from '../notifications/schemas.ts';
 import { formatNotification } from '../notifications/templates.ts';
-import type { ChangeSet } from '../sync/batch.ts';
+import type { ChangeSet } from '../sync/changeSet.ts';
 import { messageSchema, visitSchema } from '../visits/schemas.ts';
 
 export type SocketServer = Server<

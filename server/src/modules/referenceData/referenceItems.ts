@@ -1,69 +1,19 @@
 import type { MemberContext } from '../../context.ts';
-import { runOrganizationWrite, type OrganizationWrite } from '../../database/organizationWrite.ts';
+import { runOrganizationWrite } from '../../database/organizationWrite.ts';
 import { ApiError, requireFound } from '../../errors.ts';
-import type { Department, Purpose, VisitorType } from '../../generated/prisma/client.ts';
 import {
   recordAuditedUpdate,
   recordAuditEntry,
   type AuditValues,
 } from '../audit/recordAuditEntry.ts';
+import type { ReferenceItem, ReferenceTable } from './referenceTables.ts';
 
-interface ReferenceItem {
-  id: string;
-  name: string;
+function requireItem<Item extends ReferenceItem>(items: Item[], itemId: string, subject: string) {
+  return requireFound(
+    items.find(({ id }) => id === itemId),
+    `${subject} ${itemId}`,
+  );
 }
-
-/** What differs between departments, visitor types and purposes. */
-interface ReferenceTable<Item extends ReferenceItem, NewFields> {
-  subject: string;
-  listItems(write: OrganizationWrite): Promise<Item[]>;
-  insertItem(write: OrganizationWrite, fields: NewFields, existingItems: Item[]): Promise<Item>;
-  updateItem(write: OrganizationWrite, id: string, changes: Partial<Item>): Promise<Item>;
-}
-
-function getNextSortOrder(items: { sortOrder: number }[]): number {
-  return Math.max(-1, ...items.map((item) => item.sortOrder)) + 1;
-}
-
-export const departmentTable: ReferenceTable<Department, { name: string }> = {
-  subject: 'department',
-  listItems: ({ transaction }) => transaction.department.findMany(),
-  insertItem: ({ transaction, orgId, changeSeq }, fields) =>
-    transaction.department.create({ data: { ...fields, orgId, changeSeq } }),
-  updateItem: ({ transaction, orgId, changeSeq }, id, changes) =>
-    transaction.department.update({
-      where: { orgId_id: { orgId, id } },
-      data: { ...changes, changeSeq },
-    }),
-};
-
-export const visitorTypeTable: ReferenceTable<VisitorType, { name: string }> = {
-  subject: 'type',
-  listItems: ({ transaction }) => transaction.visitorType.findMany(),
-  insertItem: ({ transaction, orgId, changeSeq }, fields, items) =>
-    transaction.visitorType.create({
-      data: { ...fields, orgId, changeSeq, sortOrder: getNextSortOrder(items) },
-    }),
-  updateItem: ({ transaction, orgId, changeSeq }, id, changes) =>
-    transaction.visitorType.update({
-      where: { orgId_id: { orgId, id } },
-      data: { ...changes, changeSeq },
-    }),
-};
-
-export const purposeTable: ReferenceTable<Purpose, { name: string; category: string }> = {
-  subject: 'purpose',
-  listItems: ({ transaction }) => transaction.purpose.findMany(),
-  insertItem: ({ transaction, orgId, changeSeq }, fields, items) =>
-    transaction.purpose.create({
-      data: { ...fields, orgId, changeSeq, sortOrder: getNextSortOrder(items) },
-    }),
-  updateItem: ({ transaction, orgId, changeSeq }, id, changes) =>
-    transaction.purpose.update({
-      where: { orgId_id: { orgId, id } },
-      data: { ...changes, changeSeq },
-    }),
-};
 
 // Compared here, under the organization lock, because lower() depends on the database's locale.
 function assertUniqueName(otherItems: ReferenceItem[], name: string): void {
@@ -81,7 +31,7 @@ export function createReferenceItem<Item extends ReferenceItem, NewFields extend
   fields: NewFields,
 ): Promise<Item> {
   return runOrganizationWrite(context, async (write) => {
-    const items = await table.listItems(write);
+    const items = await table.listItems(write.transaction);
     assertUniqueName(items, fields.name);
     const item = await table.insertItem(write, fields, items);
     await recordAuditEntry(write, {
@@ -101,11 +51,8 @@ export function updateReferenceItem<Item extends ReferenceItem & AuditValues, Ne
   changes: NoInfer<Partial<Item>>,
 ): Promise<Item> {
   return runOrganizationWrite(context, async (write) => {
-    const items = await table.listItems(write);
-    const item = requireFound(
-      items.find(({ id }) => id === itemId),
-      `${table.subject} ${itemId}`,
-    );
+    const items = await table.listItems(write.transaction);
+    const item = requireItem(items, itemId, table.subject);
     if (changes.name !== undefined)
       assertUniqueName(
         items.filter(({ id }) => id !== itemId),
@@ -128,12 +75,9 @@ export async function reorderReferenceItems<NewFields>(
   ids: string[],
 ): Promise<void> {
   await runOrganizationWrite(context, async (write) => {
-    const items = await table.listItems(write);
+    const items = await table.listItems(write.transaction);
     for (const [sortOrder, itemId] of ids.entries()) {
-      const item = requireFound(
-        items.find(({ id }) => id === itemId),
-        `${table.subject} ${itemId}`,
-      );
+      const item = requireItem(items, itemId, table.subject);
       if (item.sortOrder === sortOrder) continue;
       await recordAuditedUpdate(
         write,

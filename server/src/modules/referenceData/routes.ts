@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
 import { ROLES } from '../../rules/visitRules.ts';
 import {
   createPageSchema,
@@ -6,14 +7,19 @@ import {
   itemParamsSchema,
   organizationParamsSchema as params,
 } from '../../schemas.ts';
+import type { AuditValues } from '../audit/recordAuditEntry.ts';
 import {
   createReferenceItem,
-  departmentTable,
-  purposeTable,
   reorderReferenceItems,
   updateReferenceItem,
-  visitorTypeTable,
 } from './referenceItems.ts';
+import {
+  departmentTable,
+  purposeTable,
+  visitorTypeTable,
+  type ReferenceItem,
+  type ReferenceTable,
+} from './referenceTables.ts';
 import {
   departmentChangesSchema,
   departmentSchema,
@@ -26,115 +32,89 @@ import {
   visitorTypeSchema,
 } from './schemas.ts';
 
+const ADMIN_CONFIG = { access: ['admin'] } as const;
+
+/** The list, create and update routes of one table. */
+function createCollectionRoutes<
+  Item extends ReferenceItem & AuditValues,
+  NewFields extends { name: string },
+>(
+  path: string,
+  table: ReferenceTable<Item, NewFields>,
+  schemas: NoInfer<{
+    item: z.ZodType;
+    newItem: z.ZodType<NewFields>;
+    changes: z.ZodType<Partial<Item>>;
+  }>,
+): FastifyPluginAsyncZod {
+  return async (app) => {
+    app.get(
+      path,
+      {
+        config: { access: ROLES },
+        schema: { params, response: { 200: createPageSchema(schemas.item) } },
+      },
+      async ({ member }) => ({ items: await table.listItems(member.database), nextCursor: null }),
+    );
+
+    app.post(
+      path,
+      {
+        config: ADMIN_CONFIG,
+        schema: { params, body: schemas.newItem, response: { 201: schemas.item } },
+      },
+      async ({ member, body }, reply) =>
+        // Fastify's types do not resolve the body of a generic schema.
+        reply.code(201).send(await createReferenceItem(member, table, body as NewFields)),
+    );
+
+    app.patch(
+      `${path}/:itemId`,
+      {
+        config: ADMIN_CONFIG,
+        schema: {
+          params: itemParamsSchema,
+          body: schemas.changes,
+          response: { 200: schemas.item },
+        },
+      },
+      ({ member, params, body }) =>
+        updateReferenceItem(member, table, params.itemId, body as Partial<Item>),
+    );
+  };
+}
+
 export const referenceDataRoutes: FastifyPluginAsyncZod = async (app) => {
-  const readConfig = { access: ROLES };
-  const writeConfig = { access: ['admin'] } as const;
-
-  app.get(
-    '/orgs/:orgId/departments',
-    {
-      config: readConfig,
-      schema: { params, response: { 200: createPageSchema(departmentSchema) } },
-    },
-    async ({ member }) => ({
-      items: await member.database.department.findMany({ orderBy: { name: 'asc' } }),
-      nextCursor: null,
+  await app.register(
+    createCollectionRoutes('/orgs/:orgId/departments', departmentTable, {
+      item: departmentSchema,
+      newItem: newItemSchema,
+      changes: departmentChangesSchema,
     }),
   );
-  app.post(
-    '/orgs/:orgId/departments',
-    {
-      config: writeConfig,
-      schema: { params, body: newItemSchema, response: { 201: departmentSchema } },
-    },
-    async ({ member, body }, reply) =>
-      reply.code(201).send(await createReferenceItem(member, departmentTable, body)),
-  );
-  app.patch(
-    '/orgs/:orgId/departments/:itemId',
-    {
-      config: writeConfig,
-      schema: {
-        params: itemParamsSchema,
-        body: departmentChangesSchema,
-        response: { 200: departmentSchema },
-      },
-    },
-    ({ member, params, body }) => updateReferenceItem(member, departmentTable, params.itemId, body),
-  );
-
-  app.get(
-    '/orgs/:orgId/types',
-    {
-      config: readConfig,
-      schema: { params, response: { 200: createPageSchema(visitorTypeSchema) } },
-    },
-    async ({ member }) => ({
-      items: await member.database.visitorType.findMany({ orderBy: { sortOrder: 'asc' } }),
-      nextCursor: null,
+  await app.register(
+    createCollectionRoutes('/orgs/:orgId/types', visitorTypeTable, {
+      item: visitorTypeSchema,
+      newItem: newItemSchema,
+      changes: visitorTypeChangesSchema,
     }),
   );
-  app.post(
-    '/orgs/:orgId/types',
-    {
-      config: writeConfig,
-      schema: { params, body: newItemSchema, response: { 201: visitorTypeSchema } },
-    },
-    async ({ member, body }, reply) =>
-      reply.code(201).send(await createReferenceItem(member, visitorTypeTable, body)),
-  );
-  app.patch(
-    '/orgs/:orgId/types/:itemId',
-    {
-      config: writeConfig,
-      schema: {
-        params: itemParamsSchema,
-        body: visitorTypeChangesSchema,
-        response: { 200: visitorTypeSchema },
-      },
-    },
-    ({ member, params, body }) =>
-      updateReferenceItem(member, visitorTypeTable, params.itemId, body),
-  );
-
-  app.get(
-    '/orgs/:orgId/purposes',
-    { config: readConfig, schema: { params, response: { 200: createPageSchema(purposeSchema) } } },
-    async ({ member }) => ({
-      items: await member.database.purpose.findMany({ orderBy: { sortOrder: 'asc' } }),
-      nextCursor: null,
+  await app.register(
+    createCollectionRoutes('/orgs/:orgId/purposes', purposeTable, {
+      item: purposeSchema,
+      newItem: newPurposeSchema,
+      changes: purposeChangesSchema,
     }),
   );
-  app.post(
-    '/orgs/:orgId/purposes',
-    {
-      config: writeConfig,
-      schema: { params, body: newPurposeSchema, response: { 201: purposeSchema } },
-    },
-    async ({ member, body }, reply) =>
-      reply.code(201).send(await createReferenceItem(member, purposeTable, body)),
-  );
-  app.patch(
-    '/orgs/:orgId/purposes/:itemId',
-    {
-      config: writeConfig,
-      schema: {
-        params: itemParamsSchema,
-        body: purposeChangesSchema,
-        response: { 200: purposeSchema },
-      },
-    },
-    ({ member, params, body }) => updateReferenceItem(member, purposeTable, params.itemId, body),
-  );
 
-  for (const [collection, table] of [
-    ['types', visitorTypeTable],
-    ['purposes', purposeTable],
+  for (const [path, table] of [
+    ['/orgs/:orgId/types/order', visitorTypeTable],
+    ['/orgs/:orgId/purposes/order', purposeTable],
   ] as const) {
     app.put(
-      `/orgs/:orgId/${collection}/order`,
+      path,
       {
-        config: writeConfig,
+        config: ADMIN_CONFIG,
         schema: { params, body: orderSchema, response: { 204: emptyResponseSchema } },
       },
       async ({ member, body }, reply) => {

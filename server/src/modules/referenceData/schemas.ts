@@ -10,7 +10,7 @@ const itemSchema = z.object({
   archived: z.boolean(),
 });
 
-export const departmentSchema = itemSchema.extend({}).meta({ id: 'Department' });
+export const departmentSchema = itemSchema.meta({ id: 'Department' });
 export const visitorTypeSchema = itemSchema
   .extend({ sortOrder: z.int() })
   .meta({ id: 'VisitorType' });

@@ -7,8 +7,9 @@ import {
   ROLL_CALL_STATUSES,
   type RollCallChange,
 } from '../../rules/rollCallRules.ts';
-import type { Batch, ChangeSet } from '../sync/batch.ts';
-import { notifyMembers } from '../sync/notifyMembers.ts';
+import { notifyMembers } from '../notifications/notifyMembers.ts';
+import type { Batch } from '../sync/batch.ts';
+import type { ChangeSet } from '../sync/changeSet.ts';
 
 function wasPresentAt(visit: Visit, timestamp: string): boolean {
   const arrivedAt = visit.waitingSince ?? visit.checkedInAt;

@@ -1,8 +1,10 @@
 import type { MemberContext } from '../../context.ts';
 import type { ScopedTransaction } from '../../database/client.ts';
+import type { OrganizationWrite } from '../../database/organizationWrite.ts';
 import { createPage, getCursorFilter, PAGE_SIZE } from '../../database/pagination.ts';
 import { requireFound } from '../../errors.ts';
 import type { Prisma } from '../../generated/prisma/client.ts';
+import type { RollCallChange } from '../../rules/rollCallRules.ts';
 import { marksSchema, type FormattedRollCall } from './schemas.ts';
 
 /** Newest first. */
@@ -36,4 +38,22 @@ export async function getRollCallReport({ database }: MemberContext, id: string)
     rollCall,
     visits: await database.visit.findMany({ where: { id: { in: rollCall.visitIds } } }),
   };
+}
+
+/** Reads the roll calls that `changes` name or can merge into. No change means no query. */
+export async function loadRollCalls(
+  { transaction }: OrganizationWrite,
+  changes: RollCallChange[],
+): Promise<FormattedRollCall[]> {
+  const [earliestTimestamp] = changes.map(({ timestamp }) => timestamp).sort();
+  if (earliestTimestamp === undefined) return [];
+  const ids = changes.map(({ payload }) => payload.rollCallId);
+  return findRollCalls(transaction, {
+    OR: [
+      { id: { in: ids } },
+      { mergedIds: { hasSome: ids } },
+      { endedAt: null },
+      { endedAt: { gte: earliestTimestamp } },
+    ],
+  });
 }

@@ -1,10 +1,19 @@
 import type { MemberContext } from '../../context.ts';
 import { runLockedWrite } from '../../database/organizationWrite.ts';
+import type { Visit } from '../../generated/prisma/client.ts';
+import type { FormattedRollCall } from '../rollCall/schemas.ts';
 import { applyMutation } from './applyMutation.ts';
-import { createChangeSet } from './batch.ts';
+import { createChangeSet, saveChangeSet, type ChangeSet } from './changeSet.ts';
 import { loadBatch } from './loadBatch.ts';
-import { saveChangeSet } from './saveChangeSet.ts';
-import type { Mutation } from './schemas.ts';
+import type { Mutation, MutationResult } from './schemas.ts';
+
+interface BatchOutcome {
+  resultsById: Map<string, MutationResult>;
+  /** Every record that the batch loaded or changed, whoever may see it. */
+  visits: Visit[];
+  rollCalls: FormattedRollCall[];
+  changeSet: ChangeSet;
+}
 
 /**
  * Applies `mutations` in order, in one transaction. A mutation whose id was seen before returns
@@ -14,8 +23,11 @@ export async function applyBatch(
   context: MemberContext,
   deviceId: string | null,
   mutations: Mutation[],
-) {
+): Promise<BatchOutcome> {
   const changeSet = createChangeSet();
+  if (mutations.length === 0)
+    return { resultsById: new Map(), visits: [], rollCalls: [], changeSet };
+
   const batch = await runLockedWrite(
     context,
     async (write) => {

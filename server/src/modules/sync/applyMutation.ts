@@ -1,57 +1,24 @@
 import { ApiError, requireFound } from '../../errors.ts';
-import type { Visit, VisitEvent } from '../../generated/prisma/client.ts';
-import { buildSearchKey } from '../../rules/searchRules.ts';
-import { canViewVisit, getVisitAt, isDeskRole } from '../../rules/visitRules.ts';
+import type { Visit } from '../../generated/prisma/client.ts';
+import { canViewVisit, isDeskRole } from '../../rules/visitRules.ts';
 import { getEarlierInstant, getLocalDate } from '../../time.ts';
 import { addNotifications } from '../notifications/addNotifications.ts';
 import { applyRollCallMutation } from '../rollCall/applyRollCallMutation.ts';
-import { createRollCallChange } from '../rollCall/loadRollCalls.ts';
+import { createRollCallChange } from '../rollCall/rollCallChanges.ts';
 import { recordDecision } from '../watchlist/recordDecision.ts';
-import type { Batch, ChangeSet, EventDraft, MutationOutcome } from './batch.ts';
+import type { Batch, MutationOutcome } from './batch.ts';
+import type { ChangeSet } from './changeSet.ts';
 import { assignBadge } from './mutations/assignBadge.ts';
 import { createMessage } from './mutations/createMessage.ts';
 import { createVisit } from './mutations/createVisit.ts';
 import { transitionVisit } from './mutations/transitionVisit.ts';
 import { updateVisit } from './mutations/updateVisit.ts';
 import type { Mutation, MutationResult, SafetyMutation, VisitMutation } from './schemas.ts';
+import { createEvent, stampVisit } from './visitRows.ts';
 
 export function createRejection(id: string, error: unknown): MutationResult {
   if (!(error instanceof ApiError)) throw error;
   return { id, status: 'rejected', code: error.code, message: error.message, ...error.details };
-}
-
-/** Sets the columns that follow from the others. Every write of a visit passes through it. */
-export function stampVisit(visit: Visit, now: Date, changeSeq: number): Visit {
-  return {
-    ...visit,
-    visitAt: getVisitAt(visit),
-    searchKey: buildSearchKey(visit),
-    updatedAt: now,
-    changeSeq,
-  };
-}
-
-export function createEvent(
-  visit: Visit,
-  draft: EventDraft,
-  source: Pick<VisitEvent, 'id' | 'actorId' | 'at'>,
-): VisitEvent {
-  const defaults = {
-    action: null,
-    fromStatus: null,
-    toStatus: null,
-    reason: null,
-    changedFields: [],
-    ignoredSettings: [],
-  };
-  return {
-    ...defaults,
-    ...draft,
-    ...source,
-    orgId: visit.orgId,
-    visitId: visit.id,
-    changeSeq: visit.changeSeq,
-  };
 }
 
 function getOutcome(batch: Batch, mutation: VisitMutation): MutationOutcome {

@@ -1,15 +1,12 @@
 import type { MemberContext } from '../../context.ts';
-import type { JobRequest } from '../../database/jobs.ts';
 import type {
   Department,
   Membership,
   Message,
-  Notification,
   Organization,
   Subscription,
   Visit,
   VisitEvent,
-  WatchlistDecision,
 } from '../../generated/prisma/client.ts';
 import type { RollCallChange } from '../../rules/rollCallRules.ts';
 import type { FormattedRollCall } from '../rollCall/schemas.ts';
@@ -59,29 +56,4 @@ export interface MutationOutcome {
   event?: EventDraft;
   message?: Message;
   notice?: Pick<MutationResult, 'notice' | 'actorId'>;
-}
-
-/** The rows that one transaction writes. */
-export interface ChangeSet {
-  visits: Map<string, Visit>;
-  events: VisitEvent[];
-  messages: Message[];
-  notifications: Notification[];
-  rollCalls: Map<string, FormattedRollCall>;
-  watchlistDecisions: WatchlistDecision[];
-  results: MutationResult[];
-  jobs: JobRequest[];
-}
-
-export function createChangeSet(): ChangeSet {
-  return {
-    visits: new Map(),
-    events: [],
-    messages: [],
-    notifications: [],
-    rollCalls: new Map(),
-    watchlistDecisions: [],
-    results: [],
-    jobs: [],
-  };
 }

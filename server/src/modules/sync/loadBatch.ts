@@ -2,11 +2,8 @@ import type { MemberContext } from '../../context.ts';
 import type { OrganizationWrite } from '../../database/organizationWrite.ts';
 import { ROLL_CALL_STATUSES } from '../../rules/rollCallRules.ts';
 import { getEarlierInstant, getLocalDate } from '../../time.ts';
-import {
-  createRollCallChange,
-  isRollCallMutation,
-  loadRollCalls,
-} from '../rollCall/loadRollCalls.ts';
+import { createRollCallChange, isRollCallMutation } from '../rollCall/rollCallChanges.ts';
+import { loadRollCalls } from '../rollCall/rollCallQueries.ts';
 import type { Batch } from './batch.ts';
 import { queryBatchRows } from './queryBatchRows.ts';
 import type { Mutation } from './schemas.ts';

@@ -1,9 +1,9 @@
 import type { MemberContext } from '../../context.ts';
-import { runLockedWrite } from '../../database/organizationWrite.ts';
 import { canViewVisit, isDeskRole } from '../../rules/visitRules.ts';
 import { parseInput } from '../../schemas.ts';
 import { applyBatch } from './applyBatch.ts';
 import { createRejection } from './applyMutation.ts';
+import { getDeviceNumber } from './deviceNumbers.ts';
 import {
   mutationSchema,
   type Mutation,
@@ -12,27 +12,7 @@ import {
   type SyncResponse,
 } from './schemas.ts';
 
-async function getDeviceNumber(context: MemberContext, deviceId: string): Promise<number> {
-  const key = { orgId: context.orgId, userId: context.actor.userId, deviceId };
-  const { rows } = await context.pool.query<{ deviceNumber: number }>({
-    name: 'find_device',
-    text: 'SELECT "deviceNumber" FROM devices WHERE "orgId" = $1 AND "userId" = $2 AND "deviceId" = $3',
-    values: [key.orgId, key.userId, key.deviceId],
-  });
-  const device =
-    rows[0] ??
-    (await runLockedWrite(context, async ({ transaction }) => {
-      const { _max } = await transaction.device.aggregate({ _max: { deviceNumber: true } });
-      const deviceNumber = (_max.deviceNumber ?? 0) + 1;
-      return transaction.device.upsert({
-        where: { orgId_userId_deviceId: key },
-        create: { ...key, deviceNumber },
-        update: {},
-      });
-    }));
-  return device.deviceNumber;
-}
-
+/** Returns the rejection of an `input` that is not a valid mutation. */
 function parseMutation(input: SyncRequest['mutations'][number]): Mutation | MutationResult {
   try {
     return parseInput(mutationSchema, input);
@@ -41,31 +21,33 @@ function parseMutation(input: SyncRequest['mutations'][number]): Mutation | Muta
   }
 }
 
+function isMutation(entry: Mutation | MutationResult): entry is Mutation {
+  return 'type' in entry;
+}
+
 export async function syncDevice(
   context: MemberContext,
   request: SyncRequest,
 ): Promise<SyncResponse> {
+  const { actor, services } = context;
   const deviceNumber = await getDeviceNumber(context, request.deviceId);
   const entries = request.mutations.map(parseMutation);
-  const mutations = entries.filter((entry) => 'type' in entry);
-  const applied =
-    mutations.length > 0 ? await applyBatch(context, request.deviceId, mutations) : null;
+  const outcome = await applyBatch(context, request.deviceId, entries.filter(isMutation));
 
-  const visits = applied?.visits.filter((visit) => canViewVisit(context.actor, visit)) ?? [];
+  const visits = outcome.visits.filter((visit) => canViewVisit(actor, visit));
   const visibleVisitIds = new Set(visits.map(({ id }) => id));
   return {
     results: entries.flatMap((entry) =>
-      'type' in entry ? (applied?.resultsById.get(entry.id) ?? []) : entry,
+      isMutation(entry) ? (outcome.resultsById.get(entry.id) ?? []) : entry,
     ),
     visits,
-    events: applied?.changeSet.events.filter(({ visitId }) => visibleVisitIds.has(visitId)) ?? [],
-    messages:
-      applied?.changeSet.messages.filter(({ visitId }) => visibleVisitIds.has(visitId)) ?? [],
-    rollCalls: applied && isDeskRole(context.actor.role) ? applied.rollCalls : [],
+    events: outcome.changeSet.events.filter(({ visitId }) => visibleVisitIds.has(visitId)),
+    messages: outcome.changeSet.messages.filter(({ visitId }) => visibleVisitIds.has(visitId)),
+    rollCalls: isDeskRole(actor.role) ? outcome.rollCalls : [],
     badges: visits.flatMap(({ id, provisionalBadge, badgeNo }) =>
       badgeNo === null ? [] : [{ visitId: id, provisionalBadge, badgeNo }],
     ),
     deviceNumber,
-    serverTime: context.services.getCurrentTime(),
+    serverTime: services.getCurrentTime(),
   };
 }

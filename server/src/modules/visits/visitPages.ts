@@ -3,7 +3,7 @@ import { createPage, decodeCursor, PAGE_SIZE } from '../../database/pagination.t
 import { Prisma } from '../../generated/prisma/client.ts';
 import { getSearchTerms } from '../../rules/searchRules.ts';
 import { getVisitAt, isDeskRole } from '../../rules/visitRules.ts';
-import { addDays, getLocalHourStart } from '../../time.ts';
+import { getLocalDayEnd, getLocalDayStart } from '../../time.ts';
 import { visitSchema, type ApiVisit, type VisitFilter } from './schemas.ts';
 
 /** Exactly the fields of `visitSchema`, so that a row is safe to send as it is. */
@@ -42,8 +42,8 @@ function buildWhereSql(
       Prisma.sql`("hostUserId" = ${actor.userId} OR "createdBy" = ${actor.userId})`,
     status && Prisma.sql`status = ${status}`,
     departmentId && Prisma.sql`"departmentId" = ${departmentId}`,
-    from && Prisma.sql`"visitAt" >= ${getLocalHourStart(from, 0, timezone)}`,
-    to && Prisma.sql`"visitAt" < ${getLocalHourStart(addDays(to, 1), 0, timezone)}`,
+    from && Prisma.sql`"visitAt" >= ${getLocalDayStart(from, timezone)}`,
+    to && Prisma.sql`"visitAt" < ${getLocalDayEnd(to, timezone)}`,
     search?.trim() && buildSearchCondition(search),
     condition && Prisma.sql`(${condition})`,
   ];

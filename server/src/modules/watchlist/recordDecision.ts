@@ -1,5 +1,6 @@
-import type { Batch, ChangeSet } from '../sync/batch.ts';
-import { notifyMembers } from '../sync/notifyMembers.ts';
+import { notifyMembers } from '../notifications/notifyMembers.ts';
+import type { Batch } from '../sync/batch.ts';
+import type { ChangeSet } from '../sync/changeSet.ts';
 import type { MutationOf } from '../sync/schemas.ts';
 
 /** Adds no event to the visit, because the visit's host reads its events. */

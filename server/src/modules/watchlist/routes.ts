@@ -15,7 +15,11 @@ import {
   watchlistDecisionSchema,
   watchlistEntrySchema,
 } from './schemas.ts';
-import { createEntry, deleteEntry, updateEntry } from './watchlistEntries.ts';
+import {
+  createWatchlistEntry,
+  deleteWatchlistEntry,
+  updateWatchlistEntry,
+} from './watchlistEntries.ts';
 
 export const watchlistRoutes: FastifyPluginAsyncZod = async (app) => {
   const config = { access: ['admin'] } as const;
@@ -37,7 +41,8 @@ export const watchlistRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post(
     '/orgs/:orgId/watchlist',
     { config, schema: { params, body: newEntrySchema, response: { 201: watchlistEntrySchema } } },
-    async ({ member, body }, reply) => reply.code(201).send(await createEntry(member, body)),
+    async ({ member, body }, reply) =>
+      reply.code(201).send(await createWatchlistEntry(member, body)),
   );
   app.patch(
     '/orgs/:orgId/watchlist/:itemId',
@@ -49,7 +54,7 @@ export const watchlistRoutes: FastifyPluginAsyncZod = async (app) => {
         response: { 200: watchlistEntrySchema },
       },
     },
-    ({ member, params, body }) => updateEntry(member, params.itemId, body),
+    ({ member, params, body }) => updateWatchlistEntry(member, params.itemId, body),
   );
   app.delete(
     '/orgs/:orgId/watchlist/:itemId',
@@ -59,7 +64,7 @@ export const watchlistRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: { params: itemParamsSchema, response: { 204: emptyResponseSchema } },
     },
     async ({ member, params }, reply) => {
-      await deleteEntry(member, params.itemId);
+      await deleteWatchlistEntry(member, params.itemId);
       return reply.code(204).send(null);
     },
   );

@@ -32,19 +32,23 @@ async function saveEntryChanges(
   return requireFound(entry, `watchlist entry ${id}`);
 }
 
-export function createEntry(context: MemberContext, fields: NewEntry) {
+export function createWatchlistEntry(context: MemberContext, fields: NewEntry) {
   return runEntryWrite(context, 'watchlist.create', ({ transaction, orgId, changeSeq }) =>
     transaction.watchlistEntry.create({ data: { ...fields, orgId, changeSeq } }),
   );
 }
 
-export function updateEntry(context: MemberContext, id: string, changes: Partial<NewEntry>) {
+export function updateWatchlistEntry(
+  context: MemberContext,
+  id: string,
+  changes: Partial<NewEntry>,
+) {
   return runEntryWrite(context, 'watchlist.update', (write) =>
     saveEntryChanges(write, id, changes),
   );
 }
 
-export async function deleteEntry(context: MemberContext, id: string): Promise<void> {
+export async function deleteWatchlistEntry(context: MemberContext, id: string): Promise<void> {
   await runEntryWrite(context, 'watchlist.delete', (write) =>
     saveEntryChanges(write, id, { deleted: true, name: '', phone: null, reason: '' }),
   );

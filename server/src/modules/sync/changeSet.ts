@@ -1,7 +1,40 @@
-import { buildEnqueueSql } from '../../database/jobs.ts';
+import { buildEnqueueSql, type JobRequest } from '../../database/jobs.ts';
 import type { OrganizationWrite } from '../../database/organizationWrite.ts';
-import { Prisma } from '../../generated/prisma/client.ts';
-import type { ChangeSet } from './batch.ts';
+import {
+  Prisma,
+  type Message,
+  type Notification,
+  type Visit,
+  type VisitEvent,
+  type WatchlistDecision,
+} from '../../generated/prisma/client.ts';
+import type { FormattedRollCall } from '../rollCall/schemas.ts';
+import type { MutationResult } from './schemas.ts';
+
+/** The rows that one transaction writes. */
+export interface ChangeSet {
+  visits: Map<string, Visit>;
+  events: VisitEvent[];
+  messages: Message[];
+  notifications: Notification[];
+  rollCalls: Map<string, FormattedRollCall>;
+  watchlistDecisions: WatchlistDecision[];
+  results: MutationResult[];
+  jobs: JobRequest[];
+}
+
+export function createChangeSet(): ChangeSet {
+  return {
+    visits: new Map(),
+    events: [],
+    messages: [],
+    notifications: [],
+    rollCalls: new Map(),
+    watchlistDecisions: [],
+    results: [],
+    jobs: [],
+  };
+}
 
 function buildUpsertClause(columns: Record<string, string>): Prisma.Sql {
   const assignments = Object.values(columns).map((column) => `"${column}" = excluded."${column}"`);
