@@ -24,7 +24,7 @@ const SCENARIOS: Record<string, { status: string; payment?: object }> = {
 
 const linkSchema = z.object({ orgId: idSchema, expires: z.string(), signature: z.string() });
 
-/** Stands in for the operator's checkout. It changes billing only through `POST /billing/events`. */
+/** A fake of the operator's checkout. It changes billing only through `POST /billing/events`. */
 export async function checkoutRoutes(app: FastifyInstance, { secret }: { secret: string }) {
   const { database, services } = app.context;
 

@@ -6,7 +6,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   return Object.assign(new URL(databaseUrl), { pathname: `/${databaseName}` }).href;
 }
 
@@ -48,6 +48,14 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
   await runMaintenanceQuery(databaseUrl, `CREATE DATABASE ${name} TEMPLATE ${template}`);
   await runMaintenanceQuery(databaseUrl, `ALTER DATABASE ${name} SET timezone = 'Asia/Kathmandu'`);
   return databaseUrl;
+}
+
+/** Commits on later connections do not wait for the disk, which only a crash could reveal. */
+export async function disableSynchronousCommit(databaseUrl: string): Promise<void> {
+  await runMaintenanceQuery(
+    databaseUrl,
+    `ALTER DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} SET synchronous_commit = off`,
+  );
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -5,12 +5,13 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createTemporaryDatabase, dropDatabase } from './databases.ts';
+import { createTemporaryDatabase, disableSynchronousCommit, dropDatabase } from './databases.ts';
 import { createDevConfig } from './devConfig.ts';
 import { startMailbox } from './mailbox.ts';
 import { startDevServer } from './startDevServer.ts';
 
 const databaseUrl = await createTemporaryDatabase();
+await disableSynchronousCommit(databaseUrl);
 const photoDirectory = await mkdtemp(path.join(tmpdir(), 'gatebook-photos-'));
 const config = createDevConfig({
   DATABASE_URL: databaseUrl,

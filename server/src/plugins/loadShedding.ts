@@ -2,7 +2,7 @@ import underPressure from '@fastify/under-pressure';
 import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../errors.ts';
 
-/** Refuses requests before they reach PostgreSQL while the event loop is behind. */
+/** Refuses requests before they reach PostgreSQL while the event loop delay exceeds its limit. */
 export async function registerLoadShedding(app: FastifyInstance): Promise<void> {
   const maxEventLoopDelay = app.context.config.MAX_EVENT_LOOP_DELAY_MS;
   if (maxEventLoopDelay === 0) return;

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import Fastify, { type InjectOptions } from 'fastify';
 import { describe, expect, test } from 'vitest';
-import { registerAuthentication, type Access } from '../../src/plugins/authentication.ts';
+import { registerAuthentication } from '../../src/plugins/authentication.ts';
 import { ROLES } from '../../src/rules/visitRules.ts';
 import { createImage } from '../support/images.ts';
+import { API_ROUTES } from '../support/openApi.ts';
 import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization } from '../support/testOrganization.ts';
 
 const testApp = await createTestApp();
 const target = await createTestOrganization(testApp);
-const outsider = (await createTestOrganization(testApp)).admin;
+const foreignMember = (await createTestOrganization(testApp)).admin;
 const visit = await target.createVisit({
   name: 'Confidential Visitor',
   hostUserId: target.host.userId,
@@ -35,17 +35,8 @@ const ITEM_IDS: Record<string, string> = {
   photos: photoKey,
 };
 
-const { paths } = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
-const routes = Object.entries<Record<string, { 'x-access': Access }>>(paths).flatMap(
-  ([path, operations]) =>
-    Object.entries(operations).map(([method, operation]) => ({
-      method: method.toUpperCase() as InjectOptions['method'],
-      path,
-      access: operation['x-access'],
-    })),
-);
-const protectedRoutes = routes.filter(({ access }) => access !== 'public');
-const memberRoutes = routes.filter(({ access }) => Array.isArray(access));
+const protectedRoutes = API_ROUTES.filter(({ access }) => access !== 'public');
+const memberRoutes = API_ROUTES.filter(({ access }) => Array.isArray(access));
 
 /** Fills each path parameter with a record of the target organization. */
 function buildUrl(path: string, orgId: string): string {
@@ -67,7 +58,10 @@ describe('a member of another organization', () => {
       method,
       url: buildUrl(path, target.orgId),
       payload: buildBody(method),
-      headers: { authorization: `Bearer ${outsider.getAccessToken()}`, 'x-org-id': target.orgId },
+      headers: {
+        authorization: `Bearer ${foreignMember.getAccessToken()}`,
+        'x-org-id': target.orgId,
+      },
     });
 
     expect(response.json()).toMatchObject({ statusCode: 404, code: 'NOT_FOUND' });
@@ -76,9 +70,9 @@ describe('a member of another organization', () => {
   test.each(protectedRoutes.filter(({ path }) => /\{(?!orgId)/.test(path)))(
     'cannot reach a foreign id through their own organization at $method $path',
     async ({ method, path }) => {
-      const response = await outsider.request(
+      const response = await foreignMember.request(
         method,
-        buildUrl(path, outsider.orgId),
+        buildUrl(path, foreignMember.orgId),
         buildBody(method),
       );
 
@@ -89,14 +83,14 @@ describe('a member of another organization', () => {
   test.each(protectedRoutes.filter(({ method }) => method === 'GET'))(
     'reads no foreign record from GET $path',
     async ({ path }) => {
-      const response = await outsider.request('GET', buildUrl(path, outsider.orgId));
+      const response = await foreignMember.request('GET', buildUrl(path, foreignMember.orgId));
 
       expect(response.body).not.toMatch(new RegExp(`${target.orgId}|${visit.name}`));
     },
   );
 
   test('cannot change a foreign visit through /sync', async () => {
-    const { results } = await outsider.sync(
+    const { results } = await foreignMember.sync(
       target.buildMutation('visit.transition', visit.id, { action: 'check_out' }),
     );
 
@@ -104,13 +98,13 @@ describe('a member of another organization', () => {
   });
 
   test('cannot attach a photo to a foreign visit', async () => {
-    const response = await outsider.uploadFile(`/visits/${visit.id}/photo`, 'photo', photo);
+    const response = await foreignMember.uploadFile(`/visits/${visit.id}/photo`, 'photo', photo);
 
     expect(response.statusCode).toBe(404);
   });
 
   test('cannot register a visit with a foreign department', async () => {
-    const { results } = await outsider.sync(target.buildWalkIn());
+    const { results } = await foreignMember.sync(target.buildWalkIn());
 
     expect(results[0].code).toBe('INVALID_REFERENCE');
   });

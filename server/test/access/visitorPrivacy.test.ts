@@ -6,14 +6,14 @@ import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization } from '../support/testOrganization.ts';
 
 const testApp = await createTestApp();
-const apiUrl = await testApp.app.listen({ host: '127.0.0.1', port: 0 });
+const apiUrl = await testApp.listen();
 const photo = await createImage().jpeg().toBuffer();
 
-/** The bystander is a user in the visit's department, so they are told that someone arrived. */
+/** `otherUser` is in the visit's department, so they are told that someone arrived. */
 async function createScenario() {
   const organization = await createTestOrganization(testApp, { requireHostApproval: true });
   const { host, security, addMember, departmentId, createVisit } = organization;
-  const bystander = await addMember('user', { departmentId });
+  const otherUser = await addMember('user', { departmentId });
 
   async function admitVisitor() {
     const { id } = await createVisit({ hostUserId: host.userId, company: 'Apex Audit' });
@@ -24,17 +24,17 @@ async function createScenario() {
     const privatePattern = new RegExp(`Herrera|2025550177|Apex|Send him|${id}|${photoKey}`);
     return { id, photoKey, privatePattern };
   }
-  return { ...organization, bystander, admitVisitor };
+  return { ...organization, otherUser, admitVisitor };
 }
 
 describe("a user receives nothing about another user's visitor", () => {
   test.each(['visits', 'visits?search=Herrera', 'notifications', '/changes?since=0'])(
     'from GET %s',
     async (path) => {
-      const { bystander, admitVisitor } = await createScenario();
+      const { otherUser, admitVisitor } = await createScenario();
       const { privatePattern } = await admitVisitor();
 
-      const { statusCode, body } = await bystander.request('GET', path);
+      const { statusCode, body } = await otherUser.request('GET', path);
 
       expect(statusCode).toBe(200);
       expect(body).not.toMatch(privatePattern);
@@ -48,36 +48,36 @@ describe("a user receives nothing about another user's visitor", () => {
     '/photos/:key',
     '/photos/:key?size=thumbnail',
   ])('from GET %s', async (template) => {
-    const { host, bystander, admitVisitor } = await createScenario();
+    const { host, otherUser, admitVisitor } = await createScenario();
     const { id, photoKey } = await admitVisitor();
     const path = template.replace(':id', id).replace(':key', photoKey);
 
-    const responses = [await host.request('GET', path), await bystander.request('GET', path)];
+    const responses = [await host.request('GET', path), await otherUser.request('GET', path)];
 
     expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 404]);
   });
 
   test('from an incremental change feed', async () => {
-    const { bystander, admitVisitor } = await createScenario();
-    const { changeSeq } = await bystander.getChanges();
+    const { otherUser, admitVisitor } = await createScenario();
+    const { changeSeq } = await otherUser.getChanges();
 
     const { privatePattern } = await admitVisitor();
 
-    expect(JSON.stringify(await bystander.getChanges(changeSeq))).not.toMatch(privatePattern);
+    expect(JSON.stringify(await otherUser.getChanges(changeSeq))).not.toMatch(privatePattern);
   });
 
   test('from /sync', async () => {
-    const { bystander, admitVisitor, buildMutation } = await createScenario();
+    const { otherUser, admitVisitor, buildMutation } = await createScenario();
     const { id } = await admitVisitor();
 
-    const response = await bystander.sync(buildMutation('message.create', id, { body: 'Hello' }));
+    const response = await otherUser.sync(buildMutation('message.create', id, { body: 'Hello' }));
 
     expect(response).toMatchObject({ results: [{ code: 'NOT_FOUND' }], visits: [], badges: [] });
   });
 
   test('from their socket', async () => {
-    const { bystander, admitVisitor } = await createScenario();
-    const { events } = await connectSocket(apiUrl, bystander);
+    const { otherUser, admitVisitor } = await createScenario();
+    const { events } = await connectSocket(apiUrl, otherUser);
 
     const { privatePattern } = await admitVisitor();
 
@@ -86,30 +86,30 @@ describe("a user receives nothing about another user's visitor", () => {
   });
 
   test('from a push', async () => {
-    const { bystander, admitVisitor } = await createScenario();
-    await registerDevice(bystander);
+    const { otherUser, admitVisitor } = await createScenario();
+    await registerDevice(otherUser);
 
     const { privatePattern } = await admitVisitor();
 
-    await expect.poll(() => testApp.push.listPushes(bystander.userId)).toHaveLength(1);
-    expect(JSON.stringify(testApp.push.listPushes(bystander.userId))).not.toMatch(privatePattern);
+    await expect.poll(() => testApp.push.listPushes(otherUser.userId)).toHaveLength(1);
+    expect(JSON.stringify(testApp.push.listPushes(otherUser.userId))).not.toMatch(privatePattern);
   });
 
   test('from an email', async () => {
-    const { bystander, admitVisitor } = await createScenario();
+    const { otherUser, admitVisitor } = await createScenario();
 
     await admitVisitor();
 
-    expect(listHostEmails(testApp, bystander.email)).toEqual([]);
+    expect(listHostEmails(testApp, otherUser.email)).toEqual([]);
   });
 });
 
 describe('a replaced host', () => {
   async function replaceHost() {
-    const { host, security, bystander, admitVisitor } = await createScenario();
+    const { host, security, otherUser, admitVisitor } = await createScenario();
     const visit = await admitVisitor();
     const { changeSeq } = await host.getChanges();
-    await security.request('PATCH', `visits/${visit.id}`, { hostUserId: bystander.userId });
+    await security.request('PATCH', `visits/${visit.id}`, { hostUserId: otherUser.userId });
     await testApp.runJobs();
     return { host, visit, changeSeq };
   }

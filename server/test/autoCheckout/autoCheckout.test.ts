@@ -126,8 +126,8 @@ test('the change feed returns the closed visit', async () => {
 });
 
 test('runs for a read-only organization', async () => {
-  const { getVisit, orgId } = await createOpenVisit();
-  await testApp.database.subscription.update({ where: { orgId }, data: { status: 'expired' } });
+  const { getVisit, expireSubscription } = await createOpenVisit();
+  await expireSubscription();
 
   await runJobAt(CUTOFF);
 

@@ -3,8 +3,6 @@ import { DAY_MS } from '../../src/time.ts';
 import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization } from '../support/testOrganization.ts';
 
-const TIMEOUT_MS = 20_000;
-
 const testApp = await createTestApp();
 
 test('a listening server checks due visits out at the start of a minute', async () => {
@@ -14,12 +12,12 @@ test('a listening server checks due visits out at the start of a minute', async 
   vi.setSystemTime('2020-01-01T12:00:59.900Z');
   onTestFinished(() => void vi.useRealTimers());
   testApp.clock.advance(DAY_MS);
-  await testApp.app.listen({ host: '127.0.0.1', port: 0 });
-  await vi.waitUntil(() => testApp.database.jobWorker.count(), TIMEOUT_MS);
+  await testApp.listen();
+  await expect.poll(() => testApp.database.jobWorker.count()).toBe(1);
 
   vi.setSystemTime('2020-01-01T12:01:00.000Z');
 
   await expect
-    .poll(() => admin.getVisit(id), { timeout: TIMEOUT_MS })
+    .poll(() => admin.getVisit(id))
     .toMatchObject({ status: 'checked_out', statusChangedBy: 'system' });
 });

@@ -46,8 +46,11 @@ test.each([
   ['--status active', 'plan'],
   ['--plan Trial --status trialing', '--until is required'],
   [`--plan Business --status active --org ${randomUUID()}`, 'does not exist'],
-])('rejects invalid arguments %#', async (options, expectedMessage) => {
-  const { orgId } = await createTestOrganization(testApp);
+])(
+  'rejects invalid arguments with a message that contains "$1"',
+  async (options, expectedMessage) => {
+    const { orgId } = await createTestOrganization(testApp);
 
-  await expect(runCommand(`--org ${orgId} ${options}`)).rejects.toThrow(expectedMessage);
-});
+    await expect(runCommand(`--org ${orgId} ${options}`)).rejects.toThrow(expectedMessage);
+  },
+);

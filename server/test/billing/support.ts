@@ -1,11 +1,12 @@
 import { createHmac, randomUUID } from 'node:crypto';
+import { DAY_MS } from '../../src/time.ts';
 import { createTestApp, START_TIME } from '../support/testApp.ts';
 
 export const SECRET = 'test-billing-secret-0123456789abcdef';
 
 /** The instant `dayCount` days after START_TIME. */
 export function getDayInstant(dayCount: number): string {
-  return new Date(Date.parse(START_TIME) + dayCount * 86_400_000).toISOString();
+  return new Date(Date.parse(START_TIME) + dayCount * DAY_MS).toISOString();
 }
 
 export function buildSubscriptionEvent(orgId: string, status: string, occurredAt = START_TIME) {

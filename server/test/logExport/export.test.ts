@@ -86,12 +86,9 @@ test('audits the export without its search text', async () => {
 });
 
 test('works after the subscription has ended', async () => {
-  const { admin, orgId, createVisit } = await createTestOrganization(testApp);
+  const { admin, expireSubscription, createVisit } = await createTestOrganization(testApp);
   await createVisit();
-  await testApp.database.subscription.update({
-    where: { orgId },
-    data: { status: 'expired', endedAt: new Date(0) },
-  });
+  await expireSubscription();
 
   expect(await exportRows(admin)).toHaveLength(1);
 });

@@ -1,20 +1,5 @@
 import fc from 'fast-check';
-
-export interface JsonSchema {
-  $ref?: string;
-  type?: string | string[];
-  format?: string;
-  pattern?: string;
-  const?: unknown;
-  enum?: unknown[];
-  anyOf?: JsonSchema[];
-  oneOf?: JsonSchema[];
-  properties?: Record<string, JsonSchema>;
-  required?: string[];
-  items?: JsonSchema;
-  minimum?: number;
-  maximum?: number;
-}
+import type { JsonSchema } from '../support/openApi.ts';
 
 export interface GeneratorContext {
   schemas: Record<string, JsonSchema>;

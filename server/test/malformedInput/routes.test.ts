@@ -1,33 +1,12 @@
-import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import type { InjectOptions } from 'fastify';
 import { beforeEach, expect, test } from 'vitest';
+import { API_ROUTES, API_SCHEMAS, type JsonSchema, type Operation } from '../support/openApi.ts';
 import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization } from '../support/testOrganization.ts';
-import {
-  generateValue,
-  RUN_COUNT,
-  SEED,
-  type GeneratorContext,
-  type JsonSchema,
-} from './arbitraries.ts';
-
-interface Operation {
-  parameters?: { name: string; in: string; required?: boolean; schema: JsonSchema }[];
-  requestBody?: { content: Record<string, { schema: JsonSchema }> };
-}
+import { generateValue, RUN_COUNT, SEED, type GeneratorContext } from './arbitraries.ts';
 
 const testApp = await createTestApp();
-const { paths, components } = JSON.parse(
-  readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
-);
-const routes = Object.entries<Record<string, Operation>>(paths).flatMap(([path, operations]) =>
-  Object.entries(operations).map(([method, operation]) => ({
-    method: method.toUpperCase() as InjectOptions['method'],
-    path,
-    operation,
-  })),
-);
 // The route's own schema accepts any element and validates each one later.
 const SYNC_BODY_SCHEMA: JsonSchema = {
   type: 'object',
@@ -53,7 +32,7 @@ async function createFixture() {
     await createVisit({ initialStatus: 'expected' }),
   ];
   const context: GeneratorContext = {
-    schemas: components.schemas,
+    schemas: API_SCHEMAS,
     knownValues: {
       orgId: [orgId],
       departmentId: [departmentId],
@@ -111,7 +90,7 @@ function sendRequest(
   return testApp.app.inject({ method, url, headers, payload: body?.payload });
 }
 
-test.each(routes)(
+test.each(API_ROUTES)(
   '$method $path answers generated input without a 5xx',
   async ({ method, path, operation }) => {
     const bodySchema =
@@ -138,7 +117,7 @@ test.each(routes)(
   RUN_COUNT * 1500,
 );
 
-test.each(routes.filter(({ method }) => method !== 'GET'))(
+test.each(API_ROUTES.filter(({ method }) => method !== 'GET'))(
   '$method $path answers an unparsable body without a 5xx',
   async ({ method, path }) => {
     for (const body of UNPARSABLE_BODIES) {

@@ -7,7 +7,7 @@ import { createTestOrganization } from '../support/testOrganization.ts';
 import { generateValue, malformedValue, RUN_COUNT, SEED } from './arbitraries.ts';
 
 const testApp = await createTestApp();
-const apiUrl = await testApp.app.listen({ host: '127.0.0.1', port: 0 });
+const apiUrl = await testApp.listen();
 const { security, createVisit } = await createTestOrganization(testApp);
 const visit = await createVisit();
 const parameters = { seed: SEED, numRuns: RUN_COUNT };

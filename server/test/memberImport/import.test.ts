@@ -70,7 +70,7 @@ test('repeating an import changes nothing', async () => {
   expect(await admin.getChanges(changeSeq)).toMatchObject({ members: [], departments: [] });
 });
 
-test('a missing role leaves the role of an existing member alone', async () => {
+test('a missing role keeps the role of an existing member', async () => {
   const { admin, security } = await createTestOrganization(testApp);
 
   await importRows(admin, `,${security.email},,Finance`);

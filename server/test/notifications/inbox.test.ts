@@ -4,7 +4,7 @@ import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization } from '../support/testOrganization.ts';
 
 const testApp = await createTestApp();
-const apiUrl = await testApp.app.listen({ host: '127.0.0.1', port: 0 });
+const apiUrl = await testApp.listen();
 
 /** The host has three unread notifications: an arrival, a message and a status change. */
 async function createInbox() {
@@ -90,8 +90,8 @@ test.each(['PATCH', 'DELETE'] as const)(
 );
 
 test('mark all read works after the subscription has ended', async () => {
-  const { host, orgId } = await createInbox();
-  await testApp.database.subscription.update({ where: { orgId }, data: { status: 'expired' } });
+  const { host, expireSubscription } = await createInbox();
+  await expireSubscription();
 
   const response = await host.request('POST', 'notifications/mark-all-read');
 

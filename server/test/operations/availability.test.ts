@@ -52,7 +52,7 @@ test('a failed statement is not an outage', async () => {
   await expect(testApp.database.$queryRaw`SELECT 1 / 0`).rejects.not.toSatisfy(isOutageError);
 });
 
-describe('while the event loop is behind', () => {
+describe('while the event loop delay exceeds its limit', () => {
   async function buildOverloadedApp() {
     const app = await buildAppWith({ MAX_EVENT_LOOP_DELAY_MS: 1000 });
     vi.spyOn(app, 'isUnderPressure').mockReturnValue(true);

@@ -18,20 +18,23 @@ test.each([
   { elapsedMs: MINUTE_MS, expected: { codes: 1, rateLimits: 1, sessions: 1 } },
   { elapsedMs: DAY_MS, expected: { codes: 0, rateLimits: 0, sessions: 1 } },
   { elapsedMs: 91 * DAY_MS, expected: { codes: 0, rateLimits: 0, sessions: 0 } },
-])('clean-up after $elapsedMs ms leaves $expected', async ({ elapsedMs, expected }) => {
-  const email = createEmailAddress();
-  const client = await createClient(testApp, email);
-  await client.request('POST', '/auth/request-code', { email });
-  clock.advance(elapsedMs);
+])(
+  'deleteExpiredRecordsJob after $elapsedMs ms leaves $expected',
+  async ({ elapsedMs, expected }) => {
+    const email = createEmailAddress();
+    const client = await createClient(testApp, email);
+    await client.request('POST', '/auth/request-code', { email });
+    clock.advance(elapsedMs);
 
-  await deleteExpiredRecordsJob.run(app.context, {});
+    await deleteExpiredRecordsJob.run(app.context, {});
 
-  expect({
-    codes: await database.signInCode.count({ where: { email } }),
-    rateLimits: await database.rateLimit.count({ where: { key: { endsWith: email } } }),
-    sessions: await database.session.count({ where: { userId: client.userId } }),
-  }).toEqual(expected);
-});
+    expect({
+      codes: await database.signInCode.count({ where: { email } }),
+      rateLimits: await database.rateLimit.count({ where: { key: { endsWith: email } } }),
+      sessions: await database.session.count({ where: { userId: client.userId } }),
+    }).toEqual(expected);
+  },
+);
 
 test("a failed job's stored error holds no email address", async () => {
   const { admin } = await createTestOrganization(failingMailerApp);
@@ -43,7 +46,6 @@ test("a failed job's stored error holds no email address", async () => {
     .poll(
       () => failingMailerApp.database.$queryRaw`
         SELECT DISTINCT last_error FROM graphile_worker.jobs WHERE last_error IS NOT NULL`,
-      { timeout: 20_000 },
     )
     .toEqual([{ last_error: 'Error' }]);
 });

@@ -5,20 +5,20 @@ import path from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createDevConfig } from '../../dev/devConfig.ts';
 import { openPhotoStore } from '../../src/adapters/openPhotoStore.ts';
-import { startS3StandIn } from './s3StandIn.ts';
+import { startFakeS3 } from './fakeS3.ts';
 
 const photoDirectory = await mkdtemp(path.join(tmpdir(), 'gatebook-photos-'));
-const s3StandIn = await startS3StandIn();
+const fakeS3 = await startFakeS3();
 afterAll(async () => {
   await rm(photoDirectory, { recursive: true });
-  await s3StandIn.close();
+  await fakeS3.close();
 });
 
 const settingsByStore: Record<string, Record<string, string>> = {
   directory: { PHOTO_DIRECTORY: photoDirectory },
-  'S3 stand-in': {
+  'fake S3': {
     PHOTO_DIRECTORY: 's3://photos',
-    S3_ENDPOINT: s3StandIn.endpoint,
+    S3_ENDPOINT: fakeS3.endpoint,
     S3_ACCESS_KEY_ID: 'test',
     S3_SECRET_ACCESS_KEY: 'test',
   },

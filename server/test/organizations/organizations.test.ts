@@ -62,13 +62,3 @@ test('a member reads the settings that an admin changed', async () => {
     autoCheckoutHour: 0,
   });
 });
-
-test.each([
-  ['departments', { name: 'FACILITIES' }],
-  ['types', { name: 'guest' }],
-  ['purposes', { name: 'meeting', category: 'Other' }],
-])('refuses a duplicate name in %s whatever its case', async (collection, fields) => {
-  const { admin } = await createTestOrganization(testApp);
-
-  expect((await admin.request('POST', collection, fields)).json().code).toBe('DUPLICATE_NAME');
-});

@@ -100,11 +100,8 @@ test('withdraws open invitations when the only member leaves', async () => {
 });
 
 test('works after the subscription has ended', async () => {
-  const { host, orgId } = await createTestOrganization(testApp);
-  await testApp.database.subscription.update({
-    where: { orgId },
-    data: { status: 'expired', endedAt: new Date(0) },
-  });
+  const { host, expireSubscription } = await createTestOrganization(testApp);
+  await expireSubscription();
 
   expect((await host.request('DELETE', '/me')).statusCode).toBe(204);
 });

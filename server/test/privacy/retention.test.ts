@@ -54,7 +54,7 @@ test.each([
   expect(response.json()).toEqual({ visitCount });
 });
 
-test('one run works through more than one batch', async () => {
+test('one run anonymizes more visits than one batch holds', async () => {
   const { orgId, security, buildWalkIn } = await createTestOrganization(testApp, {
     retentionDays: 1,
   });

@@ -7,7 +7,7 @@ const target = { orgId: 'org', userId: 'user', notificationId: 'notification', v
 const payload = { title: 'Tomás Herrera has arrived', body: '10:00 AM', badge: 2, target };
 
 /** A loopback server that answers as Gorush does in sync mode. */
-async function startGorushMock({ error = '', counts = 1, statusCode = 200 } = {}) {
+async function startFakeGorush({ error = '', counts = 1, statusCode = 200 } = {}) {
   const notifications: object[] = [];
   const server = Fastify({ forceCloseConnections: true });
   server.post<{ Body: { notifications: object[] } }>('/api/push', ({ body }, reply) => {
@@ -37,7 +37,7 @@ test.each([
 ] as const)(
   'sends the $platform request with the target under data.body',
   async ({ platform, fields }) => {
-    const { notifications, sendPush } = await startGorushMock();
+    const { notifications, sendPush } = await startFakeGorush();
 
     await sendPush(platform);
 
@@ -62,7 +62,7 @@ test.each([
   { response: { error: 'BadDeviceToken' }, expected: 'invalid_token' },
   { response: { error: 'Requested entity was not found.' }, expected: 'invalid_token' },
 ])('response $response gives $expected', async ({ response, expected }) => {
-  const { sendPush } = await startGorushMock(response);
+  const { sendPush } = await startFakeGorush(response);
 
   expect(await sendPush()).toBe(expected);
 });
@@ -70,14 +70,14 @@ test.each([
 test.each([{ statusCode: 503 }, { error: 'TooManyRequests' }, { error: 'DeviceTokenNotForTopic' }])(
   'response %j rejects, so that the job retries',
   async (response) => {
-    const { sendPush } = await startGorushMock(response);
+    const { sendPush } = await startFakeGorush(response);
 
     await expect(sendPush()).rejects.toThrow();
   },
 );
 
 test('an error message omits the token', async () => {
-  const { sendPush } = await startGorushMock({ error: `Post "/3/device/${TOKEN}": EOF` });
+  const { sendPush } = await startFakeGorush({ error: `Post "/3/device/${TOKEN}": EOF` });
 
   await expect(sendPush()).rejects.toThrow('/3/device/<token>');
 });

@@ -5,7 +5,7 @@ import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization } from '../support/testOrganization.ts';
 
 const testApp = await createTestApp();
-const apiUrl = await testApp.app.listen({ host: '127.0.0.1', port: 0 });
+const apiUrl = await testApp.listen();
 
 async function createThread() {
   const organization = await createTestOrganization(testApp);

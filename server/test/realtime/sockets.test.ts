@@ -4,7 +4,7 @@ import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization } from '../support/testOrganization.ts';
 
 const testApp = await createTestApp();
-const apiUrl = await testApp.app.listen({ host: '127.0.0.1', port: 0 });
+const apiUrl = await testApp.listen();
 
 test('a check-in reaches the host as visit:updated and notification:new', async () => {
   const { host, createVisit } = await createTestOrganization(testApp);
@@ -25,7 +25,7 @@ test('a check-in reaches the host as visit:updated and notification:new', async 
     );
 });
 
-test('a department member is told of an arrival without visitor details', async () => {
+test('a department member is notified of an arrival without visitor details', async () => {
   const { addMember, departmentId, createVisit } = await createTestOrganization(testApp);
   const { events } = await connectSocket(apiUrl, await addMember('user', { departmentId }));
 
@@ -37,9 +37,9 @@ test('a department member is told of an arrival without visitor details', async 
 
 test('the handshake refuses a member of another organization', async () => {
   const { orgId } = await createTestOrganization(testApp);
-  const { admin: outsider } = await createTestOrganization(testApp);
+  const { admin: foreignMember } = await createTestOrganization(testApp);
 
-  await expect(connectSocket(apiUrl, { ...outsider, orgId })).rejects.toThrow('NOT_FOUND');
+  await expect(connectSocket(apiUrl, { ...foreignMember, orgId })).rejects.toThrow('NOT_FOUND');
 });
 
 test.each([{ active: false }, { role: 'user' }])(

@@ -42,3 +42,13 @@ test('a live registration cannot use an archived department', async () => {
     'INVALID_REFERENCE',
   );
 });
+
+test.each([
+  ['departments', { name: 'FACILITIES' }],
+  ['types', { name: 'guest' }],
+  ['purposes', { name: 'meeting', category: 'Other' }],
+])('refuses a duplicate name in %s whatever its case', async (collection, fields) => {
+  const { admin } = await createTestOrganization(testApp);
+
+  expect((await admin.request('POST', collection, fields)).json().code).toBe('DUPLICATE_NAME');
+});

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '../../src/time.ts';
 import { START_TIME, type TestApp } from '../support/testApp.ts';
 import { createTestOrganization } from '../support/testOrganization.ts';
 
 /** The instant `minute` minutes after START_TIME. */
 export function getInstant(minute: number): string {
-  return new Date(Date.parse(START_TIME) + minute * 60_000).toISOString();
+  return new Date(Date.parse(START_TIME) + minute * MINUTE_MS).toISOString();
 }
 
 function buildMutation(type: string, payload: object, minute: number) {
@@ -24,7 +25,7 @@ export function createRollCallBuilder() {
   };
 }
 
-/** One hosted visitor is on site since START_TIME, and the clock stands five hours later. */
+/** One hosted visitor is on site since START_TIME, and the clock is five hours later. */
 export async function createRollCallFixture(testApp: TestApp, settings?: object) {
   const organization = await createTestOrganization(testApp, settings);
   const visit = await organization.createVisit({ hostUserId: organization.host.userId });

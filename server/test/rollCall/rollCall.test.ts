@@ -93,7 +93,7 @@ test('works after the subscription has ended', async () => {
   expect((await security.sync(rollCall.start(1))).results).toMatchObject([{ status: 'applied' }]);
 });
 
-test('role user can neither start nor read one', async () => {
+test('role user cannot start one, and the response holds none', async () => {
   const { security, host, rollCall } = await createRollCallFixture(testApp);
   await security.sync(rollCall.start(1));
 
@@ -106,9 +106,9 @@ test('role user can neither start nor read one', async () => {
 test("rejects a mark for another organization's roll call", async () => {
   const { security, visit, rollCall } = await createRollCallFixture(testApp);
   await security.sync(rollCall.start(1));
-  const outsider = (await createRollCallFixture(testApp)).security;
+  const foreignMember = (await createRollCallFixture(testApp)).security;
 
-  const { results } = await outsider.sync(rollCall.mark(2, visit.id));
+  const { results } = await foreignMember.sync(rollCall.mark(2, visit.id));
 
   expect(results).toMatchObject([{ code: 'NOT_FOUND' }]);
 });

@@ -3,7 +3,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Logger, runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject, vi } from 'vitest';
-import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.ts';
+import {
+  createTemporaryDatabase,
+  disableSynchronousCommit,
+  dropDatabase,
+} from '../../dev/databases.ts';
 import { createDevConfig } from '../../dev/devConfig.ts';
 import { createFakePush } from '../../dev/fakePush.ts';
 import { createDirectoryPhotoStore } from '../../src/adapters/directoryPhotoStore.ts';
@@ -26,6 +30,7 @@ export async function createTestApp(
   overrides: { config?: Record<string, string>; services?: Partial<Services> } = {},
 ) {
   const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
+  await disableSynchronousCommit(databaseUrl);
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'gatebook-photos-'));
   const config = createDevConfig({
     DATABASE_URL: databaseUrl,
@@ -67,6 +72,8 @@ export async function createTestApp(
     push,
     photoDirectory,
     database: app.context.database,
+    /** Resolves to the URL. A listening app also runs jobs by itself. */
+    listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
     /** Runs the queued jobs that are due by the injected clock. */
     async runJobs() {
       const startedAt = new Date();

@@ -81,6 +81,12 @@ export async function createTestOrganization(testApp: TestApp, settings: object 
     buildMutation,
     buildWalkIn: (fields: object = {}, envelope: object = {}) =>
       buildMutation('visit.create', randomUUID(), buildVisitFields(fields), envelope),
+    async expireSubscription() {
+      await testApp.database.subscription.update({
+        where: { orgId },
+        data: { status: 'expired', endedAt: testApp.clock.getTime() },
+      });
+    },
     /** A walk-in by the security member, unless `fields` or `client` say otherwise. */
     async createVisit(fields: object = {}, client = security) {
       const response = await client.request('POST', 'visits', buildVisitFields(fields));

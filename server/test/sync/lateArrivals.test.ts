@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../src/time.ts';
 import { createTestApp, START_TIME } from '../support/testApp.ts';
@@ -95,10 +96,7 @@ describe('the subscription expires while a desk is offline', () => {
     const organization = await createTestOrganization(testApp);
     const earlyWalkIn = organization.buildWalkIn();
     clock.advance(HOUR_MS);
-    await database.subscription.update({
-      where: { orgId: organization.orgId },
-      data: { status: 'expired', endedAt: clock.getTime() },
-    });
+    await organization.expireSubscription();
     return { ...organization, earlyWalkIn, lateWalkIn: organization.buildWalkIn() };
   }
 
@@ -127,7 +125,7 @@ describe('the subscription expires while a desk is offline', () => {
     await security.sync(lateWalkIn);
     await database.subscription.update({ where: { orgId }, data: { status: 'active' } });
 
-    const { results } = await security.sync(lateWalkIn, { ...lateWalkIn, id: crypto.randomUUID() });
+    const { results } = await security.sync(lateWalkIn, { ...lateWalkIn, id: randomUUID() });
 
     expect(results).toMatchObject([{ status: 'rejected' }, { status: 'applied' }]);
   });

@@ -1,29 +1,21 @@
-import { randomUUID } from 'node:crypto';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { connectSocket } from '../support/sockets.ts';
 import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization, type TestOrganization } from '../support/testOrganization.ts';
 
 const testApp = await createTestApp();
-const apiUrl = await testApp.app.listen({ host: '127.0.0.1', port: 0 });
+const apiUrl = await testApp.listen();
 const ENTRY_FIELDS = { name: 'Tomás Herrera', phone: '+12025550101', reason: 'Threatened staff' };
 
 async function createEntry({ admin }: TestOrganization) {
   return (await admin.request('POST', 'watchlist', ENTRY_FIELDS)).json();
 }
 
-/** The mutations of a guard who admits a matching walk-in for the host. */
+/** The mutations of a security member who admits a matching walk-in for the host. */
 function buildAdmission(organization: TestOrganization, entryId: string) {
   const walkIn = organization.buildWalkIn({ hostUserId: organization.host.userId });
   const payload = { visitId: walkIn.visitId, entryIds: [entryId], decision: 'admitted' };
-  const decision = {
-    ...walkIn,
-    id: randomUUID(),
-    type: 'watchlist.decide',
-    visitId: null,
-    payload,
-  };
-  return { decision, walkIn };
+  return { decision: organization.buildMutation('watchlist.decide', null, payload), walkIn };
 }
 
 async function createFixture() {
@@ -45,7 +37,7 @@ describe('an entry', () => {
 
     await createEntry(organization);
 
-    await vi.waitFor(() => expect(events).toMatchObject([{ name: 'org:changed' }]));
+    await expect.poll(() => events).toMatchObject([{ name: 'org:changed' }]);
   });
 
   test('reaches a desk again after an edit', async () => {
@@ -164,9 +156,9 @@ describe('role user', () => {
 
     await organization.security.sync(decision, walkIn);
 
-    await vi.waitFor(() =>
-      expect(events.map(({ name }) => name).sort()).toEqual(['notification:new', 'visit:updated']),
-    );
+    await expect
+      .poll(() => events.map(({ name }) => name).sort())
+      .toEqual(['notification:new', 'visit:updated']);
     expect(JSON.stringify(events)).not.toMatch(WATCHLIST_PATTERN);
   });
 

@@ -3,7 +3,7 @@ import Fastify from 'fastify';
 const NO_SUCH_KEY_BODY = '<?xml version="1.0"?><Error><Code>NoSuchKey</Code></Error>';
 
 /** PutObject, GetObject and DeleteObject in memory. It does not check signatures. */
-export async function startS3StandIn() {
+export async function startFakeS3() {
   const objects = new Map<string, unknown>();
   const server = Fastify();
   server.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
