@@ -97,3 +97,18 @@ test('mark all read works after the subscription has ended', async () => {
 
   expect(response.statusCode).toBe(204);
 });
+
+test.each(['approve', 'decline'])('%s marks the approval request as read', async (action) => {
+  const { host, createVisit } = await createTestOrganization(testApp, {
+    requireHostApproval: true,
+  });
+  const { id } = await createVisit({ hostUserId: host.userId });
+  const { changeSeq } = await host.getChanges();
+
+  await host.transitionVisit(id, action);
+
+  expect(await host.getChanges(changeSeq)).toMatchObject({
+    unreadCount: 0,
+    notifications: [{ kind: 'approval_needed', read: true }],
+  });
+});

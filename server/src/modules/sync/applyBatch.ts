@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context.ts';
 import { runLockedWrite } from '../../database/organizationWrite.ts';
 import type { Visit } from '../../generated/prisma/client.ts';
+import { markApprovalRequestsRead } from '../notifications/markApprovalRequestsRead.ts';
 import type { FormattedRollCall } from '../rollCall/schemas.ts';
 import { applyMutation } from './applyMutation.ts';
 import { createChangeSet, saveChangeSet, type ChangeSet } from './changeSet.ts';
@@ -39,6 +40,7 @@ export async function applyBatch(
         changeSet.results.push(result);
       }
       await saveChangeSet(write, changeSet);
+      await markApprovalRequestsRead(write, changeSet);
       return batch;
     },
     mutations.length,
