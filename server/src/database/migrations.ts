@@ -11,18 +11,17 @@ const MIGRATION_DIRECTORY = fileURLToPath(new URL('../../migrations', import.met
 const MIGRATION_TABLE = 'schema_migrations';
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-/** Applies pending migrations and returns their names. */
-export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
+export const MIGRATION_OPTIONS = {
+  dir: MIGRATION_DIRECTORY,
+  direction: 'up',
+  migrationsTable: MIGRATION_TABLE,
+  singleTransaction: true,
+  log: () => {},
+} as const;
+
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
   await runWorkerMigrations({ connectionString: databaseUrl, logger: new Logger(() => () => {}) });
-  const migrations = await runner({
-    databaseUrl,
-    dir: MIGRATION_DIRECTORY,
-    direction: 'up',
-    migrationsTable: MIGRATION_TABLE,
-    singleTransaction: true,
-    log: () => {},
-  });
-  return migrations.map((migration) => migration.name);
+  await runner({ ...MIGRATION_OPTIONS, databaseUrl });
 }
 
 /** Throws a ConfigError if `databaseUrl` accepts no connection. */
