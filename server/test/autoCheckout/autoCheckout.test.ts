@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { autoCheckoutJob } from '../../src/modules/autoCheckout/autoCheckoutJob.ts';
 import { createTestApp } from '../support/testApp.ts';
 import { createTestOrganization } from '../support/testOrganization.ts';
@@ -145,18 +145,31 @@ test('the average duration excludes an auto-checkout', async () => {
   });
 });
 
-test('a 17:00 check-out that syncs after the auto-checkout counts in the average', async () => {
-  const { admin, security, buildMutation, visitId } = await createOpenVisit();
-  await runJobAt(CUTOFF);
+describe('a 17:00 check-out that syncs after the auto-checkout', () => {
+  const CHECK_OUT_TIME = '2027-01-11T22:00:00.000Z';
 
-  await security.sync(
-    buildMutation(
-      'visit.transition',
-      visitId,
-      { action: 'check_out', fromStatus: 'checked_in' },
-      { timestamp: '2027-01-11T22:00:00Z' },
-    ),
-  );
+  async function syncLateCheckOut() {
+    const { admin, security, buildMutation, visitId } = await createOpenVisit();
+    await runJobAt(CUTOFF);
+    const payload = { action: 'check_out', fromStatus: 'checked_in' };
+    const response = await security.sync(
+      buildMutation('visit.transition', visitId, payload, { timestamp: CHECK_OUT_TIME }),
+    );
+    return { admin, response };
+  }
 
-  expect((await admin.request('GET', 'analytics')).json().averageDurationSeconds).toBe(8 * 3600);
+  test('replaces checkedOutAt, with an event', async () => {
+    const { response } = await syncLateCheckOut();
+
+    expect(response).toMatchObject({
+      visits: [{ status: 'checked_out', checkedOutAt: CHECK_OUT_TIME }],
+      events: [{ changedFields: ['checkedOutAt'] }],
+    });
+  });
+
+  test('counts in the average', async () => {
+    const { admin } = await syncLateCheckOut();
+
+    expect((await admin.request('GET', 'analytics')).json().averageDurationSeconds).toBe(8 * 3600);
+  });
 });
