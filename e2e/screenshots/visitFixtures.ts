@@ -1,6 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { ar } from '../../src/shared/i18n/ar';
-import { en } from '../../src/shared/i18n/en';
 import { DAY_MS } from '../../src/shared/utils/time';
 import { createTestOrganization, runSql } from '../../test/support/apiFixtures';
 import { getButton, getVisitRow } from '../support/steps';
@@ -65,11 +63,8 @@ export async function closeVisit(page: Page): Promise<void> {
   if (await backButton.isVisible()) await backButton.click();
 }
 
-export async function openAllVisitors(
-  page: Page,
-  strings: typeof en | typeof ar = en,
-): Promise<void> {
-  await openMenuScreen(page, strings.history.title);
-  await getButton(page, new RegExp(`^${strings.history.dates}`)).click();
-  await page.getByRole('radio', { name: strings.history.presets.allDates }).click();
+export async function openAllVisitors(page: Page): Promise<void> {
+  await openMenuScreen(page, 'Visitors');
+  await getButton(page, 'Dates: Today').click();
+  await page.getByRole('radio', { name: 'All dates' }).click();
 }

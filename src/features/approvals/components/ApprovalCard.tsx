@@ -9,7 +9,7 @@ import { formatDuration, joinParts } from '../../../shared/i18n/formatting';
 import { spacing } from '../../../shared/theme/tokens';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
-import MessageThread from '../../messages/components/MessageThread';
+import MessageBubble from '../../messages/components/MessageBubble';
 import QuickReplies from '../../messages/components/QuickReplies';
 import VisitorPhoto from '../../visits/components/VisitorPhoto';
 import { useGetLocalVisitQuery } from '../../visits/services/visitsApi';
@@ -54,7 +54,7 @@ export default function ApprovalCard({ visit, onPress }: ApprovalCardProps) {
         <AppText color="textSecondary">{t('approvals.waitingFor', { name: hostName })}</AppText>
       )}
       <QuickReplies visit={visit} latestMessage={latestMessage} />
-      {latestMessage && <MessageThread messages={[latestMessage]} />}
+      {latestMessage && <MessageBubble message={latestMessage} maxLineCount={3} />}
     </Card>
   );
 }

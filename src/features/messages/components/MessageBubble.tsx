@@ -10,11 +10,16 @@ import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import type { ThreadMessage } from '../services/threadMessages';
 import RejectedMessageActions from './RejectedMessageActions';
 
+interface MessageBubbleProps {
+  message: ThreadMessage;
+  /** Truncates the body. */
+  maxLineCount?: number;
+}
+
 export default function MessageBubble({
   message: { authorId, body, at, queued },
-}: {
-  message: ThreadMessage;
-}) {
+  maxLineCount,
+}: MessageBubbleProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { actor, namesById, organization } = useWorkspace();
@@ -43,7 +48,9 @@ export default function MessageBubble({
         <AppText variant="caption" color={queued?.rejection ? 'danger' : 'textSecondary'}>
           {joinParts(author, formatDeliveryState())}
         </AppText>
-        <AppText selectable>{body}</AppText>
+        <AppText selectable numberOfLines={maxLineCount}>
+          {body}
+        </AppText>
       </Stack>
       {queued?.rejection && <RejectedMessageActions queued={queued} />}
     </Stack>

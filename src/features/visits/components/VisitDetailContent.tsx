@@ -42,7 +42,7 @@ export default function VisitDetailContent({
   /** Why no message can be written, or null if one can. */
   function getLockReason(): string | null {
     if (visit.anonymizedAt) return t('visits.erased.message');
-    if (!isOnDevice) return t('visits.archived', { dayCount: DEVICE_HISTORY_DAYS });
+    if (!isOnDevice) return t('visits.olderThanDeviceHistory', { dayCount: DEVICE_HISTORY_DAYS });
     return isReadOnly ? t('messages.readOnly') : null;
   }
 

@@ -41,6 +41,9 @@ function VisitRowContent({ visit, hasStatus }: VisitRowContentProps) {
     visit.hostUserId === actor.userId ? null : namesById[visit.hostUserId ?? visit.departmentId];
   // A phone row is too narrow for both, and the desk needs the host more than the company.
   const caption = isCompact ? (destination ?? origin) : joinParts(origin, destination);
+  const isStatusShown = hasStatus || isOverdue(visit, now);
+  // `T1-4 → #27` is too wide to stand beside the name on a phone.
+  const isBadgeUnderName = isCompact && visit.badgeNo !== null && visit.provisionalBadge !== null;
   return (
     <>
       <VisitorPhoto visit={visit} />
@@ -52,14 +55,16 @@ function VisitRowContent({ visit, hasStatus }: VisitRowContentProps) {
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {caption}
           </AppText>
+          {!isStatusShown && isBadgeUnderName && (
+            <Stack isRow style={styles.badge}>
+              <BadgeTag visit={visit} />
+            </Stack>
+          )}
           <SyncMark visit={visit} />
         </Stack>
         <Stack gap="xxs" style={styles.summary}>
-          {hasStatus || isOverdue(visit, now) ? (
-            <StatusTag visit={visit} />
-          ) : (
-            <BadgeTag visit={visit} />
-          )}
+          {isStatusShown && <StatusTag visit={visit} />}
+          {!isStatusShown && !isBadgeUnderName && <BadgeTag visit={visit} />}
           <AppText variant="caption" color="textSecondary">
             {formatTime()}
           </AppText>
@@ -69,15 +74,12 @@ function VisitRowContent({ visit, hasStatus }: VisitRowContentProps) {
   );
 }
 
-// Every read of the device database returns new objects, so props are compared by content.
-export default memo(
-  VisitRowContent,
-  (previous, next) => JSON.stringify(previous) === JSON.stringify(next),
-);
+export default memo(VisitRowContent);
 
 const styles = StyleSheet.create({
   columns: { columnGap: spacing.md, rowGap: spacing.xs },
   // With large text, the summary wraps under the name instead of squeezing it.
-  identity: { flex: 1, minWidth: 96 },
+  identity: { flex: 1, minWidth: 108 },
+  badge: { paddingTop: spacing.xxs },
   summary: { maxWidth: '100%', alignItems: 'flex-end' },
 });

@@ -1,6 +1,7 @@
 import type { VisitEvent } from '../../../shared/api/types';
 import type { SqlConnection } from '../../../shared/platform/sqlConnection';
 import { mergeById } from '../../../shared/utils/collections';
+import { isAdmission } from '../../../store/database/mutationDependencies';
 import { listVisitMutations, type QueuedMutation } from '../../../store/database/mutationTable';
 import { findVisit, type LocalVisit } from '../../../store/database/visitQueries';
 import { loadConfirmedVisits } from '../../../store/database/visitWrites';
@@ -36,7 +37,7 @@ function predictEvents(
     changeSeq: Number.MAX_SAFE_INTEGER,
   };
   if (mutation.type === 'visit.create') return [{ ...event, kind: 'created' }];
-  if (rejection) return [];
+  if (rejection && !isAdmission(mutation)) return [];
   if (mutation.type === 'visit.update')
     return [{ ...event, kind: 'edited', changedFields: Object.keys(mutation.payload) }];
   return mutation.type === 'visit.transition'
