@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import AppText from '../../../shared/components/AppText';
 import Chip from '../../../shared/components/Chip';
 import Dialog from '../../../shared/components/Dialog';
 import Divider from '../../../shared/components/Divider';
-import Field from '../../../shared/components/Field';
 import Stack from '../../../shared/components/Stack';
 import { useServices } from '../../../shared/platform/services';
 import { getInstantOfLocalTime, getLocalDate } from '../../../shared/utils/time';
@@ -47,9 +47,10 @@ export default function DateRangeDialog({ selection, onSelect, onClose }: DateRa
         ))}
       </Stack>
       <Divider />
-      <Stack isRow isWrapping gap="md">
+      <Stack gap="sm">
         {(['from', 'to'] as const).map((bound) => (
-          <Field key={bound} label={t(`history.${bound}`)}>
+          <Stack key={bound} isRow isWrapping gap="sm" style={{ justifyContent: 'space-between' }}>
+            <AppText variant="bodyMedium">{t(`history.${bound}`)}</AppText>
             <DateTimeInput
               mode="date"
               label={t(`history.${bound}`)}
@@ -57,7 +58,7 @@ export default function DateRangeDialog({ selection, onSelect, onClose }: DateRa
               timezone={timezone}
               onChange={(instant) => changeBound(bound, getLocalDate(instant, timezone))}
             />
-          </Field>
+          </Stack>
         ))}
       </Stack>
     </Dialog>

@@ -10,7 +10,7 @@ import { useRequestForm } from '../hooks/useRequestForm';
 
 export default function RequestForm({ previousVisit }: { previousVisit?: Visit }) {
   const { t } = useTranslation();
-  const { form, expectedAt, setExpectedAt, save, hasErrors, hasUnsavedChanges } =
+  const { form, expectedAt, setExpectedAt, save, isSaveDisabled, hasUnsavedChanges } =
     useRequestForm(previousVisit);
   return (
     <ModalScreen
@@ -21,13 +21,13 @@ export default function RequestForm({ previousVisit }: { previousVisit?: Visit }
         {
           label: t('home.request.saveAndAdd'),
           variant: 'secondary',
-          isDisabled: hasErrors,
+          isDisabled: isSaveDisabled,
           onPress: () => save.run(true),
         },
         {
           label: t('common.save'),
           icon: 'check',
-          isDisabled: hasErrors,
+          isDisabled: isSaveDisabled,
           isLoading: save.isRunning,
           onPress: () => save.run(false),
         },

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { VisitListRequest } from '../../../store/database/visitQueries';
-import { useCountLocalVisitsQuery, useListLocalVisitsQuery } from '../../../store/localQueries';
+import { useCountLocalVisitsQuery } from '../../../store/localQueries';
+import { useWaitingVisits } from '../../approvals/hooks/useWaitingVisits';
 import { usePagedLocalVisits } from '../../visits/hooks/usePagedLocalVisits';
 
 export const HOST_VIEWS = ['expected', 'onSite', 'past'] as const;
@@ -11,11 +12,6 @@ const FILTERS: Record<HostView, Omit<VisitListRequest, 'limit'>> = {
   onSite: { statuses: ['checked_in'] },
   past: { statuses: ['checked_out', 'declined', 'cancelled'] },
 };
-const WAITING_REQUEST: VisitListRequest = {
-  statuses: ['pending_approval'],
-  isOldestFirst: true,
-  limit: 50,
-};
 
 /** The device of a member with role `user` holds only the visits that they host or created. */
 export function useHostVisits() {
@@ -25,6 +21,6 @@ export function useHostVisits() {
     onSite: useCountLocalVisitsQuery(FILTERS.onSite).data,
     past: undefined,
   };
-  const waitingVisits = useListLocalVisitsQuery(WAITING_REQUEST).data ?? [];
+  const waitingVisits = useWaitingVisits() ?? [];
   return { view, setView, counts, waitingVisits, ...usePagedLocalVisits(FILTERS[view]) };
 }

@@ -87,7 +87,8 @@ export function useRequestForm(previousVisit: Visit | undefined) {
     expectedAt,
     setExpectedAt,
     save,
-    hasErrors: Object.keys(errors).length > 0 || !isExpectedTimeValid(expectedAt, now),
+    // Any other error can be off screen, so Save stays enabled and scrolls to it.
+    isSaveDisabled: errors.phone !== undefined || !isExpectedTimeValid(expectedAt, now),
     hasUnsavedChanges: isDirty && !isClosing,
   };
 }

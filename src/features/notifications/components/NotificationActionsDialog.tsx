@@ -3,7 +3,7 @@ import type { Notification } from '../../../shared/api/types';
 import Button from '../../../shared/components/Button';
 import Dialog from '../../../shared/components/Dialog';
 import Stack from '../../../shared/components/Stack';
-import { describeNotification } from '../services/describeNotification';
+import { useNotificationDescription } from '../hooks/useNotificationDescription';
 import type { NotificationHandlers } from './NotificationRow';
 
 interface NotificationActionsDialogProps {
@@ -20,7 +20,7 @@ export default function NotificationActionsDialog({
 }: NotificationActionsDialogProps) {
   const { t } = useTranslation();
   const { read } = notification;
-  const { title, detail } = describeNotification(notification);
+  const { title, detail } = useNotificationDescription(notification);
 
   function runAndClose(handleAction: (notification: Notification) => void): void {
     onClose();

@@ -11,7 +11,7 @@ import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, sizes, spacing } from '../../../shared/theme/tokens';
 import { formatInstant, getLocalDate } from '../../../shared/utils/time';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
-import { describeNotification } from '../services/describeNotification';
+import { useNotificationDescription } from '../hooks/useNotificationDescription';
 import NotificationSwipeable from './NotificationSwipeable';
 
 export interface NotificationHandlers {
@@ -39,7 +39,7 @@ export default function NotificationRow({ notification, handlers }: Notification
   const { timezone } = useWorkspace().organization;
   const now = useCurrentTime();
   const { read } = notification;
-  const { icon, tone, title, detail } = describeNotification(notification);
+  const { icon, tone, title, detail } = useNotificationDescription(notification);
   const time = formatOccurrence(notification, timezone, now);
   const description = joinParts(title, detail, time);
 
