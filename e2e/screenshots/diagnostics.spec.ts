@@ -19,5 +19,5 @@ test('render error', async ({ openDevice, viewport }) => {
 
   await getButton(page, 'Reload Gatebook').click();
   await page.getByText(/It happened again/).waitFor();
-  await captureScreen(page, 'renderErrorRepeated');
+  await captureScreen(page, 'renderError-repeated');
 });

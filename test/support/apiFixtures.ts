@@ -9,7 +9,12 @@ async function sendRequest(method: string, path: string, body?: object, headers:
   const response = await fetch(getServerAddresses().apiUrl + path, {
     method,
     body: body && JSON.stringify(body),
-    headers: { ...headers, ...(body && { 'content-type': 'application/json' }) },
+    // A kept-alive socket can be closed by the server while a slow render blocks this process.
+    headers: {
+      ...headers,
+      connection: 'close',
+      ...(body && { 'content-type': 'application/json' }),
+    },
   });
   const text = await response.text();
   if (!response.ok) throw new Error(`${method} ${path} returned ${text}`);

@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { useStore } from 'react-redux';
 import App from '../../src/app/App';
 import type { AppServices } from '../../src/shared/platform/services';
@@ -15,12 +15,6 @@ afterEach(async () => {
   for (const store of stores.splice(0))
     await act(() => store.dispatch(closeSession('requested')).catch(() => {}));
 });
-
-/** Waits for a control, and presses the first match. */
-export async function pressControl(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
-  const [control] = await screen.findAllByRole(role, { name }, WAIT_OPTIONS);
-  if (control) await userEvent.press(control);
-}
 
 /** Renders the whole app, and returns its store. The session is closed after the test. */
 export function renderApp(services: AppServices): AppStore {

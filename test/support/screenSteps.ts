@@ -4,7 +4,7 @@ import type { TestAccount, TestOrganization } from './apiFixtures';
 import { renderApp, WAIT_OPTIONS } from './renderApp';
 import { createTestDevice } from './testDevice';
 
-/** Renders the app, on a phone, for an `account` that is signed in and synced. */
+/** Renders the app for an `account` that is signed in and synced. */
 export async function renderAppAs(
   organization: TestOrganization,
   account: TestAccount,

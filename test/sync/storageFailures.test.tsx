@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { openLocalDatabase } from '../../src/store/database/localDatabase';
 import { PHOTO_BASE64 } from '../support/photoFixture';
-import { pressControl, renderApp, WAIT_OPTIONS } from '../support/renderApp';
+import { renderApp, WAIT_OPTIONS } from '../support/renderApp';
+import { findText, pressControl } from '../support/screenSteps';
 import { createDeskFixture } from '../support/testDevice';
 import { createTestServices } from '../support/testServices';
 
@@ -12,7 +13,7 @@ describe('a database whose key is missing, as after a restore to another device'
     await device.stopApp();
     await device.services.secureStorage.deleteItem(`database-key.${security.userId}`);
     renderApp(device.services);
-    await screen.findByText('Your data on this device cannot be opened', {}, WAIT_OPTIONS);
+    await findText('Your data on this device cannot be opened');
     return device;
   }
 
@@ -26,7 +27,7 @@ describe('a database whose key is missing, as after a restore to another device'
 
     await pressControl('button', 'Try again');
 
-    expect(await screen.findByText(/still cannot be opened/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
+    expect(await findText(/still cannot be opened/)).toBeOnTheScreen();
   });
 
   test('is downloaded again after a reset, without another sign-in', async () => {
@@ -57,7 +58,7 @@ test('on a full disk, the registration form says so and keeps its content', asyn
     runAsync: () => Promise.reject(new Error('database or disk is full')),
   });
   renderApp({ ...device.services, databaseDriver: { ...databaseDriver, open: openFullDatabase } });
-  await screen.findByText(/This device cannot save/, {}, WAIT_OPTIONS);
+  await findText(/This device cannot save/);
   await pressControl('button', 'Register visitor');
   await userEvent.paste(await screen.findByLabelText('Full name'), 'Tomás Herrera');
   await userEvent.paste(screen.getByLabelText('Phone'), '+12025550177');
@@ -65,9 +66,7 @@ test('on a full disk, the registration form says so and keeps its content', asyn
 
   await pressControl('button', 'Check in now');
 
-  expect(
-    await screen.findByText(/could not be saved on the device/, {}, WAIT_OPTIONS),
-  ).toBeOnTheScreen();
+  expect(await findText(/could not be saved on the device/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Tomás Herrera');
 });
 
