@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions } from 'react-native';
-import { createFileBody } from './createFileBody';
+import { createFileBody, deleteIfExists } from './files';
 
 export interface PickedDocument {
   name: string;
@@ -45,10 +45,6 @@ export const SPREADSHEET_MIME_TYPES = [
   'application/vnd.ms-excel',
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
-
-function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
 
 async function pickSpreadsheet(): Promise<PickedDocument | null> {
   const { assets } = await getDocumentAsync({ type: SPREADSHEET_MIME_TYPES });

@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { createFileBody } from './createFileBody';
+import { createFileBody, deleteIfExists } from './files';
 
 export interface PhotoFiles {
   /** Builds a multipart body with the JPEG in field `photo`. Call `dispose` after the request. */
@@ -14,7 +14,7 @@ export const devicePhotoFiles: PhotoFiles = {
     file.create({ overwrite: true });
     file.write(base64, { encoding: 'base64' });
     const body = createFileBody('photo', { uri: file.uri, name: 'photo.jpg', type: 'image/jpeg' });
-    return { body, dispose: () => file.delete() };
+    return { body, dispose: () => deleteIfExists(file) };
   },
   deleteFile: (uri) => new File(uri).delete(),
 };

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Orientation, printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { MINUTE_MS } from '../utils/time';
+import { deleteIfExists } from './files';
 
 /** `width` and `height` are the page size in points, 72 to the inch. */
 export interface HtmlPage {
@@ -44,7 +45,7 @@ export function createDevicePrinting(): Printing {
 
     async sharePdf(page, { fileName, anchor }) {
       const directory = new Directory(Paths.cache, 'shared-pdf');
-      const deleteDirectory = () => directory.exists && directory.delete();
+      const deleteDirectory = () => deleteIfExists(directory);
       // Also deletes a file that was left when the app closed before its timer.
       clearTimeout(deletionTimer);
       deleteDirectory();

@@ -43,7 +43,9 @@ export function createDevicePush(): PushService {
       if (granted) return 'granted';
       return canAskAgain ? 'undetermined' : 'denied';
     },
-    requestPermission: async () => void (await Notifications.requestPermissionsAsync()),
+    async requestPermission() {
+      await Notifications.requestPermissionsAsync();
+    },
     openSettings: () => Linking.openSettings(),
     async register(channelName) {
       const platform = Platform.OS === 'ios' ? 'ios' : 'android';
@@ -62,7 +64,9 @@ export function createDevicePush(): PushService {
         Notifications.unregisterForNotificationsAsync(),
       ]);
     },
-    setBadgeCount: async (count) => void (await Notifications.setBadgeCountAsync(count)),
+    async setBadgeCount(count) {
+      await Notifications.setBadgeCountAsync(count);
+    },
     muteOrganization(orgId) {
       Notifications.setNotificationHandler({
         async handleNotification(notification) {

@@ -1,3 +1,5 @@
+import type { Directory, File } from 'expo-file-system';
+
 interface FilePart {
   uri: string;
   name: string;
@@ -10,4 +12,8 @@ export function createFileBody(fieldName: string, part: FilePart): FormData {
   // The DOM's FormData type does not describe React Native's file part.
   body.append(fieldName, part as unknown as Blob);
   return body;
+}
+
+export function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
 }
