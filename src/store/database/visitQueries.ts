@@ -26,6 +26,7 @@ export interface VisitFilter {
 }
 
 export interface VisitListRequest extends VisitFilter {
+  /** `listVisits` reads a negative limit as none. `refreshVisitList` needs a positive one. */
   limit: number;
   isOldestFirst?: boolean;
   /** Starts the list after this visit, which may since have changed or been deleted. */
@@ -84,13 +85,15 @@ export async function listVisits(
     clauses.push([clause, getSortInstant(after, request), after.id]);
   }
   const { condition, values } = joinClauses(clauses);
+  // To avoid a sort, SQLite would scan a whole index instead of looking up a few primary keys.
+  const indexHint = request.ids ? 'INDEXED BY sqlite_autoindex_visits_1' : '';
   const rows = await sql.getAllAsync<{
     projected: string;
     localPhotoId: string | null;
     failureCode: string | null;
   }>(
     `SELECT projected, photos.id AS localPhotoId, failureCode
-     FROM visits LEFT JOIN photos ON photos.orgId = visits.orgId AND photos.visitId = visits.id
+     FROM visits ${indexHint} LEFT JOIN photos ON photos.orgId = visits.orgId AND photos.visitId = visits.id
      WHERE ${condition} ORDER BY ${sortColumn} ${direction}, visits.id ${direction} LIMIT ?`,
     [...values, request.limit],
   );
