@@ -1,11 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { ar } from '../../src/shared/i18n/ar';
 import { en } from '../../src/shared/i18n/en';
 import {
   createEmailAddress,
   createTestOrganization,
   readSignInCode,
-  runSql,
 } from '../../test/support/apiFixtures';
 import { fillRegistration, getButton, getVisitRow } from '../support/steps';
 import { goOffline, openSyncedDesk } from '../support/syncSteps';
@@ -13,7 +12,13 @@ import { doubleTextSize } from './doubleTextSize';
 import { test } from './fixtures';
 import { captureScreen, openMenuScreen } from './support';
 
-const CORS_HEADERS = { 'access-control-allow-origin': '*' };
+function refuseRequest(route: Route, status: number, code: string): Promise<void> {
+  return route.fulfill({
+    status,
+    headers: { 'access-control-allow-origin': '*' },
+    json: { statusCode: status, code, message: 'injected failure' },
+  });
+}
 
 /** The demo account picker is not part of a release, and would cover the sign-in form. */
 async function hideDemoAccounts(page: Page): Promise<void> {
@@ -61,12 +66,9 @@ test('sign-in errors', async ({ openDevice, viewport }) => {
   await captureScreen(page, 'signIn-offline');
 
   await setOnline(true);
-  const json = { statusCode: 429, code: 'RATE_LIMITED', message: 'injected failure' };
-  await page.route(
-    '**/auth/request-code',
-    (route) => route.fulfill({ status: 429, headers: CORS_HEADERS, json }),
-    { times: 1 },
-  );
+  await page.route('**/auth/request-code', (route) => refuseRequest(route, 429, 'RATE_LIMITED'), {
+    times: 1,
+  });
   await submitEmail(page, email);
   await page.getByText(en.errors.RATE_LIMITED).waitFor();
   await captureScreen(page, 'signIn-rateLimited');
@@ -93,7 +95,9 @@ test('unsent changes', async ({ openDevice, viewport }) => {
   await getButton(page, 'Stay signed in').waitFor();
   await captureScreen(page, 'signOut-unsent');
 
-  await runSql('DELETE FROM sessions WHERE "userId" = $1', [security.userId]);
+  await page.route(/\/(sync|auth\/refresh)$/, (route) =>
+    refuseRequest(route, 401, 'UNAUTHENTICATED'),
+  );
   await device.setOnline(true);
   await page.getByText(/has unsent changes/).waitFor();
   await captureScreen(page, 'signIn-unsent');

@@ -49,20 +49,36 @@ describe('a rejected photo', () => {
   });
 });
 
-test('Fix sends a rejected edit with the correction and its other fields', async () => {
-  const { device, listServerVisits } = await createDeskFixture();
-  const visitId = await device.registerVisitor();
-  const payload = { phone: '+112', company: 'Nordform' };
-  await device.store.dispatch(submitMutation({ type: 'visit.update', visitId, payload }));
-  await device.syncQueues();
-  await openSyncScreen(device);
-  await pressControl('button', 'Fix: Tomás Herrera');
+describe('Fix for a rejected edit', () => {
+  async function openFixForm() {
+    const fixture = await createDeskFixture();
+    const { device } = fixture;
+    const visitId = await device.registerVisitor();
+    const payload = { phone: '+112', company: 'Nordform' };
+    await device.store.dispatch(submitMutation({ type: 'visit.update', visitId, payload }));
+    await device.syncQueues();
+    await openSyncScreen(device);
+    await pressControl('button', 'Fix: Tomás Herrera');
+    return fixture;
+  }
 
-  await userEvent.paste(await screen.findByLabelText('Phone', {}, WAIT_OPTIONS), '+12025550143');
-  await pressControl('button', 'Send again');
+  test('marks the field that the server rejected', async () => {
+    await openFixForm();
 
-  await findText('Everything is synced');
-  expect(await listServerVisits()).toMatchObject([{ phone: '+12025550143', company: 'Nordform' }]);
+    expect(await findText('This was not accepted. Check it.')).toBeOnTheScreen();
+  });
+
+  test('sends the correction with the other fields of the edit', async () => {
+    const { listServerVisits } = await openFixForm();
+
+    await userEvent.paste(await screen.findByLabelText('Phone', {}, WAIT_OPTIONS), '+12025550143');
+    await pressControl('button', 'Send again');
+
+    await findText('Everything is synced');
+    expect(await listServerVisits()).toMatchObject([
+      { phone: '+12025550143', company: 'Nordform' },
+    ]);
+  });
 });
 
 describe("another organization's queue", () => {

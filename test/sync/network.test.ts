@@ -108,7 +108,7 @@ describe('with live sync', () => {
     return { ...fixture, sendMessage };
   }
 
-  test('a message travels through the socket', async () => {
+  test('a message is sent through the socket', async () => {
     const { sendMessage } = await createLiveFixture();
 
     expect(await sendMessage()).toMatchObject({
@@ -131,7 +131,7 @@ describe('with live sync', () => {
     });
   });
 
-  test('a dropped socket reconnects, and the device catches up', async () => {
+  test('a dropped socket reconnects, and the device pulls what it missed', async () => {
     const { device, createVisit } = await createLiveFixture();
     await device.setNetwork('offline');
     await createVisit();

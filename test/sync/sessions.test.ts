@@ -115,6 +115,14 @@ test('after an offline switch, the queue syncs to its own organization', async (
   expect(await listServerVisits()).toMatchObject([{ name: 'Łukasz Nowak' }]);
 });
 
+test("Sign-in does not announce a deleted account's unsent changes", async () => {
+  const { device } = await createQueueFixture();
+
+  await device.store.dispatch(closeSession('account_deleted'));
+
+  expect(device.store.getState().session.unsentEmails).toEqual([]);
+});
+
 test('sign-out completes when the keychain cannot be read', async () => {
   const { device } = await createDeskFixture();
   jest.spyOn(device.services.secureStorage, 'getItem').mockRejectedValueOnce(new Error('locked'));

@@ -16,6 +16,7 @@ export interface LocalDatabase {
 }
 
 const getFileName = (userId: string) => `gatebook-${userId}.db`;
+const getKeyItemName = (userId: string) => `database-key.${userId}`;
 
 async function runTransaction<Result>(sql: SqlConnection, task: Task<Result>): Promise<Result> {
   await sql.execAsync('BEGIN IMMEDIATE');
@@ -41,7 +42,7 @@ async function migrateDatabase(sql: SqlConnection): Promise<void> {
 }
 
 async function getDatabaseKey(services: DatabaseServices, userId: string): Promise<string> {
-  const itemName = `database-key.${userId}`;
+  const itemName = getKeyItemName(userId);
   const storedKey = await services.secureStorage.getItem(itemName);
   if (storedKey) return storedKey;
   const key = services.createDatabaseKey();
@@ -90,6 +91,10 @@ export async function openLocalDatabase(
   };
 }
 
-export function deleteLocalDatabase(services: DatabaseServices, userId: string): Promise<void> {
-  return services.databaseDriver.delete(getFileName(userId));
+export async function deleteLocalDatabase(
+  services: DatabaseServices,
+  userId: string,
+): Promise<void> {
+  await services.databaseDriver.delete(getFileName(userId));
+  await services.secureStorage.deleteItem(getKeyItemName(userId));
 }

@@ -42,7 +42,8 @@ export const closeSession =
       await writeStoredItem(services, 'credentials', null);
       const storedEmails = (await readStoredItem(services, 'unsentEmails')) ?? [];
       unsentEmails = storedEmails.filter((other) => other !== email);
-      if ((await countUnsentChanges(session)) > 0) unsentEmails.push(email);
+      const canUserReturn = signOutReason !== 'account_deleted';
+      if (canUserReturn && (await countUnsentChanges(session)) > 0) unsentEmails.push(email);
       await writeStoredItem(services, 'unsentEmails', unsentEmails);
       await session.database.write(async (sql) => {
         for (const orgId of await listSyncedOrgIds(sql)) await clearCachedRecords(sql, orgId);

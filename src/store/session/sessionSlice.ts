@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Profile } from '../../shared/api/types';
 
-export type SignOutReason = 'requested' | 'session_expired' | 'deactivated';
+export type SignOutReason = 'requested' | 'session_expired' | 'deactivated' | 'account_deleted';
 
 interface SessionState {
   status: 'restoring' | 'signed_out' | 'signed_in' | 'database_unreadable';

@@ -10,11 +10,12 @@ export const CODE_LENGTH = 6;
 
 interface CodeInputProps {
   code: string;
+  isInvalid?: boolean;
   onChange(code: string): void;
 }
 
 /** One transparent input over six boxes, so that paste and autofill work. */
-export default function CodeInput({ code, onChange }: CodeInputProps) {
+export default function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
   return (
@@ -23,7 +24,12 @@ export default function CodeInput({ code, onChange }: CodeInputProps) {
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
             key={index}
-            style={[inputStyles.frame, styles.box, index === code.length && inputStyles.focused]}
+            style={[
+              inputStyles.frame,
+              styles.box,
+              index === code.length && inputStyles.focused,
+              isInvalid && inputStyles.invalid,
+            ]}
           >
             <AppText variant="heading">{code[index]}</AppText>
           </View>
@@ -32,6 +38,7 @@ export default function CodeInput({ code, onChange }: CodeInputProps) {
       {/* An Arabic keypad types Arabic-Indic digits, which parseDigits converts. */}
       <TextInput
         aria-label={t('auth.code.label')}
+        aria-invalid={isInvalid}
         value={code}
         onChangeText={(text) => onChange(parseDigits(text).slice(0, CODE_LENGTH))}
         inputMode="numeric"

@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../shared/components/AppText';
 import Button from '../../../shared/components/Button';
 import FailureBanner from '../../../shared/components/FailureBanner';
 import Stack from '../../../shared/components/Stack';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { spacing } from '../../../shared/theme/tokens';
 import { useAppDispatch } from '../../../store/hooks';
 import { requestSignInCode, signIn } from '../../../store/session/openSession';
 import WelcomeLayout from '../../shell/components/WelcomeLayout';
@@ -40,6 +42,8 @@ export default function CodeStep({ email, onChangeEmail }: CodeStepProps) {
     setCode(nextCode);
   }
 
+  // Editing the code hides its error.
+  const verifyFailure = code.length === CODE_LENGTH ? verify.failure : null;
   const message = (
     <>
       {t('auth.code.message')}
@@ -49,15 +53,19 @@ export default function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   );
   return (
     <WelcomeLayout title={t('auth.code.title')} message={message}>
-      <CodeInput code={code} onChange={changeCode} />
-      <FailureBanner failure={resend.failure ?? (code.length === CODE_LENGTH && verify.failure)} />
+      <CodeInput
+        code={code}
+        isInvalid={verifyFailure?.code === 'INVALID_CODE'}
+        onChange={changeCode}
+      />
+      <FailureBanner failure={verifyFailure ?? resend.failure} />
       <Button
         label={t('auth.code.submit')}
         isDisabled={code.length < CODE_LENGTH}
         isLoading={verify.isRunning}
         onPress={() => verify.run(code)}
       />
-      <Stack isRow isWrapping style={{ justifyContent: 'space-between' }}>
+      <Stack isRow isWrapping style={styles.links}>
         <Button
           variant="text"
           size="small"
@@ -65,7 +73,7 @@ export default function CodeStep({ email, onChangeEmail }: CodeStepProps) {
           onPress={onChangeEmail}
         />
         {remainingSeconds > 0 ? (
-          <AppText color="textSecondary">
+          <AppText color="textSecondary" style={styles.countdown}>
             {t('auth.code.resendIn', { seconds: String(remainingSeconds).padStart(2, '0') })}
           </AppText>
         ) : (
@@ -81,3 +89,9 @@ export default function CodeStep({ email, onChangeEmail }: CodeStepProps) {
     </WelcomeLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  // The margin cancels a text button's padding, which aligns its label with the boxes.
+  links: { justifyContent: 'space-between', marginHorizontal: -spacing.sm },
+  countdown: { paddingHorizontal: spacing.sm },
+});

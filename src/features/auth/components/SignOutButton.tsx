@@ -19,7 +19,7 @@ export default function SignOutButton({ variant = 'danger' }: Pick<ButtonProps, 
     else await dispatch(closeSession('requested'));
   });
 
-  const sentences = warning && [
+  const paragraphs = warning && [
     warning.unsentCount > 0 && t('auth.signOut.unsent', { count: warning.unsentCount }),
     warning.isOffline && t('auth.signOut.offline'),
   ];
@@ -33,10 +33,10 @@ export default function SignOutButton({ variant = 'danger' }: Pick<ButtonProps, 
         isLoading={prepare.isRunning}
         onPress={prepare.run}
       />
-      {sentences && (
+      {paragraphs && (
         <Dialog
           title={t('auth.signOut.title')}
-          message={sentences.filter(Boolean).join(' ')}
+          message={paragraphs.filter(Boolean).join('\n\n')}
           cancelLabel={t('auth.signOut.stay')}
           confirm={{
             label: t('auth.signOut.confirm'),

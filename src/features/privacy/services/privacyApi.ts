@@ -35,6 +35,6 @@ export const deleteAccount =
   async (dispatch, _getState, runtime) => {
     await dispatch(flushQueues());
     await requireSession(runtime).sendRequest({ method: 'DELETE', url: '/me' });
-    await dispatch(closeSession('requested'));
+    await dispatch(closeSession('account_deleted'));
     await deleteLocalDatabase(runtime.services, userId);
   };

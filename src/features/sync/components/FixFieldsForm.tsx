@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../../shared/api/types';
 import Banner from '../../../shared/components/Banner';
@@ -13,10 +13,12 @@ import VisitFormFields from '../../registration/components/VisitFormFields';
 import { useVisitForm } from '../../registration/hooks/useVisitForm';
 import {
   convertToFormInput,
+  createVisitFormSchema,
   type VisitFormOutput,
 } from '../../registration/services/visitFormSchema';
 import ModalScreen from '../../shell/components/ModalScreen';
 import { describeRejection } from '../services/describeChange';
+import { isFieldRejected } from '../services/fixRules';
 import { retryMutation } from '../services/queueThunks';
 
 interface FixFieldsFormProps {
@@ -30,8 +32,18 @@ export default function FixFieldsForm({ queued, visit }: FixFieldsFormProps) {
   const dispatch = useAppDispatch();
   const { isClosing, closeScreen } = useCloseScreen();
   const form = useVisitForm(convertToFormInput(visit));
-  const { isDirty, errors } = form.formState;
+  const { getValues, setValue, setError } = form;
+  const { isDirty } = form.formState;
   const [expectedAt, setExpectedAt] = useState(visit.expectedAt);
+
+  useEffect(() => {
+    for (const field of createVisitFormSchema().keyof().options) {
+      if (!isFieldRejected(queued, field)) continue;
+      // A touched field is validated on each change, which clears this error.
+      setValue(field, getValues(field), { shouldTouch: true });
+      setError(field, { message: t('sync.fix.fieldRejected') });
+    }
+  }, [queued, getValues, setValue, setError, t]);
 
   async function saveCorrections(fields: VisitFormOutput): Promise<void> {
     const corrections = Object.entries({ ...fields, expectedAt }).filter(
@@ -44,7 +56,6 @@ export default function FixFieldsForm({ queued, visit }: FixFieldsFormProps) {
   const save = useAsyncAction(() => form.handleSubmit(saveCorrections)());
   const submitAction = {
     label: t('sync.fix.submit'),
-    isDisabled: Object.keys(errors).length > 0,
     isLoading: save.isRunning,
     onPress: save.run,
   };

@@ -19,25 +19,27 @@ const STATUS_STYLES = {
   rejected: { icon: 'error', tone: 'danger' },
   syncing: { icon: 'sync', tone: 'primary' },
   synced: { icon: 'synced', tone: 'success' },
+  organizationSynced: { icon: 'synced', tone: 'success' },
 } as const;
 
-function useSyncStatus(): keyof typeof STATUS_STYLES {
+function useSyncStatus(hasOtherQueues: boolean): keyof typeof STATUS_STYLES {
   const hasStorageFailed = useAppSelector(selectHasStorageFailed);
   const isOffline = useAppSelector(selectIsOffline);
   const { pendingCount = 0, rejectedCount = 0 } = useGetQueueCountsQuery().data ?? {};
   if (hasStorageFailed) return 'storageFailed';
   if (isOffline) return 'offline';
   if (rejectedCount > 0) return 'rejected';
-  return pendingCount > 0 ? 'syncing' : 'synced';
+  if (pendingCount > 0) return 'syncing';
+  return hasOtherQueues ? 'organizationSynced' : 'synced';
 }
 
-export default function SyncStatusCard() {
+export default function SyncStatusCard({ hasOtherQueues }: { hasOtherQueues: boolean }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isCompact } = useLayout();
   const { timezone } = useWorkspace().organization;
   const now = useCurrentTime();
-  const status = useSyncStatus();
+  const status = useSyncStatus(hasOtherQueues);
   const lastSyncAt = useGetSyncStateQuery().data?.lastSyncAt;
   const sync = useAsyncAction(() => dispatch(requestSync()));
 

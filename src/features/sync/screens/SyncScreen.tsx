@@ -16,7 +16,7 @@ export default function SyncScreen() {
   return (
     <Screen title={t('sync.title')} isNarrow>
       <FormScrollView>
-        <SyncStatusCard />
+        <SyncStatusCard hasOtherQueues={Boolean(query.data?.otherQueues.length)} />
         <AsyncContent query={query}>
           {(queues) => (
             <>
