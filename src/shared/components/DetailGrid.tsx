@@ -8,7 +8,7 @@ export interface Detail {
   isFullWidth?: boolean;
 }
 
-/** Labelled values in two columns. A detail without a value is left out. */
+/** Labelled values in two columns. A long value takes a whole row, and a missing one is left out. */
 export default function DetailGrid({ details }: { details: Detail[] }) {
   return (
     <View style={styles.grid}>
@@ -30,6 +30,6 @@ export default function DetailGrid({ details }: { details: Detail[] }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  cell: { width: '50%', paddingEnd: spacing.sm },
+  cell: { minWidth: '50%', maxWidth: '100%', paddingEnd: spacing.sm },
   fullWidth: { width: '100%' },
 });

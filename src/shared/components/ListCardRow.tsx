@@ -26,7 +26,7 @@ export default function ListCardRow({ index, rowCount, children }: ListCardRowPr
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { backgroundColor: colors.surface },
+  row: { overflow: 'hidden', backgroundColor: colors.surface },
   divided: { borderTopWidth: 1, borderColor: colors.border },
   first: { borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
   last: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },

@@ -10,6 +10,8 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
+  /** Beside the text, or under it when both do not fit. */
+  tag?: ReactNode;
   /** Replaces the chevron. It may hold controls only when the row has no `onPress`. */
   trailing?: ReactNode;
   /** For a row whose `trailing` control already carries the text as its label. */
@@ -21,6 +23,7 @@ export default function ListRow({
   title,
   subtitle,
   leading,
+  tag,
   trailing,
   isTextDecorative,
   onPress,
@@ -28,13 +31,16 @@ export default function ListRow({
   const content = (
     <>
       {leading}
-      <Stack isFlexible aria-hidden={isTextDecorative}>
-        <AppText variant="rowTitle">{title}</AppText>
-        {subtitle && (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        )}
+      <Stack isRow isWrapping isFlexible gap="xs">
+        <Stack aria-hidden={isTextDecorative} style={styles.text}>
+          <AppText variant="rowTitle">{title}</AppText>
+          {subtitle && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </Stack>
+        {tag}
       </Stack>
       {trailing ?? (onPress && <Icon name="forward" />)}
     </>
@@ -57,4 +63,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

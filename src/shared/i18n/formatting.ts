@@ -1,9 +1,10 @@
 import { t } from 'i18next';
 import { addDays, formatInstant, getLocalDate, MINUTE_MS, type Instant } from '../utils/time';
 
-/** `26 min` or `2h 05m`. */
+/** `<1 min`, `26 min` or `2h 05m`. */
 export function formatDuration(milliseconds: number): string {
   const minuteCount = Math.max(0, Math.floor(milliseconds / MINUTE_MS));
+  if (minuteCount === 0) return t('common.duration.underMinute');
   if (minuteCount < 60) return t('common.duration.minutes', { minutes: minuteCount });
   return t('common.duration.hours', {
     hours: Math.floor(minuteCount / 60),

@@ -26,10 +26,12 @@ export default function PhoneHeader({
 }: HeaderProps & { children: ReactNode }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // With large text, a labelled action wraps under the title instead of squeezing it.
+  const hasTextAction = actions.some(({ icon }) => icon === undefined);
   return (
     <HeaderGradient style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       {!onBack && <OrganizationLink />}
-      <Stack isRow gap="xs">
+      <Stack isRow isWrapping={hasTextAction} gap="xs">
         {onBack && (
           <Button
             variant="onHeader"
@@ -41,7 +43,7 @@ export default function PhoneHeader({
             style={styles.backButton}
           />
         )}
-        <Stack isFlexible>
+        <Stack isFlexible={!hasTextAction} style={styles.titles}>
           <AppText variant={onBack ? 'heading' : 'title'} color="onHeader" role="heading">
             {title}
           </AppText>
@@ -68,5 +70,6 @@ export default function PhoneHeader({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  titles: { flexGrow: 1, flexShrink: 1 },
   backButton: { marginStart: -spacing.md },
 });
