@@ -31,6 +31,10 @@ export async function startDevServer(
     exposedHeaders: '*',
     maxAge: 600,
   });
+  // The plugin's hook runs after authentication, so a 401 or 403 would lack this header.
+  app.addHook('onSend', async (_request, reply) => {
+    reply.header('access-control-allow-origin', '*');
+  });
   registerDemoRoutes(app, mailbox);
   void app.register(checkoutRoutes, { secret });
   app.addHook('onClose', () => mailbox.close());
