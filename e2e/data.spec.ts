@@ -50,7 +50,8 @@ test('an admin erases one of two people who share a phone', async ({ openDevice 
   await createFinishedVisit(organization, { name: 'Lucía Herrera' });
   const { page } = await openDevice();
   await signIn(page, organization.admin);
-  await openScreen(page, 'Privacy');
+  await openScreen(page, 'Settings');
+  await getButton(page, /^Privacy/).click();
   await getButton(page, /Erase a visitor/).click();
   await page.getByRole('searchbox', { name: 'Name or phone' }).fill('herrera');
   await getButton(page, /Tomás Herrera/).click();
@@ -74,13 +75,15 @@ test('retention says how many visits it affects, and turning it on is audited', 
   );
   const { page } = await openDevice();
   await signIn(page, organization.admin);
-  await openScreen(page, 'Privacy');
+  await openScreen(page, 'Settings');
+  await getButton(page, /^Privacy/).click();
 
   await page.getByRole('switch', { name: 'Anonymize old visits' }).click();
   await page.getByRole('radio', { name: '30 days' }).click();
   await expect(page.getByText('1 visit will be anonymized')).toBeVisible();
   await getButton(page, 'Turn on').click();
-  await openScreen(page, 'Audit log');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Audit log/).click();
 
   await expect(page.getByTestId('auditLog.row').first()).toHaveText(
     /Retention: None → 30 days.*Dana Okafor/,

@@ -45,6 +45,8 @@ const STATIC_SCREENS: ScreenName[] = [
   'profile',
 ];
 
+const OPENED_FROM_SETTINGS: ScreenName[] = ['auditLog', 'privacy'];
+
 async function captureMenuScreens(
   page: Page,
   screenNames: ScreenName[],
@@ -52,10 +54,12 @@ async function captureMenuScreens(
   strings: typeof en | typeof ar = en,
 ): Promise<void> {
   for (const name of screenNames) {
-    await openMenuScreen(page, strings[name].title);
+    const isInSettings = OPENED_FROM_SETTINGS.includes(name);
+    await openMenuScreen(page, strings[isInSettings ? 'settings' : name].title);
+    if (isInSettings) await getButton(page, new RegExp(`^${strings[name].title}`)).click();
     await captureScreen(page, `${name}-${state}`);
     const backButton = getButton(page, strings.common.back);
-    if (await backButton.isVisible()) await backButton.click();
+    while (await backButton.isVisible()) await backButton.click();
   }
 }
 

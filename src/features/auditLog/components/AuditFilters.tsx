@@ -29,7 +29,8 @@ export default function AuditFilters({ selection, actorIds, onChange }: AuditFil
   const adminIds = workspace.members
     .filter(({ role, accepted }) => role === 'admin' && accepted)
     .map(({ userId }) => userId);
-  const personIds = [...new Set([...adminIds, ...actorIds, selection.actorId ?? []].flat())].filter(
+  const selectedIds = selection.actorId ? [selection.actorId] : [];
+  const personIds = [...new Set([...adminIds, ...actorIds, ...selectedIds])].filter(
     (actorId) => actorId !== SYSTEM_ACTOR_ID,
   );
 

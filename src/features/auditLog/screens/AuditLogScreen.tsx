@@ -1,17 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Banner from '../../../shared/components/Banner';
+import Card from '../../../shared/components/Card';
 import EmptyState from '../../../shared/components/EmptyState';
 import ListCardRow from '../../../shared/components/ListCardRow';
+import ListSkeleton from '../../../shared/components/ListSkeleton';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import { getLocalDate } from '../../../shared/utils/time';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import { getDateBounds } from '../../history/services/datePresets';
 import Screen from '../../shell/components/Screen';
+import { useRefreshControl } from '../../shell/hooks/useRefreshControl';
 import AuditEntryRow from '../components/AuditEntryRow';
 import AuditFilters, { type AuditSelection } from '../components/AuditFilters';
 import { useListAuditEntriesInfiniteQuery } from '../services/auditLogApi';
@@ -22,10 +23,12 @@ export default function AuditLogScreen() {
   const today = getLocalDate(useCurrentTime(), useWorkspace().organization.timezone);
   const [selection, setSelection] = useState<AuditSelection>({});
   const { subject, actorId, period = 'allDates' } = selection;
-  // The screen stays mounted behind others, and loads anew each time that it returns.
-  const { currentData, error, refetch, fetchNextPage } = useListAuditEntriesInfiniteQuery(
-    useIsFocused() ? { subject, actorId, ...getDateBounds(period, today) } : skipToken,
-  );
+  const { currentData, error, refetch, fetchNextPage } = useListAuditEntriesInfiniteQuery({
+    subject,
+    actorId,
+    ...getDateBounds(period, today),
+  });
+  const refreshControl = useRefreshControl(refetch);
   const data = currentData?.pages.flatMap(({ items }) => items);
 
   const emptyState = Object.values(selection).some(Boolean) ? (
@@ -58,11 +61,18 @@ export default function AuditLogScreen() {
         <Banner
           tone="warning"
           icon="error"
-          message={t('auditLog.olderFailed')}
-          action={{ label: t('common.tryAgain'), onPress: fetchNextPage }}
+          message={t('auditLog.incomplete')}
+          action={{ label: t('common.tryAgain'), onPress: refetch }}
         />
       )}
-      <AsyncContent query={{ data, error, refetch }}>
+      <AsyncContent
+        query={{ data, error, refetch }}
+        skeleton={
+          <Card isFlush>
+            <ListSkeleton />
+          </Card>
+        }
+      >
         {(entries) => (
           <FlashList
             data={entries}
@@ -73,6 +83,9 @@ export default function AuditLogScreen() {
               </ListCardRow>
             )}
             ListEmptyComponent={emptyState}
+            refreshControl={refreshControl}
+            // No row is focusable, so keyboard users focus the list to scroll it.
+            tabIndex={0}
             onEndReached={() => fetchNextPage()}
             contentContainerStyle={{ paddingBottom }}
           />

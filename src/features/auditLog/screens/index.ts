@@ -10,10 +10,5 @@ declare global {
 }
 
 export const auditLogScreens: ScreenDefinition[] = [
-  {
-    name: 'AuditLog',
-    component: AuditLogScreen,
-    roles: ['admin'],
-    menu: { icon: 'auditLog', labelKey: 'auditLog.title', section: 'manage' },
-  },
+  { name: 'AuditLog', component: AuditLogScreen, roles: ['admin'] },
 ];

@@ -4,7 +4,9 @@ import type { Schemas } from '../../../shared/api/types';
 import type { IconName } from '../../../shared/theme/icons';
 import { formatLocalDate } from '../../../shared/utils/time';
 import type { Workspace } from '../../../store/workspace';
+import { formatTimezone } from '../../organizations/services/formatTimezone';
 import { formatRetentionPeriod } from '../../privacy/services/formatRetentionPeriod';
+import { formatHour } from '../../settings/services/formatHour';
 import type { AuditSubject } from './auditLogApi';
 
 type AuditEntry = Schemas['AuditEntry'];
@@ -24,7 +26,7 @@ export const SUBJECT_ICONS: Record<AuditSubject, IconName> = {
   subscription: 'subscription',
 };
 
-/** A newer server can record an action, field or value that this version has no words for. */
+/** A newer server can record an action, field or value that this version has no translation for. */
 function translateOrDefault(keys: string[], defaultValue: string): string {
   return t(keys, { defaultValue });
 }
@@ -44,9 +46,9 @@ function formatValue(field: string, value: AuditValue, { namesById }: Names): st
     case 'to':
       return formatLocalDate(text, 'fullDate');
     case 'timezone':
-      return text.replaceAll('_', ' ');
+      return formatTimezone(text);
     case 'autoCheckoutHour':
-      return `${text.padStart(2, '0')}:00`;
+      return formatHour(Number(value));
     case 'retentionDays':
       return formatRetentionPeriod(Number(value));
     case 'sortOrder':

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../shared/components/AppText';
 import Banner from '../../../shared/components/Banner';
+import type { ButtonProps } from '../../../shared/components/Button';
 import Dialog from '../../../shared/components/Dialog';
 import IconTile from '../../../shared/components/IconTile';
+import Skeleton from '../../../shared/components/Skeleton';
 import Stack from '../../../shared/components/Stack';
-import type { ButtonProps } from '../../../shared/components/Button';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useWorkspace } from '../../../store/workspace';
+import { formatTimezone } from '../../organizations/services/formatTimezone';
 import { useExportDownload } from '../hooks/useExportDownload';
 import { useGetExportSummaryQuery, type ExportFilter } from '../services/logExportApi';
 import ProgressBar from './ProgressBar';
@@ -27,14 +30,17 @@ export default function ExportDialog({ filter, onClose }: ExportDialogProps) {
     MAX_ESTIMATED_PERCENT,
     Math.floor((100 * receivedByteCount) / (summary?.estimatedByteCount || 1)),
   );
+  const downloadFailureText = download.failure ? t('logExport.failed') : undefined;
+  useAnnouncement(downloadFailureText);
 
   function getConfirmAction(): ButtonProps {
-    if (completedFile)
+    if (completedFile) {
       return {
         label: t('logExport.share'),
         icon: 'share',
         onPress: () => share.run(completedFile),
       };
+    }
     if (!summary) {
       const label = t(error ? 'common.tryAgain' : 'logExport.action');
       return { label, isLoading: isFetching, onPress: refetch };
@@ -53,13 +59,22 @@ export default function ExportDialog({ filter, onClose }: ExportDialogProps) {
       message={
         summary?.visitCount === 0
           ? t('logExport.empty')
-          : t('logExport.message', { timezone: organization.timezone.replaceAll('_', ' ') })
+          : t('logExport.message', { timezone: formatTimezone(organization.timezone) })
       }
       confirm={getConfirmAction()}
       cancelLabel={completedFile ? t('common.close') : undefined}
       failure={error ?? share.failure}
       onClose={onClose}
     >
+      {!summary && !error && (
+        <Stack isRow gap="md">
+          <Skeleton width={40} height={40} />
+          <Stack isFlexible gap="sm">
+            <Skeleton width="35%" height={14} />
+            <Skeleton width="55%" height={12} />
+          </Stack>
+        </Stack>
+      )}
       {summary && summary.visitCount > 0 && (
         <Stack isRow gap="md">
           <IconTile
@@ -80,7 +95,7 @@ export default function ExportDialog({ filter, onClose }: ExportDialogProps) {
           </Stack>
         </Stack>
       )}
-      {download.failure && <Banner tone="danger" icon="error" message={t('logExport.failed')} />}
+      {downloadFailureText && <Banner tone="danger" icon="error" message={downloadFailureText} />}
     </Dialog>
   );
 }

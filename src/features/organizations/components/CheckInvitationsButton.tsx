@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../../shared/components/Banner';
 import Button from '../../../shared/components/Button';
 import FailureBanner from '../../../shared/components/FailureBanner';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useAppDispatch } from '../../../store/hooks';
 import { refreshProfile } from '../../../store/session/profileThunks';
@@ -17,6 +18,8 @@ export default function CheckInvitationsButton() {
     await dispatch(refreshProfile());
     setHasChecked(true);
   });
+  const resultText = hasChecked ? t('organizations.none.noInvitation') : undefined;
+  useAnnouncement(resultText);
 
   return (
     <>
@@ -28,9 +31,7 @@ export default function CheckInvitationsButton() {
         onPress={check.run}
       />
       <FailureBanner failure={check.failure} />
-      {hasChecked && (
-        <Banner tone="neutral" icon="info" message={t('organizations.none.noInvitation')} />
-      )}
+      {resultText && <Banner tone="neutral" icon="info" message={resultText} />}
     </>
   );
 }

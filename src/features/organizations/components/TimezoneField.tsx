@@ -1,6 +1,8 @@
 import { rawTimeZones } from '@vvo/tzdb';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import SelectField, { type SelectOption } from '../../../shared/components/SelectField';
+import { formatTimezone } from '../services/formatTimezone';
 
 interface TimezoneFieldProps {
   value: string;
@@ -9,20 +11,24 @@ interface TimezoneFieldProps {
 }
 
 // Hermes has no Intl.supportedValuesOf, so the names come from a package.
-const OPTIONS: SelectOption[] = rawTimeZones.map(
-  ({ name, countryName, alternativeName, mainCities }) => ({
+const OPTIONS: SelectOption[] = rawTimeZones
+  .map(({ name, countryName, alternativeName, mainCities }) => ({
     value: name,
-    label: `${name.split('/').at(-1)?.replaceAll('_', ' ')}, ${countryName}`,
+    label: `${formatTimezone(name)}, ${countryName}`,
     description: [alternativeName, ...mainCities.slice(0, 2)].join(' · '),
-  }),
-);
+  }))
+  .sort((first, second) => (first.label < second.label ? -1 : 1));
 
 export default function TimezoneField({ value, isDisabled, onChange }: TimezoneFieldProps) {
   const { t } = useTranslation();
-  // A device can report UTC or an alias, which the list does not name.
-  const options = OPTIONS.some((option) => option.value === value)
-    ? OPTIONS
-    : [{ value, label: value.replaceAll('_', ' ') }, ...OPTIONS];
+  // The current zone comes first. A device can report UTC or an alias, which OPTIONS lacks.
+  const options = useMemo(
+    () => [
+      OPTIONS.find((option) => option.value === value) ?? { value, label: formatTimezone(value) },
+      ...OPTIONS.filter((option) => option.value !== value),
+    ],
+    [value],
+  );
   return (
     <SelectField
       label={t('organizations.timezone')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import Stack from '../../../shared/components/Stack';
 import { useAppSelector } from '../../../store/hooks';
 import SignOutButton from '../../auth/components/SignOutButton';
 import DeleteAccountButton from '../../privacy/components/DeleteAccountButton';
@@ -18,8 +19,11 @@ export default function ChooseOrganizationScreen() {
       }
     >
       <OrganizationList />
-      <SignOutButton variant="text" />
-      <DeleteAccountButton />
+      <Stack>
+        {' '}
+        <SignOutButton variant="text" />
+        <DeleteAccountButton />
+      </Stack>
     </WelcomeLayout>
   );
 }

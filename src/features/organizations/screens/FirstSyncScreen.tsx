@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import Button from '../../../shared/components/Button';
 import FailureBanner from '../../../shared/components/FailureBanner';
-import ListSkeleton from '../../../shared/components/ListSkeleton';
+import { useTheme } from '../../../shared/theme/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { activateOrganization } from '../../../store/session/profileThunks';
 import { selectActiveMembership } from '../../../store/session/sessionSlice';
@@ -11,6 +12,7 @@ import WelcomeLayout from '../../shell/components/WelcomeLayout';
 /** Shown until the device holds the organization's first page of data. */
 export default function FirstSyncScreen() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const name = useAppSelector(selectActiveMembership)?.orgName;
   const { failure, isSyncing } = useAppSelector((state) => state.sync);
@@ -35,7 +37,12 @@ export default function FirstSyncScreen() {
           />
         </>
       ) : (
-        <ListSkeleton rowCount={3} />
+        <ActivityIndicator
+          size="large"
+          color={colors.primary}
+          accessible
+          aria-label={t('common.loading')}
+        />
       )}
     </WelcomeLayout>
   );

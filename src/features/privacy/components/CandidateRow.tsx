@@ -38,7 +38,7 @@ export default function CandidateRow({
         }
         title={formatDayAndTime(getVisitAt(visit), organization.timezone, now)}
         subtitle={joinParts(
-          visit.name,
+          !isSameName && visit.name,
           !isSamePhone && formatPhoneLabel(visit.phone),
           visit.company,
           namesById[visit.hostUserId ?? visit.departmentId],

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isOpenStatus } from '../../../shared/api/generated/visitRules';
 import Button from '../../../shared/components/Button';
 import type { LocalVisit } from '../../../store/database/visitQueries';
@@ -17,6 +18,9 @@ export default function EraseVisitorButton({ visit }: { visit: LocalVisit }) {
       icon="delete"
       label={t('privacy.erasure.title')}
       onPress={() => navigation.navigate('EraseVisitor', { visitId: visit.id })}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

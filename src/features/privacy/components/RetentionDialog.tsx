@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../../shared/components/Banner';
 import ChoiceField from '../../../shared/components/ChoiceField';
 import Dialog from '../../../shared/components/Dialog';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useWorkspace } from '../../../store/workspace';
 import { useUpdateSettingsMutation } from '../../settings/services/settingsApi';
@@ -19,23 +20,33 @@ export default function RetentionDialog({ onClose }: { onClose(): void }) {
   const [retentionDays, setRetentionDays] = useState(
     organization.retentionDays ?? DEFAULT_RETENTION_DAYS,
   );
-  const { currentData: preview, error, isFetching } = useGetRetentionPreviewQuery(retentionDays);
+  const {
+    currentData: preview,
+    error,
+    isFetching,
+    refetch,
+  } = useGetRetentionPreviewQuery(retentionDays);
   const [updateSettings] = useUpdateSettingsMutation();
   const save = useAsyncAction(async () => {
     await updateSettings({ retentionDays }).unwrap();
     onClose();
   });
+  const affectedText = preview && t('privacy.retention.affected', { count: preview.visitCount });
+  useAnnouncement(affectedText);
+
+  const retryAction = { label: t('common.tryAgain'), isLoading: isFetching, onPress: refetch };
+  const saveAction = {
+    label: t(organization.retentionDays ? 'common.save' : 'privacy.retention.turnOn'),
+    isDisabled: !preview,
+    isLoading: save.isRunning,
+    onPress: save.run,
+  };
 
   return (
     <Dialog
       title={t('privacy.retention.title')}
       message={t('privacy.retention.message')}
-      confirm={{
-        label: t(organization.retentionDays ? 'common.save' : 'privacy.retention.turnOn'),
-        isDisabled: !preview,
-        isLoading: isFetching || save.isRunning,
-        onPress: save.run,
-      }}
+      confirm={error ? retryAction : saveAction}
       failure={save.failure ?? error}
       onClose={onClose}
     >
@@ -52,11 +63,7 @@ export default function RetentionDialog({ onClose }: { onClose(): void }) {
         <Banner
           tone={preview?.visitCount ? 'warning' : 'neutral'}
           icon={preview?.visitCount ? 'warning' : 'info'}
-          message={
-            preview
-              ? t('privacy.retention.affected', { count: preview.visitCount })
-              : t('privacy.retention.counting')
-          }
+          message={affectedText ?? t('privacy.retention.counting')}
         />
       )}
     </Dialog>

@@ -10,6 +10,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { serverApi } from '../../../store/serverApi';
 import ModalScreen from '../../shell/components/ModalScreen';
 import CandidateList from '../components/CandidateList';
+import CandidateListSkeleton from '../components/CandidateListSkeleton';
 import { useEraseVisitsMutation, useGetErasureCandidatesQuery } from '../services/privacyApi';
 
 export default function EraseVisitorScreen({ route }: StaticScreenProps<{ visitId: string }>) {
@@ -51,7 +52,7 @@ export default function EraseVisitorScreen({ route }: StaticScreenProps<{ visitI
         },
       ]}
     >
-      <AsyncContent query={query}>
+      <AsyncContent query={query} skeleton={<CandidateListSkeleton />}>
         {(person) => (
           <CandidateList person={person} selectedIds={selectedIds} onChange={setChosenIds} />
         )}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
-import FailureBanner from '../../../shared/components/FailureBanner';
 import FormScrollView from '../../../shared/components/FormScrollView';
 import Icon from '../../../shared/components/Icon';
 import IconTile from '../../../shared/components/IconTile';
@@ -12,7 +12,7 @@ import ListSection from '../../../shared/components/ListSection';
 import Stack from '../../../shared/components/Stack';
 import SwitchRow from '../../../shared/components/SwitchRow';
 import { useWorkspace } from '../../../store/workspace';
-import { useUpdateSettingsMutation } from '../../settings/services/settingsApi';
+import { useSetting } from '../../settings/hooks/useSetting';
 import Screen from '../../shell/components/Screen';
 import RetentionDialog from '../components/RetentionDialog';
 import { formatRetentionPeriod } from '../services/formatRetentionPeriod';
@@ -26,26 +26,24 @@ const EFFECTS = [
 export default function PrivacyScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { organization, isReadOnly } = useWorkspace();
-  const { retentionDays } = organization;
-  const [updateSettings, { error, isLoading }] = useUpdateSettingsMutation();
+  const { isReadOnly } = useWorkspace();
+  const [retentionDays, saveRetentionDays] = useSetting('retentionDays');
   const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
 
   function toggleRetention(isOn: boolean) {
     if (isOn) setIsChoosingPeriod(true);
-    else void updateSettings({ retentionDays: null });
+    else void saveRetentionDays(null);
   }
 
   return (
     <Screen title={t('privacy.title')} subtitle={t('privacy.subtitle')} isNarrow>
       <FormScrollView>
-        <FailureBanner failure={error} />
         <ListSection title={t('privacy.retention.section')}>
           <SwitchRow
             title={t('privacy.retention.title')}
             subtitle={t(retentionDays ? 'privacy.retention.on' : 'privacy.retention.off')}
             value={retentionDays !== null}
-            isDisabled={isReadOnly || isLoading}
+            isDisabled={isReadOnly}
             onChange={toggleRetention}
           />
           {retentionDays !== null && (
@@ -69,7 +67,7 @@ export default function PrivacyScreen() {
             {t('privacy.effects.title')}
           </AppText>
           {EFFECTS.map(({ name, icon, color }) => (
-            <Stack key={name} isRow gap="md">
+            <Stack key={name} isRow gap="md" style={styles.effect}>
               <Icon name={icon} color={color} />
               <Stack isFlexible>
                 <AppText color="textSecondary">{t(`privacy.effects.${name}`)}</AppText>
@@ -82,3 +80,5 @@ export default function PrivacyScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ effect: { alignItems: 'flex-start' } });

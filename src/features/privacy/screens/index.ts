@@ -14,12 +14,7 @@ declare global {
 }
 
 export const privacyScreens: ScreenDefinition[] = [
-  {
-    name: 'Privacy',
-    component: PrivacyScreen,
-    roles: ['admin'],
-    menu: { icon: 'privacy', labelKey: 'privacy.title', section: 'manage' },
-  },
+  { name: 'Privacy', component: PrivacyScreen, roles: ['admin'] },
   { name: 'FindVisitorToErase', component: FindVisitorToEraseScreen, roles: ['admin'] },
   { name: 'EraseVisitor', component: EraseVisitorScreen, roles: ['admin'], isModal: true },
 ];

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Avatar from '../../../shared/components/Avatar';
-import FailureBanner from '../../../shared/components/FailureBanner';
 import FormScrollView from '../../../shared/components/FormScrollView';
 import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
@@ -12,71 +11,48 @@ import { spacing } from '../../../shared/theme/tokens';
 import { useWorkspace } from '../../../store/workspace';
 import TimezoneField from '../../organizations/components/TimezoneField';
 import Screen from '../../shell/components/Screen';
+import CheckInSettings from '../components/CheckInSettings';
+import DataLinks from '../components/DataLinks';
 import RenameDialog from '../components/RenameDialog';
-import { useUpdateSettingsMutation } from '../services/settingsApi';
+import { useSetting } from '../hooks/useSetting';
+import { formatHour } from '../services/formatHour';
 
 const DEFAULT_AUTO_CHECKOUT_HOUR = 20;
 const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({
   value: String(hour),
-  label: `${String(hour).padStart(2, '0')}:00`,
+  label: formatHour(hour),
 }));
 
 /** Each change is saved at once. */
 export default function SettingsScreen() {
   const { t } = useTranslation();
   const { organization, isReadOnly } = useWorkspace();
-  const [updateSettings, { isLoading, originalArgs, error }] = useUpdateSettingsMutation();
+  const [timezone, saveTimezone] = useSetting('timezone');
+  const [autoCheckoutHour, saveAutoCheckoutHour] = useSetting('autoCheckoutHour');
   const [isRenaming, setIsRenaming] = useState(false);
-  // A change shows while it is being saved, and reverts if that fails.
-  const settings = { ...organization, ...(isLoading && originalArgs) };
-  const { autoCheckoutHour } = settings;
-
-  function renderSwitch(name: 'requireHostApproval' | 'securityCanApprove' | 'photoRequired') {
-    return (
-      <SwitchRow
-        title={t(`settings.${name}.title`)}
-        subtitle={t(`settings.${name}.hint`)}
-        value={settings[name]}
-        isDisabled={isReadOnly}
-        onChange={(value) => updateSettings({ [name]: value })}
-      />
-    );
-  }
 
   return (
     <Screen title={t('settings.title')} subtitle={t('settings.subtitle')} isNarrow>
-      <FailureBanner failure={error} />
       <FormScrollView>
         <ListSection title={t('settings.sections.organization')}>
           <ListRow
-            title={settings.name}
+            title={organization.name}
             subtitle={t('organizations.name')}
-            leading={<Avatar name={settings.name} size={40} fill="primary" color="onPrimary" />}
+            leading={<Avatar name={organization.name} size={40} fill="primary" color="onPrimary" />}
             onPress={isReadOnly ? undefined : () => setIsRenaming(true)}
           />
           <View style={styles.field}>
-            <TimezoneField
-              value={settings.timezone}
-              isDisabled={isReadOnly}
-              onChange={(timezone) => updateSettings({ timezone })}
-            />
+            <TimezoneField value={timezone} isDisabled={isReadOnly} onChange={saveTimezone} />
           </View>
         </ListSection>
-        <ListSection title={t('settings.sections.checkIn')}>
-          {renderSwitch('photoRequired')}
-          {renderSwitch('requireHostApproval')}
-          {(settings.requireHostApproval || settings.securityCanApprove) &&
-            renderSwitch('securityCanApprove')}
-        </ListSection>
+        <CheckInSettings />
         <ListSection title={t('settings.sections.checkOut')}>
           <SwitchRow
             title={t('settings.autoCheckout.title')}
             subtitle={t('settings.autoCheckout.hint')}
             value={autoCheckoutHour !== null}
             isDisabled={isReadOnly}
-            onChange={(isOn) =>
-              updateSettings({ autoCheckoutHour: isOn ? DEFAULT_AUTO_CHECKOUT_HOUR : null })
-            }
+            onChange={(isOn) => saveAutoCheckoutHour(isOn ? DEFAULT_AUTO_CHECKOUT_HOUR : null)}
           />
           {autoCheckoutHour !== null && (
             <View style={styles.field}>
@@ -85,12 +61,13 @@ export default function SettingsScreen() {
                 options={HOUR_OPTIONS}
                 value={String(autoCheckoutHour)}
                 isDisabled={isReadOnly}
-                onChange={(hour) => updateSettings({ autoCheckoutHour: Number(hour) })}
+                onChange={(hour) => saveAutoCheckoutHour(Number(hour))}
                 testID="settings.autoCheckoutHour"
               />
             </View>
           )}
         </ListSection>
+        <DataLinks />
       </FormScrollView>
       {isRenaming && <RenameDialog onClose={() => setIsRenaming(false)} />}
     </Screen>

@@ -1,0 +1,4 @@
+/** `08:00` for 8. */
+export function formatHour(hour: number): string {
+  return `${String(hour).padStart(2, '0')}:00`;
+}
