@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Failure } from '../../../shared/api/failures';
 import Banner from '../../../shared/components/Banner';
-import Button from '../../../shared/components/Button';
+import Button, { type ButtonProps } from '../../../shared/components/Button';
 import Card from '../../../shared/components/Card';
 import EmptyState from '../../../shared/components/EmptyState';
 import FailureBanner from '../../../shared/components/FailureBanner';
@@ -9,7 +9,7 @@ import FormScrollView from '../../../shared/components/FormScrollView';
 import IconTile from '../../../shared/components/IconTile';
 import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
-import type { ButtonProps } from '../../../shared/components/Button';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useServices } from '../../../shared/platform/services';
 import { describeFileFailure, IMPORT_LIMITS } from '../services/memberImportApi';
@@ -34,6 +34,8 @@ const COLUMNS = [
 export default function ChooseFileStep({ action, failure }: ChooseFileStepProps) {
   const { t } = useTranslation();
   const { documents } = useServices();
+  const failureText = failure ? describeFileFailure(failure) : undefined;
+  useAnnouncement(failureText);
   const shareTemplate = useAsyncAction(() => {
     const file = documents.createCsvFile(TEMPLATE_FILE_NAME);
     file.write(TEMPLATE);
@@ -42,7 +44,7 @@ export default function ChooseFileStep({ action, failure }: ChooseFileStepProps)
 
   return (
     <FormScrollView>
-      {failure && <Banner tone="danger" icon="error" message={describeFileFailure(failure)} />}
+      {failureText && <Banner tone="danger" icon="error" message={failureText} />}
       <Card isFlush>
         <EmptyState
           icon="upload"

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Banner from '../../../shared/components/Banner';
-import Card from '../../../shared/components/Card';
+import { StyleSheet, View } from 'react-native';
 import Dialog from '../../../shared/components/Dialog';
 import SwitchRow from '../../../shared/components/SwitchRow';
+import { spacing } from '../../../shared/theme/tokens';
 import type { useMemberImport } from '../hooks/useMemberImport';
+import { countImportedMembers, formatImportSummary } from '../services/importSummary';
 import type { ImportResult } from '../services/memberImportApi';
 
 interface ConfirmImportDialogProps {
@@ -14,20 +15,17 @@ interface ConfirmImportDialogProps {
 }
 
 export default function ConfirmImportDialog({
-  preview: { newMembers, changedMembers, problems, uncertainNames },
+  preview,
   confirm,
   onClose,
 }: ConfirmImportDialogProps) {
   const { t } = useTranslation();
+  const { newMembers } = preview;
   const [sendInvitations, setSendInvitations] = useState(false);
   return (
     <Dialog
-      title={t('memberImport.confirm.title', { count: newMembers.length + changedMembers.length })}
-      message={t('memberImport.summary', {
-        newCount: newMembers.length,
-        changedCount: changedMembers.length,
-        skippedCount: problems.length,
-      })}
+      title={t('memberImport.confirm.title', { count: countImportedMembers(preview) })}
+      message={formatImportSummary(preview)}
       confirm={{
         label: t('memberImport.confirm.action'),
         isLoading: confirm.isRunning,
@@ -36,19 +34,19 @@ export default function ConfirmImportDialog({
       failure={confirm.failure}
       onClose={onClose}
     >
-      {uncertainNames.length > 0 && (
-        <Banner tone="warning" icon="warning" message={t('memberImport.confirm.uncertainNames')} />
-      )}
       {newMembers.length > 0 && (
-        <Card isFlush>
+        <View style={styles.switchRow}>
           <SwitchRow
             title={t('memberImport.confirm.invitations')}
             subtitle={t('memberImport.confirm.invitationsHint', { count: newMembers.length })}
             value={sendInvitations}
             onChange={setSendInvitations}
           />
-        </Card>
+        </View>
       )}
     </Dialog>
   );
 }
+
+// Cancels the row's own padding, so that its text aligns with the dialog's.
+const styles = StyleSheet.create({ switchRow: { marginHorizontal: -spacing.lg } });

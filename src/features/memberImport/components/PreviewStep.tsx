@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../shared/components/AppText';
 import Avatar from '../../../shared/components/Avatar';
+import Banner from '../../../shared/components/Banner';
 import Chip from '../../../shared/components/Chip';
 import IconTile from '../../../shared/components/IconTile';
 import ListCardRow from '../../../shared/components/ListCardRow';
@@ -11,6 +12,7 @@ import Stack from '../../../shared/components/Stack';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import { joinParts } from '../../../shared/i18n/formatting';
 import { spacing } from '../../../shared/theme/tokens';
+import { countImportedMembers } from '../services/importSummary';
 import { listPreviewRows, type PreviewSection } from '../services/listPreviewRows';
 import type { ImportResult } from '../services/memberImportApi';
 import PreviewNotices from './PreviewNotices';
@@ -55,6 +57,9 @@ export default function PreviewStep({ fileName, preview }: PreviewStepProps) {
           />
         ))}
       </Stack>
+      {countImportedMembers(preview) === 0 && (
+        <Banner tone="warning" icon="info" message={t('memberImport.nothingToImport')} />
+      )}
       <PreviewNotices preview={preview} />
     </Stack>
   );
@@ -84,6 +89,8 @@ export default function PreviewStep({ fileName, preview }: PreviewStepProps) {
           {t(`memberImport.emptySections.${section}`)}
         </AppText>
       }
+      // No row is focusable, so keyboard users focus the list to scroll it.
+      tabIndex={0}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
     />

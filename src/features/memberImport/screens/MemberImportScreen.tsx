@@ -2,17 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../../shared/components/EmptyState';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import ModalScreen from '../../shell/components/ModalScreen';
 import ChooseFileStep from '../components/ChooseFileStep';
 import ConfirmImportDialog from '../components/ConfirmImportDialog';
 import PreviewStep from '../components/PreviewStep';
 import { useMemberImport } from '../hooks/useMemberImport';
+import { countImportedMembers, formatImportSummary } from '../services/importSummary';
 
 export default function MemberImportScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fileName, preview, result, chooseFile, confirm } = useMemberImport();
   const [isConfirming, setIsConfirming] = useState(false);
+  useAnnouncement(result ? t('memberImport.done.title') : undefined);
 
   if (result) {
     return (
@@ -21,11 +24,7 @@ export default function MemberImportScreen() {
           icon="check"
           tone="success"
           title={t('memberImport.done.title')}
-          message={t('memberImport.summary', {
-            newCount: result.newMembers.length,
-            changedCount: result.changedMembers.length,
-            skippedCount: result.problems.length,
-          })}
+          message={formatImportSummary(result)}
           action={{ label: t('memberImport.done.action'), onPress: navigation.goBack }}
         />
       </ModalScreen>
@@ -56,7 +55,7 @@ export default function MemberImportScreen() {
         { label: t('memberImport.changeFile'), variant: 'secondary', onPress: chooseFile.run },
         {
           label: t('common.continue'),
-          isDisabled: preview.newMembers.length + preview.changedMembers.length === 0,
+          isDisabled: countImportedMembers(preview) === 0,
           onPress: () => setIsConfirming(true),
         },
       ]}

@@ -17,7 +17,7 @@ function formatValues({ name, role, departmentName }: MemberValues) {
   return {
     name: name ?? t('memberImport.noName'),
     role: t(`common.roles.${role}`),
-    departmentName: departmentName ?? t('memberImport.noDepartment'),
+    departmentName: departmentName ?? t('members.noDepartment'),
   };
 }
 

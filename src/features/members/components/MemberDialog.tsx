@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Member, Schemas } from '../../../shared/api/types';
+import type { Member } from '../../../shared/api/types';
+import Banner from '../../../shared/components/Banner';
 import Button from '../../../shared/components/Button';
 import Dialog from '../../../shared/components/Dialog';
 import Stack from '../../../shared/components/Stack';
 import { useToast } from '../../../shared/components/ToastProvider';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useWorkspace } from '../../../store/workspace';
-import { useResendInvitationMutation, useUpdateMemberMutation } from '../services/membersApi';
+import { useSaveMember } from '../hooks/useSaveMember';
+import { useResendInvitationMutation } from '../services/membersApi';
+import EndAccessButton from './EndAccessButton';
 import MemberFields, { type MemberAssignment } from './MemberFields';
 
 interface MemberDialogProps {
@@ -18,86 +21,53 @@ interface MemberDialogProps {
 export default function MemberDialog({ member, onClose }: MemberDialogProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { isReadOnly } = useWorkspace();
-  const [updateMember] = useUpdateMemberMutation();
+  const { actor, isReadOnly } = useWorkspace();
+  const { id, displayName, invitedEmail: email, role, departmentId } = member;
+  const [assignment, setAssignment] = useState<MemberAssignment>({ role, departmentId });
   const [resendInvitation] = useResendInvitationMutation();
-  const [assignment, setAssignment] = useState<MemberAssignment>({
-    role: member.role,
-    departmentId: member.departmentId,
+  const save = useSaveMember(member, onClose);
+  const resend = useAsyncAction(async () => {
+    await resendInvitation(id).unwrap();
+    showToast({ icon: 'email', title: t('members.invitationSent', { email }) });
+    onClose();
   });
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { id, displayName: name, invitedEmail: email } = member;
-  const accessKind = member.accepted ? 'membership' : 'invitation';
+  const isDemotingSelf = member.userId === actor.userId && assignment.role !== 'admin';
 
-  const request = useAsyncAction(
-    async (sendRequest: () => Promise<unknown>, confirmation: string) => {
-      await sendRequest();
-      showToast({ title: confirmation });
-      onClose();
-    },
-  );
-  const saveChanges = (changes: Schemas['MemberChangesInput']) =>
-    request.run(() => updateMember({ id, ...changes }).unwrap(), t('members.saved', { name }));
-  const dialogProps = { failure: request.failure, onClose };
-  const confirmProps = { isLoading: request.isRunning, isDisabled: isReadOnly };
-
-  if (isConfirming) {
-    return (
-      <Dialog
-        {...dialogProps}
-        title={t(`members.${accessKind}.endTitle`, { name })}
-        message={t(`members.${accessKind}.endMessage`)}
-        confirm={{
-          label: t(`members.${accessKind}.end`),
-          variant: 'danger',
-          isLoading: request.isRunning,
-          onPress: () => saveChanges({ active: false }),
-        }}
-      />
-    );
-  }
-  if (!member.active) {
-    return (
-      <Dialog
-        {...dialogProps}
-        title={name}
-        message={t(`members.${accessKind}.endedMessage`, { email })}
-        confirm={{
-          ...confirmProps,
-          label: t(`members.${accessKind}.restore`),
-          onPress: () => saveChanges({ active: true }),
-        }}
-      />
-    );
-  }
   return (
     <Dialog
-      {...dialogProps}
-      title={name}
-      message={name === email ? undefined : email}
-      confirm={{ ...confirmProps, label: t('common.save'), onPress: () => saveChanges(assignment) }}
+      title={displayName}
+      message={displayName === email ? undefined : email}
+      confirm={
+        isReadOnly
+          ? undefined
+          : {
+              label: t('common.save'),
+              isLoading: save.isRunning,
+              onPress: () => save.run(assignment),
+            }
+      }
+      failure={save.failure ?? resend.failure}
+      onClose={onClose}
     >
-      <MemberFields assignment={assignment} onChange={setAssignment} />
+      {isReadOnly ? (
+        <Banner tone="warning" icon="locked" message={t('members.readOnly')} />
+      ) : (
+        <MemberFields assignment={assignment} onChange={setAssignment} />
+      )}
+      {isDemotingSelf && (
+        <Banner tone="warning" icon="warning" message={t('members.ownMembership.demotion')} />
+      )}
       <Stack gap="sm">
-        {!member.accepted && (
+        {!member.accepted && !isReadOnly && (
           <Button
             variant="secondary"
             icon="email"
             label={t('members.resend')}
-            isDisabled={isReadOnly}
-            onPress={() =>
-              request.run(
-                () => resendInvitation(id).unwrap(),
-                t('members.invitationSent', { email }),
-              )
-            }
+            isLoading={resend.isRunning}
+            onPress={resend.run}
           />
         )}
-        <Button
-          variant="danger"
-          label={t(`members.${accessKind}.end`)}
-          onPress={() => setIsConfirming(true)}
-        />
+        <EndAccessButton member={member} onEnded={onClose} />
       </Stack>
     </Dialog>
   );

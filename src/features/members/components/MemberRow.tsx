@@ -4,6 +4,7 @@ import Avatar from '../../../shared/components/Avatar';
 import ListRow from '../../../shared/components/ListRow';
 import Tag from '../../../shared/components/Tag';
 import { joinParts } from '../../../shared/i18n/formatting';
+import { useWorkspace } from '../../../store/workspace';
 
 interface MemberRowProps {
   member: Member;
@@ -11,13 +12,14 @@ interface MemberRowProps {
 }
 
 export default function MemberRow({
-  member: { displayName, invitedEmail, role, active, accepted },
+  member: { userId, displayName, invitedEmail, role, active, accepted },
   onPress,
 }: MemberRowProps) {
   const { t } = useTranslation();
+  const isSelf = useWorkspace().actor.userId === userId;
   return (
     <ListRow
-      title={displayName}
+      title={isSelf ? t('members.ownName', { name: displayName }) : displayName}
       subtitle={joinParts(t(`common.roles.${role}`), displayName !== invitedEmail && invitedEmail)}
       leading={
         <Avatar

@@ -1,14 +1,28 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isDeletedAccount } from '../../../shared/api/generated/memberRules';
 import { getFoldedWords } from '../../../shared/api/generated/searchRules';
 import type { Member } from '../../../shared/api/types';
 import { groupBy } from '../../../shared/utils/collections';
 import { useWorkspace } from '../../../store/workspace';
 
-export type MemberListRow = Member | { id: string; heading: string; memberCount: number };
+export type MemberListRow = { id: string; groupSize: number } & (
+  { type: 'heading'; name: string } | { type: 'member'; member: Member; indexInGroup: number }
+);
 
-/** A deleted account keeps its membership, for its visits, under a placeholder address. */
-const DELETED_ACCOUNT_DOMAIN = '@deleted.invalid';
+function createGroupRows(
+  heading: { id: string; name: string },
+  members: Member[],
+): MemberListRow[] {
+  const groupSize = members.length;
+  return [
+    { type: 'heading', id: heading.id, name: heading.name, groupSize },
+    ...members.map(
+      (member, indexInGroup) =>
+        ({ type: 'member', id: member.id, member, indexInGroup, groupSize }) as const,
+    ),
+  ];
+}
 
 /** The members that match `search`, each department under a heading, and inactive members last. */
 export function useMemberRows(search: string): MemberListRow[] {
@@ -18,7 +32,7 @@ export function useMemberRows(search: string): MemberListRow[] {
   const entries = useMemo(
     () =>
       members
-        .filter(({ invitedEmail }) => !invitedEmail.endsWith(DELETED_ACCOUNT_DOMAIN))
+        .filter((member) => !isDeletedAccount(member))
         .map((member) => ({
           member,
           searchKey: getFoldedWords(
@@ -41,9 +55,9 @@ export function useMemberRows(search: string): MemberListRow[] {
       { id: 'none', name: t('members.noDepartment') },
       { id: 'inactive', name: t('members.inactive') },
     ];
-    return headings.flatMap(({ id, name }) => {
-      const group = groups.get(id);
-      return group ? [{ id, heading: name, memberCount: group.length }, ...group] : [];
+    return headings.flatMap((heading) => {
+      const group = groups.get(heading.id);
+      return group ? createGroupRows(heading, group) : [];
     });
   }, [entries, departments, search, t]);
 }

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import ArchivedSection from '../../../shared/components/ArchivedSection';
-import Button from '../../../shared/components/Button';
 import Chip from '../../../shared/components/Chip';
 import FailureBanner from '../../../shared/components/FailureBanner';
 import FormScrollView from '../../../shared/components/FormScrollView';
-import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
 import Stack from '../../../shared/components/Stack';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
@@ -13,6 +12,7 @@ import { groupBy } from '../../../shared/utils/collections';
 import { useWorkspace } from '../../../store/workspace';
 import Screen from '../../shell/components/Screen';
 import OptionDialog from '../components/OptionDialog';
+import OptionRow from '../components/OptionRow';
 import {
   useReorderOptionsMutation,
   useSaveOptionMutation,
@@ -31,35 +31,22 @@ export default function VisitOptionsScreen() {
   const [collection, setCollection] = useState<OptionCollection>('types');
   const [dialog, setDialog] = useState<{ option?: VisitOption } | null>(null);
   const options: VisitOption[] = workspace[collection];
+  // Visitor types have no category, so they form one group.
   const optionsByCategory = groupBy(
     options.filter(({ archived }) => !archived),
     ({ category }) => category,
   );
 
-  const swap = useAsyncAction((first: VisitOption, second: VisitOption) => {
-    const ids = options.map(({ id }) =>
-      id === first.id ? second.id : id === second.id ? first.id : id,
+  const swap = useAsyncAction(async (option: VisitOption, neighbor: VisitOption) => {
+    const swappedIds = { [option.id]: neighbor.id, [neighbor.id]: option.id };
+    await reorderOptions({
+      collection,
+      ids: options.map(({ id }) => swappedIds[id] ?? id),
+    }).unwrap();
+    AccessibilityInfo.announceForAccessibility(
+      t('visitOptions.swapped', { name: option.name, neighborName: neighbor.name }),
     );
-    return reorderOptions({ collection, ids }).unwrap();
   });
-
-  function renderMoveButton(
-    option: VisitOption,
-    neighbor: VisitOption | undefined,
-    direction: 'moveUp' | 'moveDown',
-  ) {
-    return (
-      <Button
-        variant="text"
-        size="small"
-        icon={direction}
-        isIconOnly
-        label={t(`visitOptions.${direction}`, { name: option.name })}
-        isDisabled={isReadOnly || !neighbor}
-        onPress={() => neighbor && swap.run(option, neighbor)}
-      />
-    );
-  }
 
   return (
     <Screen
@@ -92,24 +79,13 @@ export default function VisitOptionsScreen() {
             title={category ?? t('visitOptions.types.hint')}
           >
             {group.map((option, index) => (
-              <ListRow
+              <OptionRow
                 key={option.id}
-                title={option.name}
-                trailing={
-                  <Stack isRow>
-                    {renderMoveButton(option, group[index - 1], 'moveUp')}
-                    {renderMoveButton(option, group[index + 1], 'moveDown')}
-                    <Button
-                      variant="secondary"
-                      size="small"
-                      icon="edit"
-                      isIconOnly
-                      label={`${t('common.edit')}: ${option.name}`}
-                      isDisabled={isReadOnly}
-                      onPress={() => setDialog({ option })}
-                    />
-                  </Stack>
-                }
+                option={option}
+                previous={group[index - 1]}
+                next={group[index + 1]}
+                onSwap={(neighbor) => swap.run(option, neighbor)}
+                onEdit={() => setDialog({ option })}
               />
             ))}
           </ListSection>
