@@ -1,22 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import AppText from '../../../shared/components/AppText';
 import Stack from '../../../shared/components/Stack';
 import { joinParts } from '../../../shared/i18n/formatting';
-import { createStyles, useTheme } from '../../../shared/theme/ThemeContext';
-import { directions, radii, spacing, typography } from '../../../shared/theme/tokens';
+import { createStyles } from '../../../shared/theme/ThemeContext';
+import { directions, radii, spacing } from '../../../shared/theme/tokens';
 import { playSelectionHaptic } from '../../../shared/utils/haptics';
 import { formatLocalDate } from '../../../shared/utils/time';
 import type { Analytics } from '../services/analyticsApi';
-import { getAxisStep } from '../services/getAxisStep';
+import { getCountAxis } from '../services/getCountAxis';
+import DailyBars from './DailyBars';
 import DateAxis from './DateAxis';
 
 const PLOT_HEIGHT = 170;
-const AXIS_WIDTH = 36;
-const SECTION_COUNT = 3;
-const BAR_WIDTH_RATIO = 0.68;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function clampValue(value: number, min: number, max: number): number {
@@ -26,7 +23,7 @@ function clampValue(value: number, min: number, max: number): number {
 /** Visitors per day. The whole plot is one control, because a bar is narrower than a finger. */
 export default function DailyChart({ analytics }: { analytics: Analytics }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   const [tooltipWidth, setTooltipWidth] = useState(0);
@@ -38,12 +35,10 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
   );
   const selectedDay = days.find(({ date }) => date === selectedDate) ?? busiestDay;
   const selectedIndex = days.indexOf(selectedDay);
-  const plotWidth = Math.max(0, width - AXIS_WIDTH);
+  const axis = getCountAxis(busiestDay.visitorCount, fontScale);
+  const plotWidth = Math.max(0, width - axis.width);
   const slotWidth = plotWidth / days.length;
-  const barGap = slotWidth * (1 - BAR_WIDTH_RATIO);
-  const barRadius = Math.min(radii.tag, barGap / 2);
-  const axisStep = getAxisStep(busiestDay.visitorCount, SECTION_COUNT);
-  const tooltipCenter = AXIS_WIDTH + (selectedIndex + 0.5) * slotWidth;
+  const tooltipCenter = axis.width + (selectedIndex + 0.5) * slotWidth;
   const tooltipOffset = clampValue(tooltipCenter - tooltipWidth / 2, 0, width - tooltipWidth);
   const tooltipText = joinParts(
     formatLocalDate(selectedDay.date, 'shortDate'),
@@ -79,31 +74,12 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
       <View style={styles.plot}>
         {plotWidth > 0 && (
           <View aria-hidden>
-            <BarChart
-              data={days.map((day) => ({
-                value: day.visitorCount,
-                frontColor: day === selectedDay ? colors.text : colors.primary,
-              }))}
-              height={PLOT_HEIGHT}
-              width={plotWidth - barGap / 2}
-              barWidth={slotWidth - barGap}
-              spacing={barGap}
-              initialSpacing={0}
-              endSpacing={0}
-              barBorderTopLeftRadius={barRadius}
-              barBorderTopRightRadius={barRadius}
-              maxValue={axisStep * SECTION_COUNT}
-              noOfSections={SECTION_COUNT}
-              showFractionalValues={false}
-              rulesType="solid"
-              rulesColor={colors.border}
-              xAxisColor={colors.border}
-              xAxisLabelsHeight={0}
-              yAxisThickness={0}
-              yAxisLabelWidth={AXIS_WIDTH + barGap / 2}
-              yAxisTextStyle={styles.axisLabel}
-              disablePress
-              disableScroll
+            <DailyBars
+              counts={days.map(({ visitorCount }) => visitorCount)}
+              selectedIndex={selectedIndex}
+              axis={axis}
+              plotWidth={plotWidth}
+              plotHeight={PLOT_HEIGHT}
             />
           </View>
         )}
@@ -143,13 +119,13 @@ export default function DailyChart({ analytics }: { analytics: Analytics }) {
 const useStyles = createStyles((colors) => ({
   tooltip: {
     alignSelf: 'flex-start',
+    marginVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.tag,
     backgroundColor: colors.text,
   },
   plot: { minHeight: PLOT_HEIGHT + spacing.xl },
-  axisLabel: { ...typography.caption, color: colors.textSecondary },
   overlay: { ...StyleSheet.absoluteFill, alignItems: 'flex-end' },
   touchArea: { flex: 1 },
   dateAxis: { alignSelf: 'flex-end' },

@@ -5,6 +5,7 @@ import { PieChart } from 'react-native-gifted-charts';
 import AppText from '../../../shared/components/AppText';
 import Stack from '../../../shared/components/Stack';
 import Touchable from '../../../shared/components/Touchable';
+import { joinParts } from '../../../shared/i18n/formatting';
 import { createStyles, useTheme } from '../../../shared/theme/ThemeContext';
 import { radii, sizes, spacing } from '../../../shared/theme/tokens';
 import { useWorkspace } from '../../../store/workspace';
@@ -25,6 +26,7 @@ export default function TypeChart({ analytics }: { analytics: Analytics }) {
 
   const slices = analytics.byType.map((row, index) => ({
     ...row,
+    share: t('analytics.percent', { value: row.visitorCount / analytics.visitorCount }),
     color: colors[SERIES_COLORS[index] ?? 'inputBorder'],
     onPress: () => setSelectedId(row.id === selectedId ? null : row.id),
   }));
@@ -53,10 +55,13 @@ export default function TypeChart({ analytics }: { analytics: Analytics }) {
         </View>
       </View>
       <View style={styles.legend}>
-        {slices.map(({ id, visitorCount, color, onPress }) => (
+        {slices.map(({ id, visitorCount, share, color, onPress }) => (
           <Touchable
             key={id}
-            aria-label={t('analytics.rowSummary', { name: namesById[id], count: visitorCount })}
+            aria-label={joinParts(
+              t('analytics.rowSummary', { name: namesById[id], count: visitorCount }),
+              share,
+            )}
             onPress={onPress}
             style={[styles.row, id === selectedId && styles.selectedRow]}
           >
@@ -64,9 +69,7 @@ export default function TypeChart({ analytics }: { analytics: Analytics }) {
             <AppText numberOfLines={2} style={styles.name}>
               {namesById[id]}
             </AppText>
-            <AppText variant="bodyStrong">
-              {t('analytics.percent', { value: visitorCount / analytics.visitorCount })}
-            </AppText>
+            <AppText variant="bodyStrong">{share}</AppText>
           </Touchable>
         ))}
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Banner from '../../../shared/components/Banner';
 import Button, { type ButtonProps } from '../../../shared/components/Button';
+import ChoiceDialog from '../../../shared/components/ChoiceDialog';
 import PageScrollView from '../../../shared/components/PageScrollView';
 import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
@@ -11,10 +12,10 @@ import { sizes } from '../../../shared/theme/tokens';
 import { formatLocalDate } from '../../../shared/utils/time';
 import { useWorkspace } from '../../../store/workspace';
 import Screen from '../../shell/components/Screen';
+import { useRefreshControl } from '../../shell/hooks/useRefreshControl';
 import AnalyticsReport from '../components/AnalyticsReport';
-import AnalyticsSkeleton from '../components/AnalyticsSkeleton';
-import ChoiceDialog from '../../../shared/components/ChoiceDialog';
 import { useAnalytics } from '../hooks/useAnalytics';
+import type { Analytics } from '../services/analyticsApi';
 
 type FilterName = 'department' | 'period';
 
@@ -29,6 +30,7 @@ export default function AnalyticsScreen() {
   const [departmentId, setDepartmentId] = useState<string>();
   const [openFilter, setOpenFilter] = useState<FilterName | null>(null);
   const { from, to, query } = useAnalytics(dayCount, departmentId);
+  const refreshControl = useRefreshControl(query.refetch);
 
   function createFilterButton(name: FilterName, label: string): ButtonProps {
     return {
@@ -40,6 +42,15 @@ export default function AnalyticsScreen() {
       style: isCompact ? styles.compactFilter : styles.filter,
       onPress: () => setOpenFilter(name),
     };
+  }
+
+  function renderReport(analytics?: Analytics) {
+    return (
+      <AnalyticsReport
+        analytics={analytics}
+        onSelectDepartment={(id) => setDepartmentId(id === departmentId ? undefined : id)}
+      />
+    );
   }
 
   const allDepartments = t('analytics.filters.allDepartments');
@@ -57,7 +68,7 @@ export default function AnalyticsScreen() {
       })}
       actions={isCompact ? [] : filterButtons}
     >
-      <PageScrollView>
+      <PageScrollView refreshControl={refreshControl}>
         {isCompact && (
           <Stack isRow isWrapping gap="md">
             {filterButtons.map((button) => (
@@ -73,13 +84,8 @@ export default function AnalyticsScreen() {
             action={{ label: t('common.tryAgain'), onPress: query.refetch }}
           />
         )}
-        <AsyncContent query={query} skeleton={<AnalyticsSkeleton />}>
-          {(analytics) => (
-            <AnalyticsReport
-              analytics={analytics}
-              onSelectDepartment={(id) => setDepartmentId(id === departmentId ? undefined : id)}
-            />
-          )}
+        <AsyncContent query={query} skeleton={renderReport()}>
+          {renderReport}
         </AsyncContent>
       </PageScrollView>
       {openFilter === 'department' && (

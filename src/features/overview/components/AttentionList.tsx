@@ -1,28 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getVisitAt } from '../../../shared/api/generated/visitRules';
 import IconTile from '../../../shared/components/IconTile';
 import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
-import Skeleton from '../../../shared/components/Skeleton';
-import { formatDuration } from '../../../shared/i18n/formatting';
+import ListSkeleton from '../../../shared/components/ListSkeleton';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import { getPlanState, getRemainingDayCount } from '../../subscription/services/getPlanState';
-import VisitorPhoto from '../../visits/components/VisitorPhoto';
 import { useAttentionVisits } from '../hooks/useAttentionVisits';
+import AttentionVisitRow from './AttentionVisitRow';
 
 const TRIAL_WARNING_DAY_COUNT = 7;
 const COLLAPSED_ROW_COUNT = 4;
+/** Aligns the text of every row with that of AttentionVisitRow. */
+const PHOTO_SIZE = 48;
 
 export default function AttentionList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { subscription, namesById } = useWorkspace();
+  const { subscription } = useWorkspace();
   const now = useCurrentTime();
   const items = useAttentionVisits();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (!items) return <Skeleton height={90} />;
+  if (!items) {
+    return (
+      <ListSection title={t('overview.attention.title')}>
+        <ListSkeleton rowCount={1} />
+      </ListSection>
+    );
+  }
 
   const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
   const remainingDayCount = getRemainingDayCount(subscription, now);
@@ -35,21 +41,12 @@ export default function AttentionList() {
         <ListRow
           title={t('overview.attention.trialEnding', { count: remainingDayCount })}
           subtitle={t('overview.attention.choosePlan')}
-          leading={<IconTile icon="subscription" tone="warning" />}
+          leading={<IconTile icon="subscription" tone="warning" size={PHOTO_SIZE} />}
           onPress={() => navigation.navigate('Subscription')}
         />
       )}
-      {shownItems.map(({ visit, isHostInactive }) => (
-        <ListRow
-          key={visit.id}
-          title={visit.name}
-          subtitle={t(`overview.attention.${isHostInactive ? 'inactiveHost' : 'waiting'}`, {
-            host: namesById[visit.hostUserId ?? ''] ?? t('common.formerMember'),
-            duration: formatDuration(now - Date.parse(visit.waitingSince ?? getVisitAt(visit))),
-          })}
-          leading={<VisitorPhoto visit={visit} />}
-          onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
-        />
+      {shownItems.map((item) => (
+        <AttentionVisitRow key={item.visit.id} {...item} />
       ))}
       {shownItems.length < items.length && (
         <ListRow
@@ -61,7 +58,7 @@ export default function AttentionList() {
         <ListRow
           title={t('overview.attention.emptyTitle')}
           subtitle={t('overview.attention.emptyMessage')}
-          leading={<IconTile icon="check" tone="success" />}
+          leading={<IconTile icon="check" tone="success" size={PHOTO_SIZE} />}
         />
       )}
     </ListSection>

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../shared/components/AppText';
 import AsyncContent from '../../../shared/components/AsyncContent';
-import Skeleton from '../../../shared/components/Skeleton';
 import { formatDuration, joinParts } from '../../../shared/i18n/formatting';
 import ChartCard from '../../analytics/components/ChartCard';
 import DailyChart from '../../analytics/components/DailyChart';
+import DailyChartSkeleton from '../../analytics/components/DailyChartSkeleton';
 import { useAnalytics } from '../../analytics/hooks/useAnalytics';
 
 const DAY_COUNT = 7;
@@ -23,7 +23,7 @@ export default function WeekCard() {
         onPress: () => navigation.navigate('Analytics'),
       }}
     >
-      <AsyncContent query={query} skeleton={<Skeleton height={240} />}>
+      <AsyncContent query={query} skeleton={<DailyChartSkeleton />}>
         {(analytics) =>
           analytics.visitorCount === 0 ? (
             <AppText color="textSecondary">{t('overview.week.empty')}</AppText>

@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import PageScrollView from '../../../shared/components/PageScrollView';
+import Stack from '../../../shared/components/Stack';
+import { useLayout } from '../../../shared/hooks/useLayout';
 import { formatInstant } from '../../../shared/utils/time';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import { useRollCallAction } from '../../rollCall/hooks/useRollCallAction';
 import Screen from '../../shell/components/Screen';
+import { useRefreshControl } from '../../shell/hooks/useRefreshControl';
 import AttentionList from '../components/AttentionList';
+import LatestArrivals from '../components/LatestArrivals';
 import SetupChecklist from '../components/SetupChecklist';
 import TodayCounters from '../components/TodayCounters';
 import WeekCard from '../components/WeekCard';
@@ -16,6 +21,8 @@ export default function OverviewScreen() {
   const now = useCurrentTime();
   const setupSteps = useSetupSteps();
   const rollCall = useRollCallAction();
+  const refreshControl = useRefreshControl();
+  const { isExpanded } = useLayout();
 
   return (
     <Screen
@@ -23,13 +30,24 @@ export default function OverviewScreen() {
       subtitle={formatInstant(now, timezone, 'longDate')}
       actions={rollCall.action ? [rollCall.action] : []}
     >
-      <PageScrollView>
+      <PageScrollView refreshControl={refreshControl}>
         {setupSteps && <SetupChecklist steps={setupSteps} />}
         <TodayCounters />
-        <AttentionList />
-        <WeekCard />
+        <Stack isRow={isExpanded} gap="lg" style={styles.columns}>
+          <Stack isFlexible={isExpanded} gap="lg">
+            <AttentionList />
+            <WeekCard />
+          </Stack>
+          {isExpanded && (
+            <Stack isFlexible>
+              <LatestArrivals />
+            </Stack>
+          )}
+        </Stack>
       </PageScrollView>
       {rollCall.dialog}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ columns: { alignItems: 'stretch' } });

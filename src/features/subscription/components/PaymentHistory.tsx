@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import IconTile from '../../../shared/components/IconTile';
 import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
 import Tag from '../../../shared/components/Tag';
@@ -22,6 +23,7 @@ export default function PaymentHistory({ payments }: { payments: Payment[] }) {
         <ListRow
           title={t('subscription.payments.emptyTitle')}
           subtitle={t('subscription.payments.emptyMessage')}
+          leading={<IconTile icon="subscription" tone="neutral" />}
         />
       )}
       {payments.map(({ id, amount, currency, status, paidAt }) => (

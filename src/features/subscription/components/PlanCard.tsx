@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Subscription } from '../../../shared/api/types';
 import AppText from '../../../shared/components/AppText';
 import Button from '../../../shared/components/Button';
@@ -49,9 +50,9 @@ export default function PlanCard({ subscription }: { subscription: Subscription 
 
   return (
     <Card gap="lg">
-      <Stack isRow gap="md">
+      <Stack isRow isWrapping gap="md">
         <IconTile icon="subscription" tone={appearance.tone} size={48} />
-        <Stack isFlexible>
+        <Stack style={styles.plan}>
           <AppText variant="caption" color="textSecondary">
             {t('subscription.plan')}
           </AppText>
@@ -78,3 +79,6 @@ export default function PlanCard({ subscription }: { subscription: Subscription 
     </Card>
   );
 }
+
+// The status tag wraps under a plan name that leaves no room for it.
+const styles = StyleSheet.create({ plan: { flexGrow: 1, flexShrink: 1 } });

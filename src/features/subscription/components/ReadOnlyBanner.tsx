@@ -11,7 +11,7 @@ export default function ReadOnlyBanner() {
   const route = useRoute();
   const now = useCurrentTime();
   const { isReadOnly, actor, subscription } = useWorkspace();
-  // That screen explains the state in full.
+  // PlanCard, on the Subscription screen, explains the state in full.
   if (route.name === 'Subscription') return null;
 
   const isAdmin = actor.role === 'admin';

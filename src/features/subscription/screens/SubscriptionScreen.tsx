@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { getFailure } from '../../../shared/api/failures';
 import Banner from '../../../shared/components/Banner';
 import PageScrollView from '../../../shared/components/PageScrollView';
-import Skeleton from '../../../shared/components/Skeleton';
 import { useRefetchOnSync } from '../../../store/useRefetchOnSync';
 import { useWorkspace } from '../../../store/workspace';
 import Screen from '../../shell/components/Screen';
+import { useRefreshControl } from '../../shell/hooks/useRefreshControl';
 import PaymentHistory from '../components/PaymentHistory';
+import PaymentHistorySkeleton from '../components/PaymentHistorySkeleton';
 import PlanCard from '../components/PlanCard';
 import { useGetBillingQuery } from '../services/billingApi';
 
@@ -15,12 +16,13 @@ export default function SubscriptionScreen() {
   const cachedSubscription = useWorkspace().subscription;
   const { data, error, refetch } = useGetBillingQuery();
   useRefetchOnSync({ refetch });
+  const refreshControl = useRefreshControl(refetch);
 
   const failureCode = error && getFailure(error).code;
   const isUnreachable = failureCode === 'NETWORK_UNAVAILABLE';
   return (
     <Screen title={t('subscription.title')} isNarrow>
-      <PageScrollView>
+      <PageScrollView refreshControl={refreshControl}>
         {failureCode && (
           <Banner
             tone={isUnreachable ? 'warning' : 'danger'}
@@ -30,7 +32,8 @@ export default function SubscriptionScreen() {
           />
         )}
         <PlanCard subscription={data && !error ? data.subscription : cachedSubscription} />
-        {data ? <PaymentHistory payments={data.payments} /> : !error && <Skeleton height={200} />}
+        {data && <PaymentHistory payments={data.payments} />}
+        {!data && !error && <PaymentHistorySkeleton />}
       </PageScrollView>
     </Screen>
   );
