@@ -1,37 +1,77 @@
 import { createTestOrganization, runSql } from '../../test/support/apiFixtures';
 import { getButton, signIn } from '../support/steps';
+import { LONG_NAMES, signInAndOpen } from './adminSteps';
 import { test } from './fixtures';
+import { failRequests } from './serverFaults';
 import { captureScreen, openMenuScreen, signInAsDemo } from './support';
 
-test('overview and analytics', async ({ openDevice, viewport }) => {
-  const { page, setOnline } = await openDevice({ viewport });
+test('the charts and filters of Analytics', async ({ openDevice, viewport }) => {
+  const { page } = await openDevice({ viewport });
   await signInAsDemo(page, 'Admin');
-  await page.getByRole('slider').waitFor();
-  await captureScreen(page, 'overview');
-  await page.getByRole('slider').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'overview-week');
   await openMenuScreen(page, 'Analytics');
-  await page.getByText('By department').waitFor();
-  await captureScreen(page, 'analytics');
   await getButton(page, /^Guest:/).click();
   await captureScreen(page, 'analytics-type');
   await getButton(page, /^Period:/).click();
   await captureScreen(page, 'analytics-period');
-  await setOnline(false);
   await page.getByRole('radio', { name: 'Last 90 days' }).click();
-  await captureScreen(page, 'analytics-offline');
+  await page.getByRole('slider', { name: /in 90 days/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'analytics-90Days');
 });
 
-test('subscription', async ({ openDevice, viewport }) => {
-  const { page, setOnline } = await openDevice({ viewport });
+test('two visitors, a deactivated host and an ending trial', async ({ openDevice, viewport }) => {
+  const { orgId, admin, host, departmentId, createVisit } = await createTestOrganization();
+  await admin.request('PATCH', `departments/${departmentId}`, { name: LONG_NAMES.department });
+  await createVisit();
+  await createVisit({ name: LONG_NAMES.person, hostUserId: host.userId });
+  await admin.request('PATCH', `members/${host.membershipId}`, { active: false });
+  await runSql(
+    `UPDATE subscriptions SET "trialEndsAt" = now() + interval '3 days' WHERE "orgId" = $1`,
+    [orgId],
+  );
+  const { page } = await openDevice({ viewport });
+  await signIn(page, admin);
+  await page.getByRole('slider').waitFor();
+  await captureScreen(page, 'overview-trialEnding');
+  await openMenuScreen(page, 'Analytics');
+  await getButton(page, /^Regulatory/).waitFor();
+  await captureScreen(page, 'analytics-lowCounts');
+  await getButton(page, /^Regulatory/).click();
+  await page.getByRole('slider', { name: /in 30 days/ }).waitFor();
+  await captureScreen(page, 'analytics-department');
+});
+
+test('a checkout that fails', async ({ openDevice, viewport }) => {
+  const { page } = await openDevice({ viewport });
   await signInAsDemo(page, 'Admin');
   await openMenuScreen(page, 'Subscription');
-  await page.getByText('Payment history').waitFor();
-  await captureScreen(page, 'subscription');
-  await setOnline(false);
+  await page.getByText('Paid', { exact: true }).first().waitFor();
+  await failRequests(page, /subscription\/checkout/);
   await getButton(page, 'Manage plan').click();
-  await captureScreen(page, 'subscription-offline');
+  await page.getByText('Something went wrong').waitFor();
+  await captureScreen(page, 'subscription-checkoutFailed');
 });
+
+// states.spec.ts captures a running and an expired trial.
+const PAID_PLAN_STATES = {
+  pastDue: `status = 'past_due', "pastDueSince" = now() - interval '2 days'`,
+  overdue: `status = 'past_due', "pastDueSince" = now() - interval '9 days'`,
+  cancelled: `status = 'cancelled', "endedAt" = now(), "currentPeriodEnd" = now()`,
+};
+
+for (const [state, assignments] of Object.entries(PAID_PLAN_STATES)) {
+  test(`subscription: ${state}`, async ({ openDevice, viewport }) => {
+    const { orgId, admin } = await createTestOrganization();
+    await runSql(
+      `UPDATE subscriptions SET plan = 'Business', "trialEndsAt" = NULL, ${assignments}
+       WHERE "orgId" = $1`,
+      [orgId],
+    );
+    const { page } = await openDevice({ viewport });
+    await signInAndOpen(page, admin, 'Subscription');
+    await page.getByText('No payments yet').waitFor();
+    await captureScreen(page, `subscription-${state}`);
+  });
+}
 
 test('a new organization with a payment due', async ({ openDevice, viewport }) => {
   const { orgId, admin } = await createTestOrganization({ hasDepartment: false });
@@ -42,19 +82,5 @@ test('a new organization with a payment due', async ({ openDevice, viewport }) =
   const { page } = await openDevice({ viewport });
   await signIn(page, admin);
   await page.getByText('Set up your front desk').waitFor();
-  await captureScreen(page, 'overview-setup');
-  await openMenuScreen(page, 'Analytics');
-  await page.getByText('No visitors in this period').waitFor();
-  await captureScreen(page, 'analytics-empty');
-});
-
-test('an expired organization', async ({ openDevice, viewport }) => {
-  const { orgId, admin } = await createTestOrganization();
-  await runSql(`UPDATE subscriptions SET "trialEndsAt" = now() WHERE "orgId" = $1`, [orgId]);
-  const { page } = await openDevice({ viewport });
-  await signIn(page, admin);
-  await getButton(page, 'Renew').waitFor();
-  await captureScreen(page, 'overview-readOnly');
-  await getButton(page, 'Renew').click();
-  await captureScreen(page, 'subscription-expired');
+  await captureScreen(page, 'overview-pastDue');
 });

@@ -3,9 +3,13 @@ import type { TestOrganization } from '../../test/support/apiFixtures';
 import { getButton } from './steps';
 
 /** Answers the file picker of the import screen. */
-export async function chooseCsvFile(page: Page, lines: string[]): Promise<void> {
+export async function chooseCsvFile(
+  page: Page,
+  lines: string[],
+  buttonLabel = 'Choose file',
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose file').click();
+  await getButton(page, buttonLabel).click();
   const buffer = Buffer.from(lines.join('\n'));
   await (await fileChooser).setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer });
 }
