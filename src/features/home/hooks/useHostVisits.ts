@@ -15,12 +15,14 @@ const FILTERS: Record<HostView, Omit<VisitListRequest, 'limit'>> = {
 
 /** The device of a member with role `user` holds only the visits that they host or created. */
 export function useHostVisits() {
-  const [view, setView] = useState<HostView>('expected');
+  const [chosenView, setView] = useState<HostView>();
   const counts = {
     expected: useCountLocalVisitsQuery(FILTERS.expected).data,
     onSite: useCountLocalVisitsQuery(FILTERS.onSite).data,
     past: undefined,
   };
+  const defaultView = counts.expected === 0 && counts.onSite ? 'onSite' : 'expected';
+  const view = chosenView ?? defaultView;
   const waitingVisits = useWaitingVisits() ?? [];
   return { view, setView, counts, waitingVisits, ...usePagedLocalVisits(FILTERS[view]) };
 }

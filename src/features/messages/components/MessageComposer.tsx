@@ -20,7 +20,13 @@ import { radii, spacing } from '../../../shared/theme/tokens';
 import { useWorkspace } from '../../../store/workspace';
 import { useSendMessage } from '../hooks/useSendMessage';
 
-interface MessageComposerProps {
+/** For a parent that keeps the draft while the composer is unmounted. */
+export interface DraftProps {
+  initialDraft?: string;
+  onDraftChange?(draft: string): void;
+}
+
+interface MessageComposerProps extends DraftProps {
   visit: Visit;
   onFocusChange(isFocused: boolean): void;
 }
@@ -29,14 +35,19 @@ const { maxLength } = TEXT_RULES.message;
 const COUNTER_MIN_LENGTH = maxLength - 100;
 const INPUT_MAX_HEIGHT = 120;
 
-export default function MessageComposer({ visit, onFocusChange }: MessageComposerProps) {
+export default function MessageComposer({
+  visit,
+  onFocusChange,
+  initialDraft = '',
+  onDraftChange,
+}: MessageComposerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const { actor, namesById } = useWorkspace();
   const sendMessage = useSendMessage(visit.id);
-  const [draft, setDraft] = useState('');
+  const [draft, setDraft] = useState(initialDraft);
   const [isFocused, setIsFocused] = useState(false);
   const body = normalizeText(draft);
   const length = Array.from(body).length;
@@ -48,10 +59,20 @@ export default function MessageComposer({ visit, onFocusChange }: MessageCompose
   const hasError = error !== undefined;
   useAnnouncement(error);
   const send = useAsyncAction(async () => {
-    await sendMessage(body);
-    // Text that was typed while the message was being queued stays.
-    setDraft((current) => current.replace(draft, ''));
+    // Cleared first, so that text that is typed while the message is being queued stays.
+    changeDraft('');
+    try {
+      await sendMessage(body);
+    } catch (sendError) {
+      changeDraft(draft);
+      throw sendError;
+    }
   });
+
+  function changeDraft(nextDraft: string) {
+    setDraft(nextDraft);
+    onDraftChange?.(nextDraft);
+  }
 
   function changeFocus(hasFocus: boolean) {
     setIsFocused(hasFocus);
@@ -78,7 +99,7 @@ export default function MessageComposer({ visit, onFocusChange }: MessageCompose
           multiline
           maxFontSizeMultiplier={2}
           value={draft}
-          onChangeText={setDraft}
+          onChangeText={changeDraft}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
           style={[inputStyles.text, inputStyles.input, styles.input]}

@@ -7,7 +7,7 @@ import Stack from '../../../shared/components/Stack';
 import { spacing } from '../../../shared/theme/tokens';
 import { useWorkspace } from '../../../store/workspace';
 import HostFollowUpActions from '../../approvals/components/HostFollowUpActions';
-import MessageComposer from '../../messages/components/MessageComposer';
+import MessageComposer, { type DraftProps } from '../../messages/components/MessageComposer';
 import MessageThread from '../../messages/components/MessageThread';
 import QuickReplies from '../../messages/components/QuickReplies';
 import { useThreadScroll } from '../hooks/useThreadScroll';
@@ -18,26 +18,19 @@ import VisitActions from './VisitActions';
 import VisitDetailHeader from './VisitDetailHeader';
 import VisitFields from './VisitFields';
 
-export interface ThreadProps {
+export interface ThreadProps extends DraftProps {
   /** Opens the detail scrolled to its latest message. */
   isScrolledToThread?: boolean;
-  /** Called when the message input gains focus. */
-  onCompose?(): void;
 }
 
 export default function VisitDetailContent({
   record: { visit, events, messages, isOnDevice },
   isScrolledToThread,
-  onCompose,
+  ...draftProps
 }: ThreadProps & { record: VisitRecord }) {
   const { t } = useTranslation();
   const { isReadOnly } = useWorkspace();
   const { scrollViewProps, setIsComposing } = useThreadScroll(messages.length, isScrolledToThread);
-
-  function handleComposerFocusChange(isFocused: boolean): void {
-    setIsComposing(isFocused);
-    if (isFocused) onCompose?.();
-  }
 
   /** Why no message can be written, or null if one can. */
   function getLockReason(): string | null {
@@ -70,7 +63,7 @@ export default function VisitDetailContent({
         {lockReason ? (
           <Banner tone="neutral" icon="locked" message={lockReason} />
         ) : (
-          <MessageComposer visit={visit} onFocusChange={handleComposerFocusChange} />
+          <MessageComposer visit={visit} onFocusChange={setIsComposing} {...draftProps} />
         )}
       </DetailFooter>
     </Stack>

@@ -26,6 +26,8 @@ export default function VisitSplitView({
   const navigation = useNavigation();
   const { isExpanded } = useLayout();
   const [chosenVisitId, setChosenVisitId] = useState<string>();
+  // Mutable, so that typing does not render the list.
+  const [draftsByVisitId] = useState(() => new Map<string, string>());
   const selectedVisitId = isExpanded ? (chosenVisitId ?? defaultVisitId) : undefined;
   const openVisit = isExpanded
     ? setChosenVisitId
@@ -47,8 +49,12 @@ export default function VisitSplitView({
             <VisitDetail
               key={selectedVisitId}
               visitId={selectedVisitId}
-              // A new first row must not replace the pane while it holds a draft.
-              onCompose={() => setChosenVisitId(selectedVisitId)}
+              initialDraft={draftsByVisitId.get(selectedVisitId)}
+              onDraftChange={(draft) => {
+                draftsByVisitId.set(selectedVisitId, draft);
+                // A new first row must not replace the pane while the user types.
+                setChosenVisitId(selectedVisitId);
+              }}
             />
           ) : (
             <EmptyState

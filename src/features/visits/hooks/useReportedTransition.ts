@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { getFailure } from '../../../shared/api/failures';
-import type { VisitAction } from '../../../shared/api/generated/visitRules';
+import { VISIT_TRANSITIONS, type VisitAction } from '../../../shared/api/generated/visitRules';
 import { useToast } from '../../../shared/components/ToastProvider';
 import { playSuccessHaptic } from '../../../shared/utils/haptics';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useAppDispatch } from '../../../store/hooks';
 import { requestSync } from '../../../store/sync/syncThunks';
 import { useWorkspace } from '../../../store/workspace';
+import { STATUS_APPEARANCE } from '../components/StatusTag';
 import { useVisitTransition } from './useVisitTransition';
 
 /** Check-in has a screen of its own, for the photo. */
@@ -27,7 +28,10 @@ export function useReportedTransition() {
     try {
       await transitionVisit(visit, action, { reason });
       playSuccessHaptic();
-      showToast({ title: t(`visits.transition.${action}.done`, { name: visit.name }) });
+      showToast({
+        ...STATUS_APPEARANCE[VISIT_TRANSITIONS[action].toStatus],
+        title: t(`visits.transition.${action}.done`, { name: visit.name }),
+      });
     } catch (error) {
       const { code, actorId } = getFailure(error);
       const actorName = namesById[actorId ?? ''];
