@@ -31,6 +31,7 @@ export default function DecisionButtons({ visit }: { visit: LocalVisit }) {
       <Stack isRow isWrapping gap="sm">
         <Button
           variant="danger"
+          icon="close"
           label={t('visits.actions.decline')}
           isDisabled={isBlocked || approve.isRunning}
           onPress={() => setPendingAction('decline')}

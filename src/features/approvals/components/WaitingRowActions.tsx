@@ -8,8 +8,13 @@ import VisitorSummary from '../../visits/components/VisitorSummary';
 import DecisionButtons from './DecisionButtons';
 import HostFollowUpActions from './HostFollowUpActions';
 
+interface WaitingRowActionsProps {
+  visit: LocalVisit;
+  isSelected: boolean;
+}
+
 /** One button for a desk row, which opens every action for a waiting visitor. */
-export default function WaitingRowActions({ visit }: { visit: LocalVisit }) {
+export default function WaitingRowActions({ visit, isSelected }: WaitingRowActionsProps) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   // An id and not a flag, because the list recycles this component for other visits.
@@ -17,7 +22,7 @@ export default function WaitingRowActions({ visit }: { visit: LocalVisit }) {
   return (
     <>
       <Button
-        variant="secondary"
+        variant={isSelected ? 'raised' : 'secondary'}
         size="small"
         icon={isCompact ? 'moreActions' : undefined}
         isIconOnly={isCompact}

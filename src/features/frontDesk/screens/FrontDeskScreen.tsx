@@ -129,7 +129,12 @@ export default function FrontDeskScreen({
                       isSelected={visit.id === selectedVisitId}
                       onPress={() => openVisit(visit.id)}
                     >
-                      {visit.status === 'pending_approval' && <WaitingRowActions visit={visit} />}
+                      {visit.status === 'pending_approval' && (
+                        <WaitingRowActions
+                          visit={visit}
+                          isSelected={visit.id === selectedVisitId}
+                        />
+                      )}
                       <DeskRowAction
                         visit={visit}
                         isSelected={visit.id === selectedVisitId}

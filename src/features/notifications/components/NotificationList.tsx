@@ -16,6 +16,7 @@ import NotificationRow, { type NotificationHandlers } from './NotificationRow';
 interface NotificationListProps {
   notifications: Notification[];
   handlers: NotificationHandlers;
+  header: ReactElement;
   emptyState: ReactElement;
   footer: ReactElement;
   onEndReached(): void;
@@ -25,6 +26,7 @@ interface NotificationListProps {
 export default function NotificationList({
   notifications,
   handlers,
+  header,
   emptyState,
   footer,
   onEndReached,
@@ -55,6 +57,7 @@ export default function NotificationList({
           </View>
         </View>
       )}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={footer}
       onEndReached={onEndReached}

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { NotificationFilter } from '../../../shared/api/generated/notificationRules';
 import type { Notification } from '../../../shared/api/types';
 import AppText from '../../../shared/components/AppText';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Banner from '../../../shared/components/Banner';
+import Card from '../../../shared/components/Card';
 import EmptyState from '../../../shared/components/EmptyState';
 import ListSkeleton from '../../../shared/components/ListSkeleton';
 import { useLayout } from '../../../shared/hooks/useLayout';
+import { spacing } from '../../../shared/theme/tokens';
 import { useAppSelector } from '../../../store/hooks';
 import { useGetSyncStateQuery } from '../../../store/localQueries';
 import { selectIsOffline } from '../../../store/sync/syncSlice';
@@ -68,6 +71,13 @@ export default function NotificationsScreen() {
       action={filter === 'all' ? undefined : showAllAction}
     />
   );
+  const header = isOffline ? (
+    <AppText variant="caption" color="textSecondary" style={styles.notice}>
+      {t('notifications.offline')}
+    </AppText>
+  ) : (
+    <PushPermissionBanner style={styles.notice} />
+  );
   const footer = (
     <>
       {list.isLoadingOlder && <ListSkeleton rowCount={2} />}
@@ -84,20 +94,21 @@ export default function NotificationsScreen() {
 
   return (
     <Screen title={t('notifications.title')} actions={[markAllReadAction]} isNarrow>
-      {isOffline ? (
-        <AppText variant="caption" color="textSecondary">
-          {t('notifications.offline')}
-        </AppText>
-      ) : (
-        <PushPermissionBanner />
-      )}
       <NotificationFilters selectedFilter={filter} onSelect={setFilter} />
-      <AsyncContent query={list.query}>
+      <AsyncContent
+        query={list.query}
+        skeleton={
+          <Card isFlush>
+            <ListSkeleton />
+          </Card>
+        }
+      >
         {(notifications) => (
           <NotificationList
             key={filter}
             notifications={notifications.filter(({ id }) => !actions.deletedIds.includes(id))}
             handlers={handlers}
+            header={header}
             emptyState={emptyState}
             footer={footer}
             onEndReached={list.loadOlder}
@@ -120,3 +131,5 @@ export default function NotificationsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.md } });

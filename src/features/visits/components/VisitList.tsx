@@ -54,7 +54,8 @@ export default function VisitList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingBottom }}
+      // An empty state is centered in the enclosing card.
+      contentContainerStyle={{ paddingBottom, flexGrow: data.length === 0 && !isCard ? 1 : 0 }}
     />
   );
 }

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   // With large text, the summary wraps under the name instead of squeezing it.
   identity: { flex: 1, minWidth: 108 },
   badge: { paddingTop: spacing.xxs },
-  summary: { maxWidth: '100%', alignItems: 'flex-end' },
+  summary: { maxWidth: '100%', marginStart: 'auto', alignItems: 'flex-end' },
 });
