@@ -9,16 +9,14 @@ import type { RowProblem } from './schemas.ts';
 export interface MemberFile {
   rows: MemberRow[];
   problems: RowProblem[];
-  /** Names that depend on a guessed legacy encoding. */
-  uncertainNames: string[];
   /** Headings of the columns that are not imported. */
   ignoredColumns: string[];
 }
 
 async function readSheets(bytes: Buffer) {
-  if (isXlsx(bytes)) return { sheets: await readXlsx(bytes), isEncodingUncertain: false };
-  const { rows, isEncodingUncertain } = readCsv(bytes);
-  return { sheets: [rows], isEncodingUncertain };
+  if (isXlsx(bytes)) return { sheets: await readXlsx(bytes), isLegacyEncoding: false };
+  const { rows, isLegacyEncoding } = readCsv(bytes);
+  return { sheets: [rows], isLegacyEncoding };
 }
 
 function findTable(sheets: string[][][]): { sheet: string[][]; header: Header } {
@@ -44,14 +42,9 @@ function listIgnoredColumns(sheet: string[][], { rowIndex, columnIndexes }: Head
     .filter((heading, index) => heading !== '' && !usedIndexes.includes(index));
 }
 
-function listNonAsciiNames(rows: MemberRow[]): string[] {
-  const names = rows.flatMap(({ name, departmentName }) => [name ?? '', departmentName ?? '']);
-  return [...new Set(names.filter((name) => /\P{ASCII}/u.test(name)))];
-}
-
 /** Row numbers are those that a spreadsheet shows, so they count title rows and blank rows. */
 export async function parseMemberFile(bytes: Buffer): Promise<MemberFile> {
-  const { sheets, isEncodingUncertain } = await readSheets(bytes);
+  const { sheets, isLegacyEncoding } = await readSheets(bytes);
   const { sheet, header } = findTable(sheets);
 
   const rowsByEmail = new Map<string, MemberRow>();
@@ -60,7 +53,7 @@ export async function parseMemberFile(bytes: Buffer): Promise<MemberFile> {
     if (index <= header.rowIndex || isBlankRow(cells, header)) continue;
     if (rowsByEmail.size + problems.length === MAX_IMPORT_ROW_COUNT)
       throw createFileError('too_many_rows');
-    const row = parseRow(cells, index + 1, header);
+    const row = parseRow(cells, index + 1, header, isLegacyEncoding);
     if ('cause' in row) problems.push(row);
     else if (rowsByEmail.has(row.email))
       problems.push(createRowProblem(row.rowNumber, 'email_repeated', row.email));
@@ -68,11 +61,9 @@ export async function parseMemberFile(bytes: Buffer): Promise<MemberFile> {
   }
   if (rowsByEmail.size + problems.length === 0) throw createFileError('no_rows');
 
-  const rows = [...rowsByEmail.values()];
   return {
-    rows,
+    rows: [...rowsByEmail.values()],
     problems,
-    uncertainNames: isEncodingUncertain ? listNonAsciiNames(rows) : [],
     ignoredColumns: listIgnoredColumns(sheet, header),
   };
 }

@@ -2,6 +2,7 @@ import { findTextViolation, normalizeText, TEXT_RULES } from '../../rules/textRu
 import type { Role } from '../../rules/visitRules.ts';
 import { emailSchema } from '../../schemas.ts';
 import type { ColumnName, Header } from './findHeader.ts';
+import { isGarbled } from './isGarbled.ts';
 import type { RowProblem } from './schemas.ts';
 
 /** Null stands for an empty cell or a missing column. */
@@ -22,10 +23,6 @@ const ROLES_BY_LABEL = new Map<string, Role>([
   ['user', 'user'],
   ['host', 'user'],
 ]);
-
-// A replacement character, the `?` that Excel saves for a letter outside its code page, or UTF-8
-// that was once read as Windows-1252, such as `Ã©` for `é`.
-const GARBLED_TEXT = /[\uFFFD?]|[ÂÃÅÐÑØÙà-é][\u0080-\u00BF€‚„…†‡ˆ‰‹•˜™›]/u;
 
 export function createRowProblem(
   rowNumber: number,
@@ -52,6 +49,7 @@ export function parseRow(
   cells: string[],
   rowNumber: number,
   { columnIndexes, cellCount }: Header,
+  isLegacyEncoding: boolean,
 ): MemberRow | RowProblem {
   const getCell = (columnName: ColumnName) =>
     cleanCell(cells[columnIndexes[columnName] ?? -1] ?? '');
@@ -68,7 +66,7 @@ export function parseRow(
   if (getCell('email') === '')
     return createProblem('email_missing', name || cleanCell(cells.join(' ')));
   if (!email.success) return createProblem('email_invalid', getCell('email'));
-  const garbledText = [name, departmentName].find((text) => GARBLED_TEXT.test(text));
+  const garbledText = [name, departmentName].find((text) => isGarbled(text, isLegacyEncoding));
   if (garbledText) return createProblem('text_garbled', garbledText);
   if (name && findTextViolation(name, TEXT_RULES.personName))
     return createProblem('name_invalid', name);
