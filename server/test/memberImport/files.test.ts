@@ -103,6 +103,7 @@ test.each([
   ['header_missing', Buffer.from('Ana Cruz,ana@test.example')],
   ['duplicate_column', Buffer.from('Email,Email\nana@test.example,omar@test.example')],
   ['no_rows', Buffer.from('Name,Email\n,\n')],
+  ['no_rows', Buffer.from('Name;Email;Role\r\n')],
 ])('refuses a file with the problem %s', async (problem, bytes) => {
   await expect(parseMemberFile(bytes)).rejects.toMatchObject({
     details: { fields: { file: problem } },

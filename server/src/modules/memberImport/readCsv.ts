@@ -16,11 +16,11 @@ const DETECTION_OPTIONS = {
 // On a tie the first wins, and a comma is the likeliest to be part of a name.
 const DELIMITERS = ['\t', ';', '|', ','];
 
-/** Only lines with an email address are sampled, because a title line may have no delimiter. */
+/** Samples the lines with an email address, if any, because a title line may have no delimiter. */
 function guessDelimiter(text: string): string {
   const memberLines = text.split(/[\r\n]+/).filter((line) => line.includes('@'));
-  return Papa.parse(memberLines.join('\n'), { delimitersToGuess: DELIMITERS, preview: 1 }).meta
-    .delimiter;
+  const sample = memberLines.length > 0 ? memberLines.join('\n') : text.trim();
+  return Papa.parse(sample, { delimitersToGuess: DELIMITERS, preview: 1 }).meta.delimiter;
 }
 
 export function readCsv(bytes: Buffer): { rows: string[][]; isLegacyEncoding: boolean } {
