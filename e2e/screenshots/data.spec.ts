@@ -114,6 +114,18 @@ test('erasure', async ({ openDevice, viewport }) => {
   await captureScreen(page, 'erasure-confirm');
 });
 
+test('erasure of a visitor who is still on site', async ({ openDevice, viewport }) => {
+  const { admin, createVisit } = await createTestOrganization();
+  await createVisit();
+  const { page } = await openDevice({ viewport });
+  await signInAndOpen(page, admin, 'Settings');
+  await getButton(page, /^Privacy/).click();
+  await getButton(page, /Erase a visitor/).click();
+  await page.getByRole('searchbox', { name: 'Name or phone' }).fill('herrera');
+  await getButton(page, /Tomás Herrera/).click();
+  await captureScreen(page, 'erasure-openVisit');
+});
+
 for (const [state, injectFault] of Object.entries({
   loading: stallRequests,
   error: failRequests,

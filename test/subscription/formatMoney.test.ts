@@ -10,3 +10,7 @@ test.each([
 ])('formats 14900 minor units of %s as %s', (currency, expected) => {
   expect(formatMoney(14900, currency, 'en')).toBe(expected);
 });
+
+test('names the currency by its code in Arabic', () => {
+  expect(formatMoney(14900, 'USD', 'ar')).toContain('USD');
+});

@@ -117,6 +117,6 @@ export default function AnalyticsScreen() {
 }
 
 const styles = StyleSheet.create({
-  filter: { maxWidth: sizes.sidebarWidth },
+  filter: { maxWidth: sizes.dialogWidth },
   compactFilter: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -32,7 +32,8 @@ function translateOrDefault(keys: string[], defaultValue: string): string {
 }
 
 function formatValue(field: string, value: AuditValue, { namesById }: Names): string {
-  if (value === null) return t('auditLog.values.none');
+  if (value === null)
+    return t(field === 'autoCheckoutHour' ? 'auditLog.values.off' : 'auditLog.values.none');
   if (typeof value === 'boolean') return t(value ? 'auditLog.values.yes' : 'auditLog.values.no');
   const text = String(value);
   switch (field) {
@@ -58,8 +59,17 @@ function formatValue(field: string, value: AuditValue, { namesById }: Names): st
   }
 }
 
-function describeValues({ before, after }: AuditEntry, names: Names): string[] {
-  return Object.keys({ ...before, ...after }).map((field) => {
+function describeValues(
+  { before, after }: AuditEntry,
+  names: Names,
+  targetName?: string,
+): string[] {
+  const isNameInTitle = before.name === undefined && after.name === targetName;
+  // Sorted, because jsonb orders keys by length, which puts `to` before `from`.
+  const fields = Object.keys({ ...before, ...after })
+    .filter((field) => field !== 'name' || !isNameInTitle)
+    .sort();
+  return fields.map((field) => {
     const label = translateOrDefault([`auditLog.fields.${field}`], t('auditLog.fields.other'));
     const [first, second] = [before[field], after[field]].flatMap((value) =>
       value === undefined ? [] : formatValue(field, value, names),
@@ -79,13 +89,13 @@ export function getActorName(actorId: string, { namesById }: Names): string {
 export function describeEntry(entry: AuditEntry, names: Names) {
   const { action, actorId, targetId } = entry;
   const icons: Partial<Record<string, IconName>> = SUBJECT_ICONS;
+  const targetName =
+    names.members.find(({ id }) => id === targetId)?.displayName ?? names.namesById[targetId ?? ''];
   return {
     icon: icons[action.split('.')[0] ?? ''] ?? 'auditLog',
     title: translateOrDefault([`auditLog.actions.${action}`], t('auditLog.otherAction')),
     actorName: getActorName(actorId, names),
-    targetName:
-      names.members.find(({ id }) => id === targetId)?.displayName ??
-      names.namesById[targetId ?? ''],
-    values: describeValues(entry, names),
+    targetName,
+    values: describeValues(entry, names, targetName),
   };
 }

@@ -30,11 +30,7 @@ export default function MemberRow({
           color={active ? 'primary' : 'neutral'}
         />
       }
-      trailing={
-        active && !accepted ? (
-          <Tag tone="warning" icon="email" label={t('members.invited')} />
-        ) : undefined
-      }
+      tag={active && !accepted && <Tag tone="warning" icon="email" label={t('members.invited')} />}
       onPress={onPress}
     />
   );

@@ -49,10 +49,10 @@ export default function OrganizationList({ onActiveChosen }: OrganizationListPro
               title={orgName}
               subtitle={t(`common.roles.${role}`)}
               leading={<Avatar name={orgName} size={40} fill="primary" color="onPrimary" />}
-              trailing={
-                orgId === activeOrgId ? (
+              tag={
+                orgId === activeOrgId && (
                   <Tag tone="success" icon="check" label={t('organizations.current')} />
-                ) : undefined
+                )
               }
               onPress={() => (orgId === activeOrgId ? onActiveChosen?.() : activate.run(orgId))}
             />

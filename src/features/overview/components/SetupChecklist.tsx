@@ -48,10 +48,8 @@ export default function SetupChecklist({ steps }: { steps: SetupSteps }) {
             title={t(`overview.setup.${step.name}.title`)}
             subtitle={step.isDone ? undefined : t(`overview.setup.${step.name}.message`)}
             leading={<IconTile icon={step.icon} tone={step.isDone ? 'success' : 'primary'} />}
-            trailing={
-              step.isDone ? (
-                <Tag tone="success" icon="check" label={t('overview.setup.done')} />
-              ) : null
+            tag={
+              step.isDone && <Tag tone="success" icon="check" label={t('overview.setup.done')} />
             }
             onPress={() => openStep(step)}
           />

@@ -45,9 +45,7 @@ export default function CandidateList({ person, selectedIds, onChange }: Candida
         />
       )}
       {hasMore && <Banner tone="warning" icon="info" message={t('privacy.erasure.hasMore')} />}
-      <AppText color="textSecondary">
-        {t(candidates.length > 0 ? 'privacy.erasure.choose' : 'privacy.erasure.noVisits')}
-      </AppText>
+      <AppText color="textSecondary">{t('privacy.erasure.choose')}</AppText>
     </Stack>
   );
 

@@ -44,7 +44,7 @@ export default function CandidateRow({
           namesById[visit.hostUserId ?? visit.departmentId],
           t(`visits.status.${visit.status}`),
         )}
-        trailing={!(isSameName && isSamePhone) && <Tag tone="warning" label={t(differenceKey)} />}
+        tag={!(isSameName && isSamePhone) && <Tag tone="warning" label={t(differenceKey)} />}
       />
     </Touchable>
   );

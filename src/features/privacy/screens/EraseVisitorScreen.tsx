@@ -1,8 +1,9 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Dialog from '../../../shared/components/Dialog';
+import EmptyState from '../../../shared/components/EmptyState';
 import { useToast } from '../../../shared/components/ToastProvider';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useCloseScreen } from '../../../shared/hooks/useCloseScreen';
@@ -15,6 +16,7 @@ import { useEraseVisitsMutation, useGetErasureCandidatesQuery } from '../service
 
 export default function EraseVisitorScreen({ route }: StaticScreenProps<{ visitId: string }>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { isClosing, closeScreen } = useCloseScreen();
@@ -53,9 +55,24 @@ export default function EraseVisitorScreen({ route }: StaticScreenProps<{ visitI
       ]}
     >
       <AsyncContent query={query} skeleton={<CandidateListSkeleton />}>
-        {(person) => (
-          <CandidateList person={person} selectedIds={selectedIds} onChange={setChosenIds} />
-        )}
+        {(person) =>
+          person.candidates.length > 0 ? (
+            <CandidateList person={person} selectedIds={selectedIds} onChange={setChosenIds} />
+          ) : (
+            // A finished visit is its own candidate, so the route's visit is still open.
+            <EmptyState
+              icon="clock"
+              tone="warning"
+              title={t('privacy.erasure.noVisits', { name: person.name })}
+              message={t('privacy.erasure.openVisits', { count: person.openVisitCount })}
+              action={{
+                label: t('privacy.erasure.showVisit'),
+                onPress: () =>
+                  navigation.dispatch(StackActions.replace('VisitDetail', route.params)),
+              }}
+            />
+          )
+        }
       </AsyncContent>
       {isConfirming && (
         <Dialog

@@ -31,7 +31,7 @@ export default function PaymentHistory({ payments }: { payments: Payment[] }) {
           key={id}
           title={formatMoney(amount, currency, i18n.language)}
           subtitle={formatInstant(paidAt, timezone, 'fullDate')}
-          trailing={
+          tag={
             <Tag
               {...STATUS_APPEARANCE[status]}
               label={t(`subscription.payments.statuses.${status}`)}

@@ -23,15 +23,16 @@ export default function SubscriptionScreen() {
   return (
     <Screen title={t('subscription.title')} isNarrow>
       <PageScrollView refreshControl={refreshControl}>
+        <PlanCard subscription={data && !error ? data.subscription : cachedSubscription} />
         {failureCode && (
           <Banner
             tone={isUnreachable ? 'warning' : 'danger'}
             icon={isUnreachable ? 'offline' : 'error'}
+            title={isUnreachable ? undefined : t('subscription.loadFailed')}
             message={t(isUnreachable ? 'subscription.unreachable' : `errors.${failureCode}`)}
             action={{ label: t('common.tryAgain'), onPress: refetch }}
           />
         )}
-        <PlanCard subscription={data && !error ? data.subscription : cachedSubscription} />
         {data && <PaymentHistory payments={data.payments} />}
         {!data && !error && <PaymentHistorySkeleton />}
       </PageScrollView>

@@ -15,6 +15,8 @@ export function formatMoney(amount: number, currency: string, locale: string): s
   return new Intl.NumberFormat(locale, {
     style: 'currency',
     currency,
+    // Right-to-left text reorders the symbol US$ to $US.
+    currencyDisplay: locale === 'ar' ? 'code' : 'symbol',
     minimumFractionDigits: decimalCount,
     maximumFractionDigits: decimalCount,
   }).format(amount / 10 ** decimalCount);
