@@ -20,6 +20,12 @@ test.each([
   ['Inés Díaz', 'windows-1252'],
   ['Siobhán O’Neill', 'windows-1252'],
   ['Jürgen Weiß', 'windows-1252'],
+  ['Ana Muñoz', 'windows-1252'],
+  ['Begoña Ibáñez', 'windows-1252'],
+  ['François Lefèvre', 'windows-1252'],
+  ['Conceição Simões', 'windows-1252'],
+  ['Søren Sæther', 'windows-1252'],
+  ['Väinö Määttä', 'windows-1252'],
   ['Zoltán Kovács', 'windows-1250'],
   ['Özge Demir', 'windows-1254'],
   ['Ivan Petrov', 'windows-1251'],
@@ -32,7 +38,6 @@ test.each([
   ['Jiří Dvořák', 'windows-1250'],
   ['Anna Kamińska', 'windows-1250'],
   ['Peter Šťastný', 'windows-1250'],
-  ['Ana Muñoz', 'windows-1252'],
   ['Иван Петров', 'windows-1251'],
   ['Ян', 'windows-1251'],
   ['Ayşe Yılmaz', 'windows-1254'],
@@ -44,6 +49,14 @@ test.each([
     rows: [],
     problems: [{ rowNumber: 3, cause: 'text_garbled' }],
   });
+});
+
+test('lists an accented name from a Windows code page as uncertain', async () => {
+  expect((await parseName('Hélène Roy', 'windows-1252')).uncertainNames).toEqual(['Hélène Roy']);
+});
+
+test('lists no name from UTF-8 as uncertain', async () => {
+  expect((await parseName('Hélène Roy', 'utf-8')).uncertainNames).toEqual([]);
 });
 
 test.each(['utf-8', 'windows-1252'])(

@@ -4,17 +4,18 @@ const LOST_LETTER = /[\uFFFD?]/u;
 /** UTF-8 that was once read as Windows-1252, such as `Ã©` for `é`. */
 const MISREAD_UTF8 = /[Â-ÅÈÐÑØÙà-é][\u0080-\u00BF€‚„…†‡ˆ‰‹•˜™›]/u;
 
-/**
- * A Windows file does not name its code page, and one byte is `ñ` in Windows-1252 and `ń` in
- * Windows-1250. The listed characters are the same in those two and in Windows-1254.
- */
-const CODE_PAGE_DEPENDENT_CHARACTER = /[^\p{ASCII}áéíóúäöüßÁÉÍÓÚÄÖÜ’]/u;
+/** How text in another code page looks when it is read as Windows-1252. */
+const MISREAD_CODE_PAGE = [
+  // A character that Western European names do not use: `£ukasz`, `Ayþe`.
+  /[^\p{ASCII}À-ÏÑ-ÖØ-Üß-ïñ-öø-üÿŠš’–]/u,
+  // A word in another script: `Èâàí`.
+  /\P{ASCII}{3}|(?<!\p{L})\P{ASCII}{2}(?!\p{L})/u,
+  // Polish `ń` and Czech `ř`: `Kamiñska`, `Dvoøák`.
+  /ñ(?![aeiouáéíóú])|ø[áí]/u,
+];
 
-/** A word in another script, such as Cyrillic, reads as a run of accented letters. */
-const NON_ASCII_RUN = /\P{ASCII}{2}/u;
-
-/** Whether `text` can differ from what the author of the file typed. */
+/** Whether `text` evidently differs from what the author of the file typed. */
 export function isGarbled(text: string, isLegacyEncoding: boolean): boolean {
-  if (LOST_LETTER.test(text) || MISREAD_UTF8.test(text)) return true;
-  return isLegacyEncoding && (CODE_PAGE_DEPENDENT_CHARACTER.test(text) || NON_ASCII_RUN.test(text));
+  const patterns = [LOST_LETTER, MISREAD_UTF8, ...(isLegacyEncoding ? MISREAD_CODE_PAGE : [])];
+  return patterns.some((pattern) => pattern.test(text));
 }

@@ -9,6 +9,8 @@ import type { RowProblem } from './schemas.ts';
 export interface MemberFile {
   rows: MemberRow[];
   problems: RowProblem[];
+  /** Names that would read differently in another code page than the assumed one. */
+  uncertainNames: string[];
   /** Headings of the columns that are not imported. */
   ignoredColumns: string[];
 }
@@ -42,6 +44,11 @@ function listIgnoredColumns(sheet: string[][], { rowIndex, columnIndexes }: Head
     .filter((heading, index) => heading !== '' && !usedIndexes.includes(index));
 }
 
+function listNonAsciiNames(rows: MemberRow[]): string[] {
+  const names = rows.flatMap(({ name, departmentName }) => [name ?? '', departmentName ?? '']);
+  return [...new Set(names.filter((name) => /\P{ASCII}/u.test(name)))];
+}
+
 /** Row numbers are those that a spreadsheet shows, so they count title rows and blank rows. */
 export async function parseMemberFile(bytes: Buffer): Promise<MemberFile> {
   const { sheets, isLegacyEncoding } = await readSheets(bytes);
@@ -61,9 +68,11 @@ export async function parseMemberFile(bytes: Buffer): Promise<MemberFile> {
   }
   if (rowsByEmail.size + problems.length === 0) throw createFileError('no_rows');
 
+  const rows = [...rowsByEmail.values()];
   return {
-    rows: [...rowsByEmail.values()],
+    rows,
     problems,
+    uncertainNames: isLegacyEncoding ? listNonAsciiNames(rows) : [],
     ignoredColumns: listIgnoredColumns(sheet, header),
   };
 }

@@ -4,7 +4,6 @@ import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '../../rules/importRu
 import { organizationParamsSchema as params } from '../../schemas.ts';
 import { MEGABYTE, readUploadedFile } from '../../uploads.ts';
 import { importMembers, previewImport } from './importMembers.ts';
-import type { ImportPlan } from './planImport.ts';
 import { importOptionsSchema, importResultSchema } from './schemas.ts';
 
 const description = `Takes a CSV or XLSX file of at most ${MAX_IMPORT_MEGABYTES} MB and ${MAX_IMPORT_ROW_COUNT} rows in the multipart field \`file\`.`;
@@ -13,19 +12,13 @@ function readMemberFile(request: FastifyRequest): Promise<Buffer> {
   return readUploadedFile(request, 'file', MAX_IMPORT_MEGABYTES * MEGABYTE);
 }
 
-/** Earlier releases of the app require `uncertainNames`. */
-function formatPlan(plan: ImportPlan) {
-  return { ...plan, uncertainNames: [] };
-}
-
 export const memberImportRoutes: FastifyPluginAsyncZod = async (app) => {
   const response = { 200: importResultSchema };
 
   app.post(
     '/orgs/:orgId/member-import/preview',
     { config: { access: ['admin'] }, schema: { description, params, response } },
-    async (request) =>
-      formatPlan(await previewImport(request.member, await readMemberFile(request))),
+    async (request) => previewImport(request.member, await readMemberFile(request)),
   );
 
   app.post(
@@ -34,7 +27,6 @@ export const memberImportRoutes: FastifyPluginAsyncZod = async (app) => {
       config: { access: ['admin'] },
       schema: { description, params, querystring: importOptionsSchema, response },
     },
-    async (request) =>
-      formatPlan(await importMembers(request.member, await readMemberFile(request), request.query)),
+    async (request) => importMembers(request.member, await readMemberFile(request), request.query),
   );
 };

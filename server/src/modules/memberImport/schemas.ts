@@ -34,12 +34,7 @@ export const importResultSchema = z
     unchangedCount: z.int(),
     newDepartmentNames: z.array(z.string()),
     problems: z.array(rowProblemSchema),
-    uncertainNames: z
-      .array(z.string())
-      .meta({
-        deprecated: true,
-        description: 'Always empty: such a name is a problem with cause text_garbled',
-      }),
+    uncertainNames: z.array(z.string()).describe('They depend on a guessed legacy encoding'),
     ignoredColumns: z.array(z.string()),
   })
   .meta({ id: 'ImportResult' });

@@ -12,6 +12,7 @@ function formatNames(names: string[]): string {
 export default function PreviewNotices({ preview }: { preview: ImportResult }) {
   const { t } = useTranslation();
   const notices = [
+    { key: 'uncertainNames', tone: 'warning', icon: 'warning' },
     { key: 'newDepartmentNames', tone: 'primary', icon: 'department' },
     { key: 'ignoredColumns', tone: 'neutral', icon: 'info' },
   ] as const;
