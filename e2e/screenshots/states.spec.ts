@@ -61,6 +61,11 @@ async function captureMenuScreens(
     const backButton = getButton(page, strings.common.back);
     while (await backButton.isVisible()) await backButton.click();
   }
+  const moreTab = page.getByRole('tab', { name: strings.shell.more });
+  if (await moreTab.isVisible()) {
+    await moreTab.click();
+    await captureScreen(page, `more-${state}`);
+  }
 }
 
 /** In a browser, expo-sqlite sends each statement to a worker. */

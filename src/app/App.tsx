@@ -5,7 +5,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import RenderErrorBoundary from '../features/diagnostics/components/RenderErrorBoundary';
-import ToastProvider from '../shared/components/ToastProvider';
 import { createErrorReporter } from '../shared/diagnostics/errorReports';
 import { installGlobalErrorHandler } from '../shared/diagnostics/installGlobalErrorHandler';
 import '../shared/i18n/i18n';
@@ -35,10 +34,8 @@ export default function App({ services, children }: AppProps) {
             <KeyboardProvider>
               <ThemeProvider>
                 <RenderErrorBoundary reportError={reportError}>
-                  <ToastProvider>
-                    <SessionGate />
-                    {children}
-                  </ToastProvider>
+                  <SessionGate />
+                  {children}
                 </RenderErrorBoundary>
               </ThemeProvider>
             </KeyboardProvider>

@@ -10,6 +10,7 @@ import DatabaseRecoveryScreen from '../features/auth/screens/DatabaseRecoveryScr
 import DisplayNameScreen from '../features/auth/screens/DisplayNameScreen';
 import SignInScreen from '../features/auth/screens/SignInScreen';
 import ChooseOrganizationScreen from '../features/organizations/screens/ChooseOrganizationScreen';
+import ToastProvider from '../shared/components/ToastProvider';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { restorePreferences } from '../store/preferencesThunks';
 import { restoreSession } from '../store/session/openSession';
@@ -32,10 +33,12 @@ function SessionStep() {
   if (!profile) return <SignInScreen />;
   if (profile.displayName === null) return <DisplayNameScreen />;
   if (orgId === null) return <ChooseOrganizationScreen />;
-  // The key discards every screen's state when the organization changes.
+  // The key discards every screen's state, and any toast, when the organization changes.
   return (
     <WorkspaceProvider key={orgId} profile={profile}>
-      <RootNavigator />
+      <ToastProvider>
+        <RootNavigator />
+      </ToastProvider>
     </WorkspaceProvider>
   );
 }

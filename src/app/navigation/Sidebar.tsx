@@ -79,7 +79,7 @@ export default function Sidebar({ state, navigation, insets, screens, unreadCoun
         {screens.filter(({ menu }) => menu.section === 'main').map(renderItem)}
         {manageScreens.length > 0 && (
           <View style={styles.sectionTitle}>
-            {isExpanded && (
+            {isExpanded && manageScreens.length > 1 && (
               <AppText variant="pill" color="onHeaderSecondary">
                 {t('shell.sections.manage')}
               </AppText>
