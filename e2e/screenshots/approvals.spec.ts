@@ -1,7 +1,7 @@
 import { getButton, signIn } from '../support/steps';
 import { test } from './fixtures';
 import { captureScreen } from './support';
-import { createHostWithVisits } from './visitFixtures';
+import { createHostWithVisits, openVisit } from './visitFixtures';
 
 test('the desk follows up on a waiting visitor', async ({ openDevice, viewport }) => {
   const { security } = await createHostWithVisits({ securityCanApprove: true });
@@ -26,4 +26,13 @@ test('the host declines', async ({ openDevice, viewport }) => {
   await signIn(page, host);
   await getButton(page.getByTestId('approvals.card'), 'Decline').click();
   await captureScreen(page, 'approvals-decline');
+});
+
+test('the detail for a desk that may approve', async ({ openDevice, viewport }) => {
+  const { security } = await createHostWithVisits({ securityCanApprove: true });
+  const { page } = await openDevice({ viewport });
+  await signIn(page, security);
+  await page.getByRole('radio', { name: /^Waiting/ }).click();
+  await openVisit(page, 'Mei-Ling Zhou');
+  await captureScreen(page, 'approvals-detail');
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { isDeskRole, isOpenStatus } from '../../../shared/api/generated/visitRules';
 import Button from '../../../shared/components/Button';
 import Stack from '../../../shared/components/Stack';
+import { useIsRightToLeft } from '../../../shared/hooks/useIsRightToLeft';
 import { spacing } from '../../../shared/theme/tokens';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import { useWorkspace } from '../../../store/workspace';
@@ -25,6 +26,7 @@ interface VisitActionsProps {
 export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isRightToLeft = useIsRightToLeft();
   const { actor, isReadOnly } = useWorkspace();
   const { actions, canEdit } = useVisitActions(visit);
   const [pendingAction, setPendingAction] = useState<ConfirmedAction | null>(null);
@@ -35,6 +37,9 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
   // An expected visitor's photo is taken at check-in.
   const canRetakePhoto =
     isEditable && isDesk && visit.status !== 'expected' && (isOpen || visit.isPhotoRejected);
+  // Decline and Approve fill a row, which leaves the next one for labelled buttons.
+  const hasBothDecisions = actions.includes('approve');
+  const editButtonProps = hasBothDecisions ? { style: styles.mainButton } : { isIconOnly: true };
   const visitId = visit.id;
   const hasButtons =
     isDesk || actions.length > 0 || canRegisterAgain || visit.status === 'expected';
@@ -44,7 +49,7 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
   return (
     <Stack isRow isWrapping gap="sm">
       {visit.status === 'pending_approval' && (
-        <Stack style={actions.includes('approve') ? styles.fullRow : styles.mainButton}>
+        <Stack style={hasBothDecisions ? styles.fullRow : styles.mainButton}>
           <DecisionButtons visit={visit} />
         </Stack>
       )}
@@ -58,7 +63,8 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
       )}
       {actions.includes('check_out') && (
         <Button
-          icon="checkOut"
+          // The Arabic label leaves no room for an icon.
+          icon={isRightToLeft ? undefined : 'checkOut'}
           label={t('visits.actions.check_out')}
           onPress={() => setPendingAction('check_out')}
           style={styles.checkOutButton}
@@ -81,7 +87,7 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
         <Button
           variant="secondary"
           icon="camera"
-          isIconOnly
+          {...editButtonProps}
           label={t('visits.actions.retakePhoto')}
           onPress={() => navigation.navigate('RetakePhoto', { visitId })}
         />
@@ -90,7 +96,7 @@ export default function VisitActions({ visit, isOnDevice }: VisitActionsProps) {
         <Button
           variant="secondary"
           icon="edit"
-          isIconOnly
+          {...editButtonProps}
           label={t('common.edit')}
           onPress={() => navigation.navigate('EditVisit', { visit })}
         />

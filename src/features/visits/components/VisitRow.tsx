@@ -31,7 +31,7 @@ export default function VisitRow({
         onPress={onPress}
         style={styles.main}
       >
-        <VisitRowContent visit={visit} hasStatus={hasStatus} />
+        <VisitRowContent visit={visit} hasStatus={hasStatus} isSelected={isSelected} />
       </Touchable>
       {children && (
         <Stack isRow gap="sm" style={styles.controls}>

@@ -18,9 +18,10 @@ import VisitorPhoto from './VisitorPhoto';
 interface VisitRowContentProps {
   visit: LocalVisit;
   hasStatus?: boolean;
+  isSelected?: boolean;
 }
 
-function VisitRowContent({ visit, hasStatus }: VisitRowContentProps) {
+function VisitRowContent({ visit, hasStatus, isSelected }: VisitRowContentProps) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const { namesById, organization, actor } = useWorkspace();
@@ -46,7 +47,7 @@ function VisitRowContent({ visit, hasStatus }: VisitRowContentProps) {
   const isBadgeUnderName = isCompact && visit.badgeNo !== null && visit.provisionalBadge !== null;
   return (
     <>
-      <VisitorPhoto visit={visit} />
+      <VisitorPhoto visit={visit} isSelected={isSelected} />
       <Stack isRow isWrapping isFlexible style={styles.columns}>
         <Stack style={styles.identity}>
           <AppText variant="rowTitle" numberOfLines={2}>

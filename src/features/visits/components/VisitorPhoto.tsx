@@ -14,6 +14,8 @@ interface VisitorPhotoProps {
     localPhotoId?: string | null;
   };
   size?: number;
+  /** On a selected row, whose background is the color of the initials' tile. */
+  isSelected?: boolean;
 }
 
 const MAX_THUMBNAIL_SIZE = 64;
@@ -22,6 +24,7 @@ const MAX_THUMBNAIL_SIZE = 64;
 export default function VisitorPhoto({
   visit: { name, anonymizedAt, photoKey, localPhotoId },
   size = 48,
+  isSelected,
 }: VisitorPhotoProps) {
   const { t } = useTranslation();
   const isLarge = size > MAX_THUMBNAIL_SIZE;
@@ -34,7 +37,7 @@ export default function VisitorPhoto({
 
   if (anonymizedAt) return <IconTile icon="privacy" tone="neutral" size={size} />;
   const base64 = downloadedImage ?? storedImage;
-  if (!base64) return <Avatar name={name} size={size} />;
+  if (!base64) return <Avatar name={name} size={size} fill={isSelected ? 'surface' : undefined} />;
   return (
     <Image
       source={{ uri: `data:image/jpeg;base64,${base64}` }}
