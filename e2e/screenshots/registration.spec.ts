@@ -63,7 +63,7 @@ test('returning visitors', async ({ openDevice, viewport }) => {
   await createVisit({ name: 'Tomoko Sato', phone: '+12025550143' });
   await createVisit({
     initialStatus: 'expected',
-    name: `Tom ${LONG_VISITOR_NAME.slice(4)}`,
+    name: LONG_VISITOR_NAME.replace('Maximiliana', 'Tomasina'),
     phone: '+12025550144',
   });
   const { page } = await openDevice({ viewport });
@@ -114,7 +114,7 @@ test('correcting a visit with the longest names', async ({ openDevice, viewport 
   await captureScreen(page, 'retakePhoto');
   await getButton(page, 'Close').click();
   await getButton(page, 'Edit').click();
-  await page.getByLabel('Note (optional)').fill('Van in bay 2');
+  await page.getByLabel('Company (optional)').fill('Corvid Legal');
   await captureScreen(page, 'editVisit');
   await getButton(page, 'Close').click();
   await captureScreen(page, 'editVisit-discard');

@@ -13,12 +13,12 @@ const ENTRY = {
   reason: 'Former contractor whose access was revoked. Call Dana before admitting.',
 };
 
-// Offline, so that the roll call does not appear in the other screenshots of the demo data.
 test('roll call', async ({ openDevice, viewport }) => {
-  const { page, setOnline } = await openDevice({ viewport });
+  const { page } = await openDevice({ viewport });
   await signInAsDemo(page, 'Security');
   await page.getByTestId('visits.row').locator('img').last().waitFor();
-  await setOnline(false);
+  // The roll call must not reach the server, whose demo data other captures show.
+  await stallRequests(page, /\/sync$/);
   await getButton(page, 'Roll call').last().click();
   await captureScreen(page, 'rollCall-start');
   await getButton(page.getByRole('dialog'), 'Start roll call').click();

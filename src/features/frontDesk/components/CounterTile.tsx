@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 import AppText from '../../../shared/components/AppText';
 import Touchable from '../../../shared/components/Touchable';
 import { createStyles } from '../../../shared/theme/ThemeContext';
@@ -11,10 +12,11 @@ interface CounterTileProps {
   count: number | undefined;
   isSelected: boolean;
   onPress(): void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A counter on the phone's header. */
-export default function CounterTile({ view, count, isSelected, onPress }: CounterTileProps) {
+export default function CounterTile({ view, count, isSelected, onPress, style }: CounterTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const value = count ?? '–';
@@ -24,7 +26,7 @@ export default function CounterTile({ view, count, isSelected, onPress }: Counte
       aria-checked={isSelected}
       aria-label={t('frontDesk.counterLabel', { label: t(`frontDesk.counters.${view}`), value })}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[styles.tile, isSelected && styles.selected, style]}
     >
       <AppText variant="title" color="onHeader">
         {value}
@@ -39,8 +41,7 @@ export default function CounterTile({ view, count, isSelected, onPress }: Counte
 const useStyles = createStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -39,7 +39,13 @@ export default function DeskCounters({ counts, selectedView, onSelect }: DeskCou
       {views.map((view) => {
         const radioProps = { isSelected: view === selectedView, onPress: () => onSelect(view) };
         return isCompact ? (
-          <CounterTile key={view} {...radioProps} view={view} count={counts[view]} />
+          <CounterTile
+            key={view}
+            {...radioProps}
+            view={view}
+            count={counts[view]}
+            style={!isWaitingShown && styles.equalTile}
+          />
         ) : (
           <CounterCard
             key={view}
@@ -56,4 +62,6 @@ export default function DeskCounters({ counts, selectedView, onSelect }: DeskCou
 
 const styles = StyleSheet.create({
   tiles: { flexWrap: 'wrap', alignItems: 'stretch', marginTop: spacing.md },
+  // Four tiles fit a phone only at the widths of their labels.
+  equalTile: { minWidth: '31%' },
 });

@@ -11,6 +11,12 @@ interface DeskRowActionProps {
   onCheckOut(): void;
 }
 
+// The two icons look alike, and a search lists both actions.
+const ACTION_APPEARANCE = {
+  check_in: { icon: 'checkIn', variant: 'success' },
+  check_out: { icon: 'checkOut', variant: 'secondary' },
+} as const;
+
 /** The row's next step: check in or check out. */
 export default function DeskRowAction({ visit, isSelected, onCheckOut }: DeskRowActionProps) {
   const { t } = useTranslation();
@@ -22,10 +28,10 @@ export default function DeskRowAction({ visit, isSelected, onCheckOut }: DeskRow
   if (!action) return null;
 
   const label = t(`visits.actions.${action}`);
-  const icon = action === 'check_in' ? 'checkIn' : 'checkOut';
+  const { icon, variant } = ACTION_APPEARANCE[action];
   return (
     <Button
-      variant={isSelected ? 'raised' : 'secondary'}
+      variant={isSelected ? 'raised' : variant}
       size="small"
       label={label}
       accessibilityLabel={t('frontDesk.actionFor', { action: label, name: visit.name })}

@@ -23,6 +23,7 @@ export default function CodeScanner({ isBusy, onScan }: CodeScannerProps) {
       onBarcodeScanned={({ data }) => onScan(data)}
       deniedMessage={t('passes.scan.cameraDenied')}
       style={styles.frame}
+      promptStyle={styles.prompt}
       renderControl={() => (
         <View style={styles.hint}>
           <AppText variant="bodyMedium" color="onHeader" isCentered>
@@ -40,6 +41,7 @@ export default function CodeScanner({ isBusy, onScan }: CodeScannerProps) {
 
 const useStyles = createStyles((colors) => ({
   frame: { flexGrow: 1 },
+  prompt: { width: '100%', maxWidth: sizes.dialogWidth, margin: 'auto' },
   viewfinder: {
     width: VIEWFINDER_SIZE,
     height: VIEWFINDER_SIZE,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Button from '../../../shared/components/Button';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 
@@ -13,6 +14,9 @@ export default function PassButton({ visit }: { visit: LocalVisit }) {
       icon="pass"
       label={t('passes.title')}
       onPress={() => navigation.navigate('VisitorPass', { visitId: visit.id })}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

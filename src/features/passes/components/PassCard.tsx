@@ -13,6 +13,8 @@ import { radii, spacing } from '../../../shared/theme/tokens';
 import type { PassContent } from '../services/renderPassPage';
 
 const QR_CODE_SIZE = 196;
+/** A longer name gets smaller type, so that the code stays in view. */
+const MAX_TITLE_LENGTH = 28;
 
 export default function PassCard({ pass }: { pass: PassContent }) {
   const { t } = useTranslation();
@@ -22,7 +24,12 @@ export default function PassCard({ pass }: { pass: PassContent }) {
         <AppText variant="label" color="textSecondary" isCentered>
           {pass.organizationName}
         </AppText>
-        <AppText variant="title" role="heading" isCentered style={styles.name}>
+        <AppText
+          variant={pass.visitorName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          role="heading"
+          isCentered
+          style={styles.name}
+        >
           {pass.visitorName}
         </AppText>
         {pass.expectedTime && <Tag tone="primary" icon="calendar" label={pass.expectedTime} />}

@@ -7,6 +7,8 @@ import Button from '../../../shared/components/Button';
 import Stack from '../../../shared/components/Stack';
 import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { changePreferences } from '../../../store/preferencesThunks';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import CameraPermissionPrompt from './CameraPermissionPrompt';
 
@@ -22,6 +24,7 @@ interface CameraFrameProps extends Pick<
   /** Rendered beside the button that switches the camera. */
   renderControl(isCameraReady: boolean): ReactNode;
   style?: StyleProp<ViewStyle>;
+  promptStyle?: StyleProp<ViewStyle>;
   /** Drawn over the preview. */
   children: ReactNode;
 }
@@ -34,22 +37,26 @@ export default function CameraFrame({
   isSwitchHidden,
   renderControl,
   style,
+  promptStyle,
   children,
   ...scannerProps
 }: CameraFrameProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [facing, setFacing] = useState<'back' | 'front'>('back');
+  const dispatch = useAppDispatch();
+  const facing = useAppSelector(({ preferences }) => preferences.cameraFacing);
   const { permission, requestPermission, isCameraActive } = useCameraAccess();
   const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'failed'>('starting');
 
   if (permission && !permission.granted) {
     return (
-      <CameraPermissionPrompt
-        message={deniedMessage}
-        canAskAgain={permission.canAskAgain}
-        onRequest={requestPermission}
-      />
+      <View style={promptStyle}>
+        <CameraPermissionPrompt
+          message={deniedMessage}
+          canAskAgain={permission.canAskAgain}
+          onRequest={requestPermission}
+        />
+      </View>
     );
   }
 
@@ -78,7 +85,9 @@ export default function CameraFrame({
             icon="flipCamera"
             isIconOnly
             label={t('registration.camera.switch')}
-            onPress={() => setFacing(facing === 'back' ? 'front' : 'back')}
+            onPress={() =>
+              dispatch(changePreferences({ cameraFacing: facing === 'back' ? 'front' : 'back' }))
+            }
             style={styles.switchButton}
           />
         )}

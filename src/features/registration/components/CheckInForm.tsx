@@ -85,17 +85,22 @@ export default function CheckInForm({ visit, initialPhotoBase64 }: CheckInFormPr
               { label: t('visits.fields.note'), value: visit.note, isFullWidth: true },
             ]}
           />
-          {!isChangedElsewhere && (
-            <ArrivalHint hostUserId={visit.hostUserId} departmentId={visit.departmentId} />
-          )}
         </Card>
         {!isChangedElsewhere && (
-          <PhotoCapture
-            photoBase64={photoBase64}
-            onChange={setPhotoBase64}
-            isRequired={isPhotoRequired}
-            style={styles.camera}
-          />
+          <>
+            <PhotoCapture
+              photoBase64={photoBase64}
+              onChange={setPhotoBase64}
+              isRequired={isPhotoRequired}
+              deniedMessage={t(
+                isPhotoRequired
+                  ? 'registration.camera.deniedRequired'
+                  : 'registration.camera.deniedOptional',
+              )}
+              style={styles.camera}
+            />
+            <ArrivalHint hostUserId={visit.hostUserId} departmentId={visit.departmentId} />
+          </>
         )}
       </FormScrollView>
       {watchlistDialog}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +13,7 @@ import { useRegistration } from '../hooks/useRegistration';
 import ArrivalHint from './ArrivalHint';
 import CameraColumn from './CameraColumn';
 import ExpectedTimeDialog from './ExpectedTimeDialog';
-import RegistrationCamera from './RegistrationCamera';
+import RegistrationCamera, { type RegistrationCameraHandle } from './RegistrationCamera';
 import VisitFormFields from './VisitFormFields';
 
 export default function DeskRegistration({ previousVisit }: { previousVisit?: Visit }) {
@@ -41,12 +41,14 @@ export default function DeskRegistration({ previousVisit }: { previousVisit?: Vi
     void save.run(expectedAt);
   }
 
+  const cameraRef = useRef<RegistrationCameraHandle>(null);
+  const isPhotoMissing = failure?.code === 'PHOTO_REQUIRED';
+  useEffect(() => {
+    if (isPhotoMissing) cameraRef.current?.scrollIntoView();
+  }, [isPhotoMissing]);
+
   const camera = (
-    <RegistrationCamera
-      photoBase64={photoBase64}
-      onChange={setPhotoBase64}
-      isPhotoMissing={failure?.code === 'PHOTO_REQUIRED'}
-    />
+    <RegistrationCamera ref={cameraRef} photoBase64={photoBase64} onChange={setPhotoBase64} />
   );
   return (
     <ModalScreen
@@ -79,7 +81,13 @@ export default function DeskRegistration({ previousVisit }: { previousVisit?: Vi
         <Stack isFlexible>
           <FormScrollView>
             {!isExpanded && camera}
-            <VisitFormFields form={form} hasSuggestions={!isExpanded} onOpenVisit={openVisit}>
+            <VisitFormFields
+              form={form}
+              hasSuggestions={!isExpanded}
+              onOpenVisit={openVisit}
+              // A returning visitor needs only a new photo.
+              onApplySuggestion={() => cameraRef.current?.scrollIntoView()}
+            >
               <ArrivalHint hostUserId={hostUserId} departmentId={departmentId} />
             </VisitFormFields>
           </FormScrollView>

@@ -14,9 +14,9 @@ import CameraFrame from './CameraFrame';
 interface PhotoCaptureProps {
   photoBase64: string | null;
   onChange(photoBase64: string | null): void;
-  isRequired: boolean;
-  /** Replaces the default explanation of a denied camera permission while `isRequired`. */
-  requiredDeniedMessage?: string;
+  /** Labels the preview until there is a photo. */
+  isRequired?: boolean;
+  deniedMessage: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,7 +24,7 @@ export default function PhotoCapture({
   photoBase64,
   onChange,
   isRequired,
-  requiredDeniedMessage,
+  deniedMessage,
   style,
 }: PhotoCaptureProps) {
   const { t } = useTranslation();
@@ -40,11 +40,7 @@ export default function PhotoCapture({
   return (
     <CameraFrame
       cameraRef={cameraRef}
-      deniedMessage={
-        isRequired
-          ? (requiredDeniedMessage ?? t('registration.camera.deniedRequired'))
-          : t('registration.camera.deniedOptional')
-      }
+      deniedMessage={deniedMessage}
       hasCaptureFailed={capture.failure !== null}
       isSwitchHidden={hasPhoto}
       style={style}

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../shared/hooks/useLayout';
@@ -6,26 +6,31 @@ import { useScrollIntoView } from '../../../shared/hooks/useScrollIntoView';
 import { useWorkspace } from '../../../store/workspace';
 import PhotoCapture from './PhotoCapture';
 
+export interface RegistrationCameraHandle {
+  scrollIntoView(): void;
+}
+
 interface RegistrationCameraProps {
+  ref: Ref<RegistrationCameraHandle>;
   photoBase64: string | null;
   onChange(photoBase64: string | null): void;
-  /** A check-in was refused for lack of a photo. The camera then scrolls into view. */
-  isPhotoMissing: boolean;
 }
 
 export default function RegistrationCamera({
+  ref,
   photoBase64,
   onChange,
-  isPhotoMissing,
 }: RegistrationCameraProps) {
   const { t } = useTranslation();
   const { isExpanded, isCompact } = useLayout();
   const { photoRequired } = useWorkspace().organization;
   const scrollIntoView = useScrollIntoView();
   const viewRef = useRef<View>(null);
-  useEffect(() => {
-    if (isPhotoMissing && viewRef.current) scrollIntoView(viewRef.current);
-  }, [isPhotoMissing, scrollIntoView]);
+  useImperativeHandle(ref, () => ({
+    scrollIntoView() {
+      if (viewRef.current) scrollIntoView(viewRef.current);
+    },
+  }));
 
   const aboveFormStyle = isCompact ? styles.compact : styles.wide;
   return (
@@ -34,7 +39,11 @@ export default function RegistrationCamera({
         photoBase64={photoBase64}
         onChange={onChange}
         isRequired={photoRequired}
-        requiredDeniedMessage={t('registration.camera.deniedExpectedOnly')}
+        deniedMessage={t(
+          photoRequired
+            ? 'registration.camera.deniedExpectedOnly'
+            : 'registration.camera.deniedOptional',
+        )}
         style={isExpanded ? styles.besideForm : aboveFormStyle}
       />
     </View>

@@ -22,6 +22,7 @@ interface VisitFormFieldsProps {
   hasSuggestions?: boolean;
   /** With it, a suggested visitor's current visit is offered instead of their details. */
   onOpenVisit?(visit: Visit): void;
+  onApplySuggestion?(): void;
   /** Further fields, at the end of the card. */
   children?: ReactNode;
 }
@@ -30,6 +31,7 @@ export default function VisitFormFields({
   form,
   hasSuggestions,
   onOpenVisit,
+  onApplySuggestion,
   children,
 }: VisitFormFieldsProps) {
   const { t } = useTranslation();
@@ -85,6 +87,7 @@ export default function VisitFormFields({
           form={form}
           isInForm
           onAppear={revealSuggestions}
+          onApply={onApplySuggestion}
           onOpenVisit={onOpenVisit}
         />
       )}

@@ -56,7 +56,7 @@ export default function VisitPhotoForm({
         <PhotoCapture
           photoBase64={photoBase64}
           onChange={setPhotoBase64}
-          isRequired
+          deniedMessage={t('registration.camera.deniedRequired')}
           style={styles.camera}
         />
       </FormScrollView>

@@ -15,6 +15,7 @@ import type { VisitForm } from '../../registration/hooks/useVisitForm';
 import { getNewVisitInput } from '../../registration/services/getNewVisitInput';
 import { useSuggestions } from '../hooks/useSuggestions';
 import { getShownVisit, getVisitorKey, type Suggestion } from '../services/buildSuggestions';
+import AppliedDetails from './AppliedDetails';
 import SuggestionCard from './SuggestionCard';
 import SuggestionRow from './SuggestionRow';
 
@@ -24,6 +25,8 @@ interface VisitorSuggestionsProps {
   isInForm?: boolean;
   /** Called when the first suggestion that offers an action appears. */
   onAppear?(): void;
+  /** Called after a suggestion has filled the form. */
+  onApply?(): void;
   /** With it, a visitor's current visit is offered instead of their details. */
   onOpenVisit?(visit: Visit): void;
 }
@@ -33,6 +36,7 @@ export default function VisitorSuggestions({
   form,
   isInForm = false,
   onAppear,
+  onApply,
   onOpenVisit,
 }: VisitorSuggestionsProps) {
   const { t } = useTranslation();
@@ -66,6 +70,7 @@ export default function VisitorSuggestions({
     form.reset(input, { keepDefaultValues: true });
     setAppliedKey(key);
     Keyboard.dismiss();
+    onApply?.();
   }
 
   function getAction(suggestion: Suggestion, labelGroup: 'actions' | 'shortActions') {
@@ -107,6 +112,7 @@ export default function VisitorSuggestions({
           action={getAction(suggestion, 'shortActions')}
         />
       ))}
+      {appliedSuggestion && <AppliedDetails form={form} />}
     </Container>
   );
 }

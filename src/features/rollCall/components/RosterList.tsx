@@ -7,6 +7,7 @@ import type { RollCallState } from '../../../shared/api/generated/rollCallRules'
 import type { Visit } from '../../../shared/api/types';
 import ListCardRow from '../../../shared/components/ListCardRow';
 import { useToast } from '../../../shared/components/ToastProvider';
+import { useAnimatedRows } from '../../../shared/hooks/useAnimatedRows';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import { useServices } from '../../../shared/platform/services';
 import { playSuccessHaptic } from '../../../shared/utils/haptics';
@@ -38,6 +39,7 @@ export default function RosterList({ rollCall, visits, isSafe, emptyState }: Ros
   const { getDeviceTime } = useServices();
   const paddingBottom = useBottomInset();
   const refreshControl = useRefreshControl();
+  const { ref, data } = useAnimatedRows(visits);
   const lastMarkTimeRef = useRef(-Infinity);
 
   async function toggleMark(visit: Visit): Promise<void> {
@@ -56,10 +58,11 @@ export default function RosterList({ rollCall, visits, isSafe, emptyState }: Ros
 
   return (
     <FlashList
-      data={visits}
+      ref={ref}
+      data={data}
       keyExtractor={({ id }) => id}
       renderItem={({ item: visit, index }) => (
-        <ListCardRow index={index} rowCount={visits.length}>
+        <ListCardRow index={index} rowCount={data.length}>
           <RosterRow
             visit={visit}
             caption={

@@ -16,10 +16,10 @@ export default function DecisionRow({ item }: { item: WatchlistDecision }) {
     useListWatchlistEntriesQuery().data?.filter(({ id }) => entryIds.includes(id)) ?? [];
   const entryNames = joinParts(...entries.map(({ name }) => name));
 
-  const outcome = joinParts(
-    t(`watchlist.decisions.${decision}`, { name: namesById[actorId] ?? t('common.formerMember') }),
-    formatDayAndTime(at, organization.timezone, now),
-  );
+  const outcome = t(`watchlist.decisions.${decision}`, {
+    name: namesById[actorId] ?? t('common.formerMember'),
+  });
+  const time = formatDayAndTime(at, organization.timezone, now);
   const match = entryNames
     ? t('watchlist.decisions.match', { name: entryNames })
     : t('watchlist.decisions.removedMatch');
@@ -27,7 +27,7 @@ export default function DecisionRow({ item }: { item: WatchlistDecision }) {
   return (
     <ListRow
       title={visitorName ?? match}
-      subtitle={visitorName ? `${match}\n${outcome}` : outcome}
+      subtitle={(visitorName ? [match, outcome, time] : [outcome, time]).join('\n')}
       leading={
         <IconTile
           icon={isRefused ? 'declined' : 'checkIn'}

@@ -29,19 +29,24 @@ export default function WatchlistWarningDialog({ matches, onClose }: WatchlistWa
   const { t } = useTranslation();
   const styles = useStyles();
   const [isRevealed, setIsRevealed] = useState(false);
-  const dialogProps = { title: t('watchlist.warning.title'), onClose: () => onClose('dismissed') };
+  const dismissWarning = () => onClose('dismissed');
 
   if (!isRevealed) {
     return (
       <Dialog
-        {...dialogProps}
+        title={t('watchlist.warning.title')}
+        onClose={dismissWarning}
         message={t('watchlist.warning.message')}
         confirm={{ label: t('watchlist.warning.reveal'), onPress: () => setIsRevealed(true) }}
       />
     );
   }
   return (
-    <Dialog {...dialogProps} message={t('watchlist.warning.decide')}>
+    <Dialog
+      title={t('watchlist.warning.revealedTitle')}
+      onClose={dismissWarning}
+      message={t('watchlist.warning.decide')}
+    >
       {matches.map((match) => (
         <Stack key={match.entry.id} accessible gap="xs" style={styles.match}>
           <AppText variant="label" color="warning">

@@ -18,7 +18,11 @@ export default function WatchlistDecisionsScreen() {
   const refreshControl = useRefreshControl();
   const decisions = query.data?.pages.flatMap(({ items }) => items);
   return (
-    <Screen title={t('watchlist.decisions.title')} isNarrow>
+    <Screen
+      title={t('watchlist.decisions.title')}
+      subtitle={t('watchlist.decisions.subtitle')}
+      isNarrow
+    >
       <AsyncContent query={{ ...query, data: decisions }}>
         {(items) => (
           <PageScrollView refreshControl={refreshControl}>
