@@ -119,3 +119,14 @@ test('correcting a visit with the longest names', async ({ openDevice, viewport 
   await getButton(page, 'Close').click();
   await captureScreen(page, 'editVisit-discard');
 });
+
+test('editing an expected visit', async ({ openDevice, viewport }) => {
+  const { security, createVisit } = await createTestOrganization();
+  await createVisit({ initialStatus: 'expected', expectedAt: new Date().toISOString() });
+  const { page } = await openDevice({ viewport });
+  await signIn(page, security);
+  await page.getByRole('radio', { name: /^Expected/ }).click();
+  await openFirstVisit(page);
+  await getButton(page, 'Edit').click();
+  await captureScreen(page, 'editVisit-expected');
+});

@@ -2,6 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createTestOrganization } from '../support/apiFixtures';
 import { findText, pressControl, renderAppAs } from '../support/screenSteps';
 
+jest.mock('expo-camera', () => jest.requireActual('../support/fakeCamera'));
+
 test('choosing a counter ends the search', async () => {
   const organization = await createTestOrganization();
   await organization.createVisit();
@@ -14,4 +16,18 @@ test('choosing a counter ends the search', async () => {
 
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
   expect(await findText('Tomás Herrera')).toBeOnTheScreen();
+});
+
+test('a check-in ends the search', async () => {
+  const organization = await createTestOrganization();
+  await organization.createVisit({ initialStatus: 'expected' });
+  await renderAppAs(organization, organization.security);
+  await findText('Nobody is on site');
+  await userEvent.paste(screen.getByRole('searchbox'), 'Herrera');
+  await pressControl('button', 'Check in: Tomás Herrera');
+
+  await pressControl('button', 'Check in now');
+
+  await findText('Tomás Herrera is checked in');
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { requestSync } from '../../src/store/sync/syncThunks';
 import { createTestOrganization, type TestOrganization } from '../support/apiFixtures';
 import { denyCameraPermission } from '../support/fakeCamera';
@@ -60,6 +60,14 @@ describe('a watchlist entry that is synced while the screen is open', () => {
     await triggerWarning();
 
     expect(screen.queryByText(/watchlist|Access revoked/i)).toBeNull();
+  });
+
+  test('disables "Admit" right after "Show note"', async () => {
+    await triggerWarning();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show note' }));
+
+    expect(screen.getByRole('button', { name: 'Admit' })).toBeDisabled();
   });
 
   test('leaves the screen open when its warning is dismissed', async () => {

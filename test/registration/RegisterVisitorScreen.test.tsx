@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createTestOrganization, type TestOrganization } from '../support/apiFixtures';
 import { findText, pressControl, renderAppAs } from '../support/screenSteps';
 
@@ -50,4 +50,27 @@ test('says who can add a visitor type when all are archived', async () => {
   await pressControl('button', 'Register visitor');
 
   expect(await findText(/An admin can add or restore them/)).toBeOnTheScreen();
+});
+
+test('an error in the purpose leaves "Check in now" enabled', async () => {
+  await renderAppAs(organization, organization.security);
+  await pressControl('button', 'Register visitor');
+  await userEvent.paste(await screen.findByLabelText('Full name'), 'Tomás Herrera');
+  await userEvent.paste(screen.getByLabelText('Phone'), '+12025550177');
+
+  await pressControl('button', 'Check in now');
+
+  await findText('Choose one.');
+  expect(screen.getByRole('button', { name: 'Check in now' })).toBeEnabled();
+});
+
+test('the chosen camera is still chosen when the form opens again', async () => {
+  await renderAppAs(organization, organization.security);
+  await pressControl('button', 'Register visitor');
+  await pressControl('button', 'Switch camera');
+  await pressControl('button', 'Close');
+
+  await pressControl('button', 'Register visitor');
+
+  expect(await screen.findByTestId('camera')).toHaveProp('facing', 'front');
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import CounterCard from '../../../shared/components/CounterCard';
 import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
@@ -28,40 +28,52 @@ export default function DeskCounters({ counts, selectedView, onSelect }: DeskCou
     (requireHostApproval && !isCompact);
   const views = VIEWS.filter((view) => view !== 'pending_approval' || isWaitingShown);
 
-  return (
-    <Stack
-      isRow
-      gap={isCompact ? 'sm' : 'md'}
-      role="radiogroup"
-      aria-label={t('frontDesk.counters.title')}
-      style={isCompact && styles.tiles}
-    >
-      {views.map((view) => {
-        const radioProps = { isSelected: view === selectedView, onPress: () => onSelect(view) };
-        return isCompact ? (
+  const groupProps = { role: 'radiogroup', 'aria-label': t('frontDesk.counters.title') } as const;
+  const getRadioProps = (view: DeskView) => ({
+    isSelected: view === selectedView,
+    onPress: () => onSelect(view),
+  });
+
+  // With large text the tiles scroll: a second row would leave no room for the list.
+  if (isCompact)
+    return (
+      <ScrollView
+        {...groupProps}
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.tiles}
+      >
+        {views.map((view) => (
           <CounterTile
             key={view}
-            {...radioProps}
+            {...getRadioProps(view)}
             view={view}
             count={counts[view]}
             style={!isWaitingShown && styles.equalTile}
           />
-        ) : (
-          <CounterCard
-            key={view}
-            {...radioProps}
-            {...STATUS_APPEARANCE[view]}
-            label={t(`frontDesk.counters.${view}`)}
-            value={counts[view]}
-          />
-        );
-      })}
+        ))}
+      </ScrollView>
+    );
+  return (
+    <Stack {...groupProps} isRow gap="md">
+      {views.map((view) => (
+        <CounterCard
+          key={view}
+          {...getRadioProps(view)}
+          {...STATUS_APPEARANCE[view]}
+          label={t(`frontDesk.counters.${view}`)}
+          value={counts[view]}
+        />
+      ))}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexWrap: 'wrap', alignItems: 'stretch', marginTop: spacing.md },
-  // Four tiles fit a phone only at the widths of their labels.
-  equalTile: { minWidth: '31%' },
+  scrollView: { flexGrow: 0, marginTop: spacing.md, marginHorizontal: -spacing.lg },
+  tiles: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
+  // Three tiles fit a phone at one width. Four fit only at the widths of their labels.
+  equalTile: { minWidth: 100 },
 });

@@ -24,6 +24,7 @@ import VisitSplitView from '../../visits/components/VisitSplitView';
 import DeskCounters from '../components/DeskCounters';
 import DeskEmptyState from '../components/DeskEmptyState';
 import DeskRowAction from '../components/DeskRowAction';
+import { useDeskSelection } from '../hooks/useDeskSelection';
 import { useFrontDesk, type DeskView } from '../hooks/useFrontDesk';
 
 export default function FrontDeskScreen({
@@ -38,8 +39,7 @@ export default function FrontDeskScreen({
   } = useWorkspace();
   const now = useCurrentTime();
   const view = route.params?.view ?? 'checked_in';
-  const [search, setSearch] = useState('');
-  const [searchFieldKey, setSearchFieldKey] = useState(0);
+  const { search, setSearch, selectView, checkedInVisitId, resetKey } = useDeskSelection();
   const { counts, query, loadNextPage, defaultVisitId } = useFrontDesk(view, search);
   // A search covers every visit on the device, so no counter is selected during it.
   const selectedView = search === '' ? view : null;
@@ -47,13 +47,6 @@ export default function FrontDeskScreen({
   const isHeaderCollapsed = useKeyboardState(({ isVisible }) => isVisible) && isCompact;
   const rollCall = useRollCallAction();
   const [leavingVisit, setLeavingVisit] = useState<LocalVisit | null>(null);
-
-  function selectView(nextView: DeskView): void {
-    navigation.navigate('FrontDesk', { view: nextView });
-    setSearch('');
-    // SearchField holds its own text, which a new key discards.
-    setSearchFieldKey(searchFieldKey + 1);
-  }
 
   const register: ButtonProps = {
     label: t('registration.title'),
@@ -72,7 +65,7 @@ export default function FrontDeskScreen({
   const rollCallAction: ButtonProps = { ...rollCall.action, size: 'large' };
   const renderSearchField = (placeholder: string) => (
     <SearchField
-      key={searchFieldKey}
+      key={`search-${resetKey}`}
       placeholder={placeholder}
       initialText={search}
       onSearch={setSearch}
@@ -101,11 +94,11 @@ export default function FrontDeskScreen({
       {isCompact && !isHeaderCollapsed && (
         <Stack isRow gap="sm">
           <Button {...register} style={styles.register} />
-          <Button {...scan} isIconOnly />
+          <Button {...scan} isIconOnly style={styles.scan} />
         </Stack>
       )}
       {isCompact && renderSearchField(t('frontDesk.searchShort'))}
-      <VisitSplitView defaultVisitId={defaultVisitId}>
+      <VisitSplitView key={resetKey} defaultVisitId={checkedInVisitId ?? defaultVisitId}>
         {({ selectedVisitId, openVisit }) => (
           <>
             {!isCompact && (
@@ -162,5 +155,6 @@ export default function FrontDeskScreen({
 
 const styles = StyleSheet.create({
   register: { flex: 1 },
+  scan: { alignSelf: 'stretch' },
   search: { padding: spacing.md, paddingHorizontal: spacing.lg },
 });

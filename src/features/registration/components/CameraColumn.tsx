@@ -25,6 +25,6 @@ export default function CameraColumn({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   column: { flexGrow: 0, width: '35%' },
-  content: { gap: spacing.lg, paddingTop: spacing.xxs },
-  reversed: { flexDirection: 'column-reverse' },
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.xxs },
+  reversed: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
 });

@@ -73,5 +73,5 @@ export default function ChoiceFields({ form }: { form: VisitForm }) {
 
 const styles = StyleSheet.create({
   categoryRow: { alignItems: 'flex-start' },
-  category: { minWidth: 72, maxWidth: '30%', paddingTop: spacing.md },
+  category: { width: '17%', paddingTop: spacing.md },
 });

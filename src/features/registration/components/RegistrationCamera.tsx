@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { useScrollIntoView } from '../../../shared/hooks/useScrollIntoView';
 import { useWorkspace } from '../../../store/workspace';
@@ -32,26 +32,26 @@ export default function RegistrationCamera({
     },
   }));
 
-  const aboveFormStyle = isCompact ? styles.compact : styles.wide;
-  return (
-    <View ref={viewRef}>
-      <PhotoCapture
-        photoBase64={photoBase64}
-        onChange={onChange}
-        isRequired={photoRequired}
-        deniedMessage={t(
-          photoRequired
-            ? 'registration.camera.deniedExpectedOnly'
-            : 'registration.camera.deniedOptional',
-        )}
-        style={isExpanded ? styles.besideForm : aboveFormStyle}
-      />
-    </View>
+  const renderCamera = (style: StyleProp<ViewStyle>) => (
+    <PhotoCapture
+      photoBase64={photoBase64}
+      onChange={onChange}
+      isRequired={photoRequired}
+      deniedMessage={t(
+        photoRequired
+          ? 'registration.camera.deniedExpectedOnly'
+          : 'registration.camera.deniedOptional',
+      )}
+      style={style}
+    />
   );
+  if (isExpanded) return renderCamera(styles.besideForm);
+  return <View ref={viewRef}>{renderCamera(isCompact ? styles.compact : styles.wide)}</View>;
 }
 
 const styles = StyleSheet.create({
-  besideForm: { aspectRatio: 5 / 6 },
+  // Takes the height that the suggestions leave in the column.
+  besideForm: { flexGrow: 1, minHeight: 280, maxHeight: 480 },
   compact: { aspectRatio: 4 / 3 },
   wide: { aspectRatio: 2 },
 });

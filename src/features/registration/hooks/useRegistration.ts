@@ -96,7 +96,8 @@ export function useRegistration(previousVisit: Visit | undefined) {
     save,
     openVisit: setExistingVisit,
     failure: save.failure?.code === 'PHOTO_REQUIRED' && hasPhoto ? null : save.failure,
-    hasErrors: Object.keys(errors).length > 0,
+    // Another error can be out of view, so saving stays enabled and scrolls to it.
+    isSaveDisabled: errors.phone !== undefined,
     hasUnsavedChanges: (isDirty || hasPhoto) && !isClosing && !existingVisit,
   };
 }

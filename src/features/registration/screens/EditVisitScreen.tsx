@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FailureError } from '../../../shared/api/failures';
 import { isHostChangeAllowed } from '../../../shared/api/generated/visitRules';
 import type { Visit } from '../../../shared/api/types';
+import Card from '../../../shared/components/Card';
 import DiscardGuard from '../../../shared/components/DiscardGuard';
 import FormScrollView from '../../../shared/components/FormScrollView';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
@@ -55,8 +56,8 @@ export default function EditVisitScreen({
   }
 
   const save = useAsyncAction(() => form.handleSubmit(saveChanges)());
-  const hasErrors =
-    Object.keys(errors).length > 0 ||
+  const isSaveDisabled =
+    errors.phone !== undefined ||
     (isTimeChanged && expectedAt !== null && !isExpectedTimeValid(expectedAt, now));
   return (
     <ModalScreen
@@ -67,22 +68,23 @@ export default function EditVisitScreen({
         {
           label: t('common.save'),
           icon: 'check',
-          isDisabled: hasErrors,
+          isDisabled: isSaveDisabled,
           isLoading: save.isRunning,
           onPress: save.run,
         },
       ]}
     >
       <FormScrollView>
-        <VisitFormFields form={form}>
-          {visit.status === 'expected' && (
+        {visit.status === 'expected' && (
+          <Card>
             <ExpectedTimeField
               value={expectedAt ?? new Date(now).toISOString()}
               storedValue={visit.expectedAt}
               onChange={setExpectedAt}
             />
-          )}
-        </VisitFormFields>
+          </Card>
+        )}
+        <VisitFormFields form={form} />
       </FormScrollView>
       <DiscardGuard hasChanges={(isDirty || isTimeChanged) && !isClosing} />
     </ModalScreen>

@@ -9,6 +9,7 @@ import ListSection from '../../../shared/components/ListSection';
 import ListSkeleton from '../../../shared/components/ListSkeleton';
 import { formatDayAndTime } from '../../../shared/i18n/formatting';
 import { mergeById } from '../../../shared/utils/collections';
+import { useRefetchOnSync } from '../../../store/useRefetchOnSync';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
 import { formatSafeCount } from '../services/formatReport';
 import { useListLocalRollCallsQuery, useListRollCallsInfiniteQuery } from '../services/rollCallApi';
@@ -22,6 +23,7 @@ export default function PastRollCalls() {
   const now = useCurrentTime();
   const localRollCalls = useListLocalRollCallsQuery().data ?? [];
   const serverQuery = useListRollCallsInfiniteQuery();
+  useRefetchOnSync(serverQuery);
   const rollCalls = mergeById<RollCallState>(
     serverQuery.data?.pages.flatMap(({ items }) => items) ?? [],
     localRollCalls,

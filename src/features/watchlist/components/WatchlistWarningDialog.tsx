@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { findWatchlistMatches } from '../../../shared/api/generated/watchlistRules';
 import AppText from '../../../shared/components/AppText';
-import Button from '../../../shared/components/Button';
 import Dialog from '../../../shared/components/Dialog';
 import Stack from '../../../shared/components/Stack';
 import { joinParts } from '../../../shared/i18n/formatting';
@@ -10,6 +9,7 @@ import { createStyles } from '../../../shared/theme/ThemeContext';
 import { radii, spacing } from '../../../shared/theme/tokens';
 import { formatPhoneLabel } from '../../../shared/utils/textDirection';
 import type { WatchlistDecision, WatchlistEntry } from '../services/watchlistApi';
+import WarningDecisionButtons from './WarningDecisionButtons';
 
 export type WarningOutcome = WatchlistDecision['decision'] | 'dismissed';
 export type WatchlistMatch = ReturnType<typeof findWatchlistMatches<WatchlistEntry>>[number];
@@ -58,20 +58,7 @@ export default function WatchlistWarningDialog({ matches, onClose }: WatchlistWa
           <AppText>{match.entry.reason}</AppText>
         </Stack>
       ))}
-      <Stack isRow isWrapping gap="sm">
-        <Button
-          variant="danger"
-          label={t('watchlist.warning.refuse')}
-          onPress={() => onClose('refused')}
-          style={styles.button}
-        />
-        <Button
-          variant="secondary"
-          label={t('watchlist.warning.admit')}
-          onPress={() => onClose('admitted')}
-          style={styles.button}
-        />
-      </Stack>
+      <WarningDecisionButtons onDecide={onClose} />
     </Dialog>
   );
 }
@@ -82,5 +69,4 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.warningContainer,
   },
-  button: { flexGrow: 1, minWidth: '40%' },
 }));
