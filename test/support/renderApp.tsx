@@ -10,6 +10,11 @@ export const WAIT_OPTIONS = { timeout: 30_000 };
 
 const stores: AppStore[] = [];
 
+/** React's switch for the "not wrapped in act" warning. The testing library's `act` overrides it. */
+function setActEnvironment(isEnabled: boolean): void {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: isEnabled });
+}
+
 afterEach(async () => {
   // On a full disk, closeSession closes everything and then reports the cache that it kept.
   for (const store of stores.splice(0))
@@ -18,6 +23,8 @@ afterEach(async () => {
 
 /** Renders the whole app, and returns its store. The session is closed after the test. */
 export function renderApp(services: AppServices): AppStore {
+  // The server, the socket and timers update the app at moments that no act call can enclose.
+  setActEnvironment(false);
   const onStore = jest.fn<null, [AppStore]>(() => null);
   const StoreReader = () => onStore(useStore() as AppStore);
   render(
