@@ -8,7 +8,7 @@ import StatusTag from './StatusTag';
 import SyncMark from './SyncMark';
 import VisitorPhoto from './VisitorPhoto';
 
-export const DETAIL_PHOTO_SIZE = 120;
+export const DETAIL_PHOTO_SIZE = 108;
 /** Beyond either limit, the column beside the photo is too narrow for the text. */
 const MAX_ROW_NAME_LENGTH = 40;
 const MAX_ROW_FONT_SCALE = 1.4;
@@ -17,7 +17,7 @@ export default function VisitDetailHeader({ visit }: { visit: LocalVisit }) {
   const { fontScale } = useWindowDimensions();
   const isRow = visit.name.length <= MAX_ROW_NAME_LENGTH && fontScale <= MAX_ROW_FONT_SCALE;
   return (
-    <Stack isRow={isRow} gap="lg">
+    <Stack isRow={isRow} gap="md">
       <VisitorPhoto visit={visit} size={DETAIL_PHOTO_SIZE} />
       <Stack isFlexible={isRow} gap="sm">
         <Stack>

@@ -22,7 +22,7 @@ export default function VisitDetailSkeleton() {
       gap="lg"
       style={{ padding: spacing.lg }}
     >
-      <Stack isRow gap="lg">
+      <Stack isRow gap="md">
         <Skeleton width={DETAIL_PHOTO_SIZE} height={DETAIL_PHOTO_SIZE} />
         <Stack isFlexible gap="md">
           <Skeleton width="80%" height={20} />
