@@ -65,8 +65,13 @@ export default function ModalScreen({
           <AppText variant={isCompact ? 'heading' : 'title'} role="heading" style={styles.title}>
             {title}
           </AppText>
-          {!isCompact &&
-            actions.map((action) => <Button key={action.label} size="large" {...action} />)}
+          {!isCompact && (
+            <Stack isRow isWrapping gap="md" style={styles.actions}>
+              {actions.map((action) => (
+                <Button key={action.label} size="large" {...action} />
+              ))}
+            </Stack>
+          )}
         </Stack>
         <FailureBanner failure={failure} />
         {children}
@@ -96,6 +101,7 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   narrow: { width: '100%', maxWidth: sizes.formWidth + 2 * spacing.xxl, alignSelf: 'center' },
   title: { flex: 1, minWidth: '35%' },
+  actions: { maxWidth: '100%', marginStart: 'auto' },
   footer: {
     alignItems: 'stretch',
     paddingHorizontal: spacing.lg,
