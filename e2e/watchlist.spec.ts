@@ -22,7 +22,7 @@ test('an entry that an admin adds warns at check-in, and the admission is listed
   await getButton(page, 'Check in now').click();
   await getButton(page, 'Show note').click();
   await getButton(page, 'Admit').click();
-  await getButton(page, /Tomás Herrera.*#1/s).waitFor();
+  await getButton(page, /^Tomás Herrera Delivery.*#1/s).waitFor();
 
   await openScreen(page, 'Watchlist');
   await getButton(page, /^Decisions/).click();

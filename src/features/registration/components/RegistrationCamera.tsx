@@ -16,13 +16,15 @@ interface RegistrationCameraProps {
   onChange(photoBase64: string | null): void;
 }
 
+const MAX_CAMERA_SIZE = 480;
+
 export default function RegistrationCamera({
   ref,
   photoBase64,
   onChange,
 }: RegistrationCameraProps) {
   const { t } = useTranslation();
-  const { isExpanded, isCompact } = useLayout();
+  const { isExpanded } = useLayout();
   const { photoRequired } = useWorkspace().organization;
   const scrollIntoView = useScrollIntoView();
   const viewRef = useRef<View>(null);
@@ -46,12 +48,12 @@ export default function RegistrationCamera({
     />
   );
   if (isExpanded) return renderCamera(styles.besideForm);
-  return <View ref={viewRef}>{renderCamera(isCompact ? styles.compact : styles.wide)}</View>;
+  return <View ref={viewRef}>{renderCamera(styles.aboveForm)}</View>;
 }
 
 const styles = StyleSheet.create({
   // Takes the height that the suggestions leave in the column.
-  besideForm: { flexGrow: 1, minHeight: 280, maxHeight: 480 },
-  compact: { aspectRatio: 4 / 3 },
-  wide: { aspectRatio: 2 },
+  besideForm: { flexGrow: 1, minHeight: 280, maxHeight: MAX_CAMERA_SIZE },
+  // At a tablet's full width it would either crop the face or push the form out of view.
+  aboveForm: { width: '100%', maxWidth: MAX_CAMERA_SIZE, aspectRatio: 4 / 3, alignSelf: 'center' },
 });

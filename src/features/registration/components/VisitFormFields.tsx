@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { useRef, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Visit } from '../../../shared/api/types';
@@ -39,8 +39,9 @@ export default function VisitFormFields({
   const scrollIntoView = useScrollIntoView();
   const identityRef = useRef<View>(null);
   const { control, setFocus, trigger, getFieldState } = form;
-  const isPhoneValid =
-    parsePhone(useWatch({ control, name: 'phone' }), getLocales()[0].regionCode) !== null;
+  const phone = useWatch({ control, name: 'phone' });
+  const { errors } = useFormState({ control, name: 'phone' });
+  const isPhoneValid = !errors.phone && parsePhone(phone, getLocales()[0].regionCode) !== null;
 
   // A short number may still become valid, so it is validated on blur. One with a letter cannot.
   function validatePhoneEarly(text: string) {

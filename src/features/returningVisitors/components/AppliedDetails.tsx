@@ -8,9 +8,5 @@ import type { VisitForm } from '../../registration/hooks/useVisitForm';
 export default function AppliedDetails({ form: { control } }: { form: VisitForm }) {
   const { namesById } = useWorkspace();
   const ids = useWatch({ control, name: ['purposeId', 'hostUserId', 'departmentId'] });
-  return (
-    <AppText variant="label" color="textSecondary">
-      {joinParts(...ids.map((id) => namesById[id]))}
-    </AppText>
-  );
+  return <AppText variant="caption">{joinParts(...ids.map((id) => namesById[id]))}</AppText>;
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import Button, { type ButtonProps } from '../../../shared/components/Button';
 import Icon from '../../../shared/components/Icon';
 import Stack from '../../../shared/components/Stack';
@@ -11,13 +12,16 @@ interface SuggestionRowProps {
   suggestion: Suggestion;
   /** Null once the suggestion has filled the form. */
   action: ButtonProps | null;
+  /** A further line of text. */
+  children?: ReactNode;
 }
 
-export default function SuggestionRow({ suggestion, action }: SuggestionRowProps) {
+export default function SuggestionRow({ suggestion, action, children }: SuggestionRowProps) {
   const styles = useStyles();
   return (
     <Stack isRow isWrapping gap="sm" style={styles.row}>
       <SuggestedVisitor suggestion={suggestion} photoSize={48} style={styles.visitor}>
+        {children}
         <SuggestionStatus suggestion={suggestion} isSmall />
       </SuggestedVisitor>
       {action ? <Button {...action} size="small" /> : <Icon name="onSite" color="success" />}

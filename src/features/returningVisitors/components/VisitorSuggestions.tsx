@@ -110,9 +110,10 @@ export default function VisitorSuggestions({
           key={suggestion.key}
           suggestion={suggestion}
           action={getAction(suggestion, 'shortActions')}
-        />
+        >
+          {appliedSuggestion && <AppliedDetails form={form} />}
+        </SuggestionRow>
       ))}
-      {appliedSuggestion && <AppliedDetails form={form} />}
     </Container>
   );
 }
