@@ -45,9 +45,10 @@ test('files that import nobody', async ({ openDevice, viewport }) => {
 });
 
 test('log export', async ({ openDevice, viewport }) => {
+  const { admin, createVisit } = await createTestOrganization();
+  await createVisit();
   const { page } = await openDevice({ viewport });
-  await signInAsDemo(page, 'Admin');
-  await openMenuScreen(page, 'Visitors');
+  await signInAndOpen(page, admin, 'Visitors');
   const exportButton = getButton(page.getByRole('dialog'), 'Export');
   const downloadUrl = /log-export\?/;
   await getButton(page, 'Export').click();

@@ -47,3 +47,14 @@ test('the set-up checklist creates the first department without leaving Overview
 
   expect(await findText(/2 of 3 done/)).toBeOnTheScreen();
 });
+
+test('lists the open visit of a deactivated host', async () => {
+  const organization = await createTestOrganization();
+  const { admin, host } = organization;
+  await organization.createVisit({ hostUserId: host.userId });
+  await admin.request('PATCH', `members/${host.membershipId}`, { active: false });
+
+  await renderAppAs(organization, admin);
+
+  expect(await findText(/Their host, Anika Shah, is deactivated/)).toBeOnTheScreen();
+});

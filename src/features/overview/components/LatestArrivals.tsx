@@ -7,7 +7,7 @@ import { useListLocalVisitsQuery } from '../../../store/localQueries';
 import VisitRow from '../../visits/components/VisitRow';
 import { useTodayFilters } from '../hooks/useTodayFilters';
 
-const MAX_ROW_COUNT = 7;
+const MAX_ROW_COUNT = 6;
 
 export default function LatestArrivals() {
   const { t } = useTranslation();
