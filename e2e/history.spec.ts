@@ -37,7 +37,8 @@ test('a user sees only their own visitor', async ({ openDevice }) => {
 
   await openAllVisitors(page);
 
-  await expect(page.getByTestId('visits.row')).toHaveText([/Priya Raman/]);
+  // By role, which leaves out the rows of the inactive Home tab.
+  await expect(page.getByTestId('visits.row').getByRole('button')).toHaveText([/Priya Raman/]);
 });
 
 test('a visit on the second page of the server history opens with its timeline', async ({
