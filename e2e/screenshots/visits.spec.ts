@@ -1,4 +1,3 @@
-import { ar } from '../../src/shared/i18n/ar';
 import { createTestOrganization, runSql } from '../../test/support/apiFixtures';
 import { fillRegistration, getButton, getVisitRow, signIn } from '../support/steps';
 import { goOffline, openSyncedDesk } from '../support/syncSteps';
