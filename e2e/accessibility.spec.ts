@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { createTestOrganization } from '../test/support/apiFixtures';
 import { listAccessibilityViolations } from './support/accessibility';
 import { expect, test, VIEWPORTS } from './support/fixtures';
-import { fillRegistration, getButton, getVisitRow, openScreen, signIn } from './support/steps';
+import { fillRegistration, getButton, openScreen, signIn } from './support/steps';
 
 const ADMIN_SCREENS = [
   'Overview',
@@ -71,6 +71,6 @@ test('the screens of a host are accessible on a phone', async ({ openDevice }) =
   await page.getByRole('tab', { name: /Notifications/ }).click();
   await expectAccessible(page, 'Notifications');
   await page.getByRole('tab', { name: /Visitors/ }).click();
-  await getVisitRow(page, 'Ravi Kapoor').click();
+  await getButton(page, /^Ravi Kapoor/).click();
   await expectAccessible(page, 'Visitor detail');
 });

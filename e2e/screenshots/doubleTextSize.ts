@@ -11,9 +11,9 @@ export async function doubleTextSize(page: Page): Promise<void> {
     ({ titleFontSize, titleScale, sidebarScale }) => {
       const scaledElements = new WeakSet<Element>();
       function scaleElements() {
-        // Icons, avatars and tab labels keep their size on a device.
+        // Icons, avatars, count badges and tab labels keep their size on a device.
         const selector =
-          ':is([dir=auto], [dir=auto] > span, input, textarea):not([aria-hidden=true], [data-testid=avatar] *, [role=tab] *)';
+          ':is([dir=auto], [dir=auto] > span, input, textarea):not([aria-hidden=true], [data-testid=avatar] *, [data-testid=countBadge] *, [role=tab] *)';
         for (const element of Array.from(document.querySelectorAll<HTMLElement>(selector))) {
           if (scaledElements.has(element)) continue;
           scaledElements.add(element);

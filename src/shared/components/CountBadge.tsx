@@ -11,8 +11,8 @@ export default function CountBadge({ count }: { count: number }) {
   const styles = useStyles();
   if (count === 0) return null;
   return (
-    <View style={styles.badge}>
-      <AppText variant="pill" color="onAlert" isCentered>
+    <View testID="countBadge" style={styles.badge}>
+      <AppText variant="pill" color="onAlert" isCentered allowFontScaling={false}>
         {formatBadgeCount(count)}
       </AppText>
     </View>
