@@ -21,6 +21,11 @@ module.exports = {
   preset: 'jest-expo/ios',
   roots: ['<rootDir>/test', '<rootDir>/src'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  // Metro bundles this source file. In the CommonJS build, Babel cannot find the worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   setupFiles: ['<rootDir>/test/support/setUpNativeModules.ts'],
