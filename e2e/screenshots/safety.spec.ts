@@ -1,6 +1,7 @@
 import { createTestOrganization } from '../../test/support/apiFixtures';
+import { expireSubscription } from '../../test/support/expireSubscription';
 import { fillRegistration, getButton, signIn } from '../support/steps';
-import { expireSubscription, LONG_DEPARTMENT_NAME, LONG_VISITOR_NAME } from './deskSteps';
+import { LONG_DEPARTMENT_NAME, LONG_VISITOR_NAME } from './deskSteps';
 import { test } from './fixtures';
 import { failRequests, stallRequests } from './serverFaults';
 import { captureScreen, openMenuScreen, signInAsDemo } from './support';

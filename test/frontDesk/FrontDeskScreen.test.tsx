@@ -18,7 +18,7 @@ test('choosing a counter ends the search', async () => {
   expect(await findText('Tomás Herrera')).toBeOnTheScreen();
 });
 
-test('a check-in ends the search', async () => {
+test('a check-in from a search returns to the updated list', async () => {
   const organization = await createTestOrganization();
   await organization.createVisit({ initialStatus: 'expected' });
   await renderAppAs(organization, organization.security);
@@ -30,4 +30,5 @@ test('a check-in ends the search', async () => {
 
   await findText('Tomás Herrera is checked in');
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  expect(await findText(/^In \d/)).toBeOnTheScreen();
 });

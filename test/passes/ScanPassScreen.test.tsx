@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { formatScanCode } from '../../src/shared/api/generated/passRules';
-import { createTestOrganization, runSql, type TestOrganization } from '../support/apiFixtures';
+import { createTestOrganization, type TestOrganization } from '../support/apiFixtures';
+import { expireSubscription } from '../support/expireSubscription';
 import { denyCameraPermission, scanText } from '../support/fakeCamera';
 import { findText, pressControl, renderAppAs } from '../support/screenSteps';
 
@@ -23,15 +24,9 @@ function scanCode(kind: 'pass' | 'badge', token: string): Promise<void> {
 }
 
 describe('after the subscription has ended', () => {
-  function expireSubscription() {
-    return runSql(`UPDATE subscriptions SET "trialEndsAt" = now() WHERE "orgId" = $1`, [
-      organization.orgId,
-    ]);
-  }
-
   test('a valid pass says why it offers no check-in', async () => {
     const { passToken } = await organization.createVisit({ initialStatus: 'expected' });
-    await expireSubscription();
+    await expireSubscription(organization.orgId);
     await openScanner();
 
     await scanCode('pass', passToken);
@@ -42,7 +37,7 @@ describe('after the subscription has ended', () => {
 
   test('a badge still checks its visitor out', async () => {
     const { id } = await organization.createVisit();
-    await expireSubscription();
+    await expireSubscription(organization.orgId);
     await openScanner();
 
     await scanCode('badge', id);

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { createTestOrganization, runSql, type TestOrganization } from '../support/apiFixtures';
+import { createTestOrganization, type TestOrganization } from '../support/apiFixtures';
+import { expireSubscription } from '../support/expireSubscription';
 import { findText, pressControl, renderAppAs } from '../support/screenSteps';
 
 jest.mock('expo-camera', () => jest.requireActual('../support/fakeCamera'));
@@ -36,9 +37,7 @@ test('a removed entry leaves the list', async () => {
 });
 
 test('after the subscription has ended, an entry cannot be saved', async () => {
-  await runSql(`UPDATE subscriptions SET "trialEndsAt" = now() WHERE "orgId" = $1`, [
-    organization.orgId,
-  ]);
+  await expireSubscription(organization.orgId);
 
   await openEntry();
 
