@@ -22,7 +22,7 @@ export default function OverviewScreen() {
   const setupSteps = useSetupSteps();
   const rollCall = useRollCallAction();
   const refreshControl = useRefreshControl();
-  const { isExpanded } = useLayout();
+  const { isCompact, isExpanded } = useLayout();
 
   return (
     <Screen
@@ -38,8 +38,8 @@ export default function OverviewScreen() {
             <AttentionList />
             <WeekCard />
           </Stack>
-          {isExpanded && (
-            <Stack isFlexible>
+          {!isCompact && (
+            <Stack isFlexible={isExpanded}>
               <LatestArrivals />
             </Stack>
           )}
