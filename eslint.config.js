@@ -43,6 +43,15 @@ module.exports = defineConfig(
           ],
         },
       ],
+      // A browser renders text in any element, so only a device would fail.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='AppText']) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'React Native rejects text outside <AppText>.',
+        },
+      ],
       // Node and Chromium have these, so no test would notice that Hermes lacks them.
       'no-restricted-globals': [
         'error',

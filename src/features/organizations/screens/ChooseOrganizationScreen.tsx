@@ -20,7 +20,6 @@ export default function ChooseOrganizationScreen() {
     >
       <OrganizationList />
       <Stack>
-        {' '}
         <SignOutButton variant="text" />
         <DeleteAccountButton />
       </Stack>
