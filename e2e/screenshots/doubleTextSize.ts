@@ -13,7 +13,7 @@ export async function doubleTextSize(page: Page): Promise<void> {
       function scaleElements() {
         // Icons, avatars, count badges and tab labels keep their size on a device.
         const selector =
-          ':is([dir=auto], [dir=auto] > span, input, textarea):not([aria-hidden=true], [data-testid=avatar] *, [data-testid=countBadge] *, [role=tab] *)';
+          ':is([dir=auto], [dir=auto] span, input, textarea):not([aria-hidden=true], [data-testid=avatar] *, [data-testid=countBadge] *, [role=tab] *)';
         for (const element of Array.from(document.querySelectorAll<HTMLElement>(selector))) {
           if (scaledElements.has(element)) continue;
           scaledElements.add(element);

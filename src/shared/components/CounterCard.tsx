@@ -37,7 +37,7 @@ export default function CounterCard({
   const content = (
     <>
       <Stack isFlexible>
-        <Stack isRow gap="sm">
+        <Stack isRow isWrapping gap="xs">
           <AppText variant={isLong ? 'heading' : 'counter'} style={styles.value}>
             {value}
           </AppText>
@@ -83,6 +83,6 @@ const useStyles = createStyles((colors) => ({
     boxShadow: shadows.card,
   },
   selected: { borderColor: colors.primary },
-  value: { flex: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
   icon: { alignSelf: 'center' },
 }));

@@ -45,11 +45,11 @@ export default function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   // Editing the code hides its error.
   const verifyFailure = code.length === CODE_LENGTH ? verify.failure : null;
   const message = (
-    <>
+    <AppText color="textSecondary">
       {t('auth.code.message')}
       {'\n'}
       <AppText variant="bodyStrong">{email}</AppText>
-    </>
+    </AppText>
   );
   return (
     <WelcomeLayout title={t('auth.code.title')} message={message}>
