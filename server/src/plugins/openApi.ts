@@ -11,7 +11,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Gatebook API', version: '0.1.0' },
+      info: { title: 'Gatebook API', version: '0.2.0' },
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
     transformObject: jsonSchemaTransformObject,
