@@ -7,5 +7,5 @@ export const LONG_DEPARTMENT_NAME = 'Environmental Health, Safety and Regulatory
 
 /** Shows a row's visit: in the detail pane, or as a screen. */
 export async function openFirstVisit(page: Page): Promise<void> {
-  await page.getByTestId('visits.row').first().getByRole('button').first().click();
+  await page.getByTestId('visits.row').getByRole('button').first().click();
 }

@@ -110,7 +110,7 @@ test('correcting a visit with the longest names', async ({ openDevice, viewport 
   const { page } = await openDevice({ viewport });
   await signIn(page, security);
   await openFirstVisit(page);
-  await getButton(page, 'Retake photo').click();
+  await getButton(page, 'New photo').click();
   await captureScreen(page, 'retakePhoto');
   await getButton(page, 'Close').click();
   await getButton(page, 'Edit').click();
