@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Banner from '../../../shared/components/Banner';
-import Card from '../../../shared/components/Card';
 import EmptyState from '../../../shared/components/EmptyState';
 import ListCardRow from '../../../shared/components/ListCardRow';
-import ListSkeleton from '../../../shared/components/ListSkeleton';
+import ListCardSkeleton from '../../../shared/components/ListCardSkeleton';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import { getLocalDate } from '../../../shared/utils/time';
 import { useCurrentTime, useWorkspace } from '../../../store/workspace';
@@ -65,14 +64,7 @@ export default function AuditLogScreen() {
           action={{ label: t('common.tryAgain'), onPress: refetch }}
         />
       )}
-      <AsyncContent
-        query={{ data, error, refetch }}
-        skeleton={
-          <Card isFlush>
-            <ListSkeleton />
-          </Card>
-        }
-      >
+      <AsyncContent query={{ data, error, refetch }} skeleton={<ListCardSkeleton />}>
         {(entries) => (
           <FlashList
             data={entries}

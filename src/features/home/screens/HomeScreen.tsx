@@ -6,7 +6,7 @@ import AsyncContent from '../../../shared/components/AsyncContent';
 import Button, { type ButtonProps } from '../../../shared/components/Button';
 import Card from '../../../shared/components/Card';
 import EmptyState from '../../../shared/components/EmptyState';
-import ListSkeleton from '../../../shared/components/ListSkeleton';
+import ListCardSkeleton from '../../../shared/components/ListCardSkeleton';
 import Stack from '../../../shared/components/Stack';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { spacing } from '../../../shared/theme/tokens';
@@ -81,14 +81,7 @@ export default function HomeScreen() {
         defaultVisitId={(query.data?.[0] ?? waitingVisits[0])?.id}
       >
         {({ selectedVisitId, openVisit }) => (
-          <AsyncContent
-            query={query}
-            skeleton={
-              <Card isFlush>
-                <ListSkeleton />
-              </Card>
-            }
-          >
+          <AsyncContent query={query} skeleton={<ListCardSkeleton />}>
             {(visits) => (
               <VisitList
                 visits={visits}

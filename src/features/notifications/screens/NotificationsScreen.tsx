@@ -6,8 +6,8 @@ import type { Notification } from '../../../shared/api/types';
 import AppText from '../../../shared/components/AppText';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Banner from '../../../shared/components/Banner';
-import Card from '../../../shared/components/Card';
 import EmptyState from '../../../shared/components/EmptyState';
+import ListCardSkeleton from '../../../shared/components/ListCardSkeleton';
 import ListSkeleton from '../../../shared/components/ListSkeleton';
 import { useLayout } from '../../../shared/hooks/useLayout';
 import { spacing } from '../../../shared/theme/tokens';
@@ -95,14 +95,7 @@ export default function NotificationsScreen() {
   return (
     <Screen title={t('notifications.title')} actions={[markAllReadAction]} isNarrow>
       <NotificationFilters selectedFilter={filter} onSelect={setFilter} />
-      <AsyncContent
-        query={list.query}
-        skeleton={
-          <Card isFlush>
-            <ListSkeleton />
-          </Card>
-        }
-      >
+      <AsyncContent query={list.query} skeleton={<ListCardSkeleton />}>
         {(notifications) => (
           <NotificationList
             key={filter}

@@ -1,5 +1,5 @@
 import Card from '../../../shared/components/Card';
-import ListSkeleton from '../../../shared/components/ListSkeleton';
+import ListCardSkeleton from '../../../shared/components/ListCardSkeleton';
 import Skeleton from '../../../shared/components/Skeleton';
 import Stack from '../../../shared/components/Stack';
 import { spacing } from '../../../shared/theme/tokens';
@@ -9,9 +9,7 @@ const ROW_COUNT = 3;
 export default function CandidateListSkeleton() {
   return (
     <Stack gap="md">
-      <Card isFlush>
-        <ListSkeleton rowCount={1} />
-      </Card>
+      <ListCardSkeleton rowCount={1} />
       <Skeleton width="90%" height={12} />
       <Skeleton width="60%" height={12} />
       <Card gap="xxl">

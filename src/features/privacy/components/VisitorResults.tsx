@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Visit } from '../../../shared/api/types';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Avatar from '../../../shared/components/Avatar';
-import Card from '../../../shared/components/Card';
 import EmptyState from '../../../shared/components/EmptyState';
 import ListCardRow from '../../../shared/components/ListCardRow';
+import ListCardSkeleton from '../../../shared/components/ListCardSkeleton';
 import ListRow from '../../../shared/components/ListRow';
-import ListSkeleton from '../../../shared/components/ListSkeleton';
 import { useBottomInset } from '../../../shared/hooks/useBottomInset';
 import { joinParts } from '../../../shared/i18n/formatting';
 import { formatPhoneLabel } from '../../../shared/utils/textDirection';
@@ -30,14 +29,7 @@ export default function VisitorResults({ search }: { search: string }) {
   const data = currentData && listDistinctVisitors(currentData.pages.flatMap(({ items }) => items));
 
   return (
-    <AsyncContent
-      query={{ data, error, refetch }}
-      skeleton={
-        <Card isFlush>
-          <ListSkeleton rowCount={3} />
-        </Card>
-      }
-    >
+    <AsyncContent query={{ data, error, refetch }} skeleton={<ListCardSkeleton rowCount={3} />}>
       {(visitors) => (
         <FlashList
           data={visitors}

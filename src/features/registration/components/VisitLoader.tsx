@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import EmptyState from '../../../shared/components/EmptyState';
-import ListSkeleton from '../../../shared/components/ListSkeleton';
+import ListCardSkeleton from '../../../shared/components/ListCardSkeleton';
 import type { LocalVisit } from '../../../store/database/visitQueries';
 import ModalScreen from '../../shell/components/ModalScreen';
 import { useGetLocalVisitQuery } from '../../visits/services/visitsApi';
@@ -21,7 +21,7 @@ export default function VisitLoader({ visitId, title, children }: VisitLoaderPro
   if (query.data) return children(query.data.visit);
   return (
     <ModalScreen title={title} isNarrow>
-      <AsyncContent query={query} skeleton={<ListSkeleton rowCount={1} />}>
+      <AsyncContent query={query} skeleton={<ListCardSkeleton rowCount={1} />}>
         {() => (
           <EmptyState
             icon="locked"

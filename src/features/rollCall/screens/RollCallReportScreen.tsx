@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 import AsyncContent from '../../../shared/components/AsyncContent';
+import ListCardSkeleton from '../../../shared/components/ListCardSkeleton';
 import PageScrollView from '../../../shared/components/PageScrollView';
 import { useToast } from '../../../shared/components/ToastProvider';
 import { useWorkspace } from '../../../store/workspace';
@@ -38,7 +39,7 @@ export default function RollCallReportScreen({ route }: StaticScreenProps<{ roll
         },
       ]}
     >
-      <AsyncContent<RollCallWithVisits> query={query}>
+      <AsyncContent<RollCallWithVisits> query={query} skeleton={<ListCardSkeleton />}>
         {(report) => (
           <PageScrollView>
             <RollCallReport report={report} />

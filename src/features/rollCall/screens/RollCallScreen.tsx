@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import Card from '../../../shared/components/Card';
 import EmptyState from '../../../shared/components/EmptyState';
+import ListCardSkeleton from '../../../shared/components/ListCardSkeleton';
 import PageScrollView from '../../../shared/components/PageScrollView';
 import Screen from '../../shell/components/Screen';
 import { useRefreshControl } from '../../shell/hooks/useRefreshControl';
@@ -23,7 +24,7 @@ export default function RollCallScreen() {
         <ActiveRollCall key={query.data.rollCall.id} active={query.data} />
       ) : (
         <Screen title={t('rollCall.title')} isNarrow>
-          <AsyncContent query={query}>
+          <AsyncContent query={query} skeleton={<ListCardSkeleton />}>
             {() => (
               <PageScrollView refreshControl={refreshControl}>
                 <Card isFlush>

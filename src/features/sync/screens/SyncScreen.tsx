@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AsyncContent from '../../../shared/components/AsyncContent';
 import EmptyState from '../../../shared/components/EmptyState';
 import FormScrollView from '../../../shared/components/FormScrollView';
+import ListCardSkeleton from '../../../shared/components/ListCardSkeleton';
 import ListSection from '../../../shared/components/ListSection';
 import Screen from '../../shell/components/Screen';
 import OtherQueueRow from '../components/OtherQueueRow';
@@ -16,8 +17,10 @@ export default function SyncScreen() {
   return (
     <Screen title={t('sync.title')} isNarrow>
       <FormScrollView>
-        <SyncStatusCard hasOtherQueues={Boolean(query.data?.otherQueues.length)} />
-        <AsyncContent query={query}>
+        {!query.isLoading && (
+          <SyncStatusCard hasOtherQueues={Boolean(query.data?.otherQueues.length)} />
+        )}
+        <AsyncContent query={query} skeleton={<ListCardSkeleton rowCount={1} />}>
           {(queues) => (
             <>
               <RejectedSection queues={queues} />

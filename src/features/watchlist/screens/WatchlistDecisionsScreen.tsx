@@ -3,6 +3,7 @@ import AsyncContent from '../../../shared/components/AsyncContent';
 import Button from '../../../shared/components/Button';
 import EmptyState from '../../../shared/components/EmptyState';
 import FailureBanner from '../../../shared/components/FailureBanner';
+import ListCardSkeleton from '../../../shared/components/ListCardSkeleton';
 import PageScrollView from '../../../shared/components/PageScrollView';
 import ListSection from '../../../shared/components/ListSection';
 import { useRefetchOnSync } from '../../../store/useRefetchOnSync';
@@ -23,7 +24,7 @@ export default function WatchlistDecisionsScreen() {
       subtitle={t('watchlist.decisions.subtitle')}
       isNarrow
     >
-      <AsyncContent query={{ ...query, data: decisions }}>
+      <AsyncContent query={{ ...query, data: decisions }} skeleton={<ListCardSkeleton />}>
         {(items) => (
           <PageScrollView refreshControl={refreshControl}>
             {items.length === 0 && (

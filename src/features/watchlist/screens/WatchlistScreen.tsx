@@ -6,6 +6,7 @@ import type { ButtonProps } from '../../../shared/components/Button';
 import EmptyState from '../../../shared/components/EmptyState';
 import PageScrollView from '../../../shared/components/PageScrollView';
 import IconTile from '../../../shared/components/IconTile';
+import ListCardSkeleton from '../../../shared/components/ListCardSkeleton';
 import ListRow from '../../../shared/components/ListRow';
 import ListSection from '../../../shared/components/ListSection';
 import { formatPhoneLabel } from '../../../shared/utils/textDirection';
@@ -34,7 +35,7 @@ export default function WatchlistScreen() {
       actions={[addAction]}
       isNarrow
     >
-      <AsyncContent query={query}>
+      <AsyncContent query={query} skeleton={<ListCardSkeleton />}>
         {(entries) => (
           <PageScrollView refreshControl={refreshControl}>
             <ListSection>
