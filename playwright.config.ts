@@ -7,6 +7,22 @@ const executablePath =
     encoding: 'utf8',
   }).trim();
 
+// Chromium reads only the last --disable-features, so this repeats those of Playwright that matter.
+const DISABLED_FEATURES = [
+  // Each window would otherwise load two hidden pages, for a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // These use the network.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These interfere with automation.
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   testIgnore: 'screenshots/**',
@@ -24,6 +40,7 @@ export default defineConfig({
         '--use-fake-device-for-media-stream',
         '--disable-background-networking',
         '--disable-component-update',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
       ],
     },
   },
