@@ -13,10 +13,6 @@ const VISITORS = {
 
 for (const [sizeName, labelSize] of Object.entries(LABEL_SIZES)) {
   test(`badges on a ${labelSize} label`, async ({ openDevice }) => {
-    test.skip(
-      test.info().project.name !== 'ipadLandscape',
-      'A badge does not depend on the viewport',
-    );
     const { security } = await createTestOrganization();
     const { page } = await openDevice();
     await signIn(page, security);

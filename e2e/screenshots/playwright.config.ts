@@ -23,5 +23,10 @@ export default defineConfig({
   outputDir: '../../test-results',
   workers: '75%',
   timeout: 300_000,
-  projects: Object.entries(VIEWPORTS).map(([name, viewport]) => ({ name, use: { viewport } })),
+  projects: Object.entries(VIEWPORTS).map(([name, viewport]) => ({
+    name,
+    use: { viewport },
+    // A printed badge does not depend on the viewport.
+    testIgnore: name === 'ipadLandscape' ? [] : 'badges.spec.ts',
+  })),
 });
