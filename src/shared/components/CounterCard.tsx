@@ -84,5 +84,5 @@ const useStyles = createStyles((colors) => ({
   },
   selected: { borderColor: colors.primary },
   value: { flexGrow: 1, flexShrink: 1 },
-  icon: { alignSelf: 'center' },
+  icon: { alignSelf: 'center', marginStart: spacing.xs },
 }));

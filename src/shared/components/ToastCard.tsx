@@ -26,7 +26,10 @@ export interface Toast {
   onPress?(): void;
 }
 
-/** Stays clear of the main actions, which are at the bottom of a phone and the top of a tablet. */
+/** Narrow enough to end before the shutter button of a tablet in portrait. */
+const TABLET_WIDTH = 320;
+
+/** Stays clear of the main actions: at the top of a phone, and in a tablet's bottom corner. */
 export default function ToastCard({ toast, onPress }: { toast: Toast; onPress(): void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -34,7 +37,7 @@ export default function ToastCard({ toast, onPress }: { toast: Toast; onPress():
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const position = isCompact
     ? { top: insets.top + spacing.sm }
-    : { bottom: Math.max(insets.bottom, keyboardHeight) + spacing.xxl };
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg, maxWidth: TABLET_WIDTH };
   return (
     <TopLayer>
       <View style={[styles.overlay, position]}>
@@ -73,7 +76,7 @@ const useStyles = createStyles((colors) => ({
     padding: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
     boxShadow: shadows.overlay,
   },

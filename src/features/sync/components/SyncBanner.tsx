@@ -13,6 +13,7 @@ const ONLINE_ONLY_ROUTES: (keyof ReactNavigation.RootParamList)[] = [
   'FindVisitorToErase',
   'Members',
   'Privacy',
+  'Profile',
   'Settings',
   'Subscription',
   'VisitOptions',
