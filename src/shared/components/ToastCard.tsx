@@ -26,7 +26,7 @@ export interface Toast {
   onPress?(): void;
 }
 
-/** Narrow enough to end before the shutter button of a tablet in portrait. */
+/** Leaves the shutter button of a tablet in portrait within reach. */
 const TABLET_WIDTH = 320;
 
 /** Stays clear of the main actions: at the top of a phone, and in a tablet's bottom corner. */
