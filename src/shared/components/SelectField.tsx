@@ -2,6 +2,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, TextInput, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getFoldedWords } from '../api/generated/searchRules';
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useLayout } from '../hooks/useLayout';
@@ -57,11 +58,16 @@ export default function SelectField({
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const isRightToLeft = useIsRightToLeft();
   const frameRef = useRef<View>(null);
   const [anchor, setAnchor] = useState({ isInLowerHalf: false, marginStart: 0 });
   const [dialogQuery, setDialogQuery] = useState<string | null>(null);
   const valueStyle = [inputStyles.text, isRightToLeft && textStyles.rightToLeft];
+  // On a phone a long list fills the window, and Dropdown ignores the safe area.
+  const listPosition = isCompact
+    ? { marginTop: insets.top, marginBottom: insets.bottom }
+    : { left: 0, marginStart: anchor.marginStart };
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
   // Folded once per option list, so that typing stays fast with thousands of hosts.
@@ -159,7 +165,7 @@ export default function SelectField({
           ]}
           selectedTextStyle={valueStyle}
           placeholderStyle={[valueStyle, styles.placeholder]}
-          containerStyle={[styles.list, !isCompact && { left: 0, marginStart: anchor.marginStart }]}
+          containerStyle={[styles.list, listPosition]}
         />
       </View>
       {dialogQuery !== null && (
