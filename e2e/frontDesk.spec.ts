@@ -146,7 +146,7 @@ test('on a phone, saving scrolls the first invalid field into view', async ({ op
   const { security } = await createTestOrganization();
   const { page } = await openDevice({ viewport: VIEWPORTS.phone });
   await signIn(page, security);
-  await getButton(page, 'Register visitor').click();
+  await getButton(page, 'Register visitor').first().click();
   await page.getByLabel('Full name').fill('Tomás Herrera');
   await page.getByLabel('Phone', { exact: true }).fill('(202) 555-0177');
 
